@@ -1,0 +1,30 @@
+import { Injectable, type PipeTransform } from '@nestjs/common';
+import { fileTypeFromBuffer } from 'file-type';
+import { z } from 'zod';
+import { ApiException } from '../errors/api.exception.js';
+import { mediaIdSchema } from '../validation/field.schema.js';
+import { parseRequestInput } from '../validation/issue.util.js';
+import { getMediaFormat } from './media-format.util.js';
+import type { MediaFile } from './media.dto.js';
+
+const uploadSchema = z.object({
+  file: z.object({ originalname: mediaIdSchema, buffer: z.instanceof(Buffer) }),
+});
+
+/** Checks that an upload is named by a media id and that its content matches the extension. */
+@Injectable()
+export class MediaFilePipe implements PipeTransform<unknown, Promise<MediaFile>> {
+  async transform(file: unknown): Promise<MediaFile> {
+    const { originalname: id, buffer: content } = parseRequestInput(uploadSchema, { file }).file;
+    const { contentType, detectedTypes } = getMediaFormat(id);
+    // file-type rejects on some truncated files, which are unsupported like undetected ones.
+    const fileType = await fileTypeFromBuffer(content).catch(() => undefined);
+    if (fileType === undefined || !detectedTypes.includes(fileType.mime)) {
+      throw new ApiException(
+        'unsupported_media',
+        `file: content must be ${contentType}, got ${fileType?.mime ?? 'an unknown type'}`,
+      );
+    }
+    return { id, content };
+  }
+}
