@@ -1,0 +1,2 @@
+# Raise the version in every release that changes content.
+version: 1
