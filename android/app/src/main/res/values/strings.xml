@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Aim36</string>
+</resources>
