@@ -1,0 +1,16 @@
+source 'https://rubygems.org'
+
+ruby '>= 2.6.10'
+
+# The excluded versions break React Native builds.
+gem 'activesupport', '>= 6.1.7.5', '!= 7.1.0'
+gem 'cocoapods', '>= 1.13', '!= 1.15.0', '!= 1.15.1'
+gem 'concurrent-ruby', '< 1.3.4'
+gem 'xcodeproj', '< 1.26.0'
+
+# CocoaPods requires these, and recent Ruby versions no longer ship them as default gems.
+gem 'benchmark'
+gem 'bigdecimal'
+gem 'logger'
+gem 'mutex_m'
+gem 'nkf'
