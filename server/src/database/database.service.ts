@@ -29,41 +29,29 @@ export class DatabaseService implements OnApplicationShutdown {
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
       keepAlive: true,
     });
-    // An 'error' event without a listener terminates the process. The pool emits it for idle
-    // clients only, so a checked-out client needs its own listener.
-    const logDisconnect = (error: Error) =>
-      this.logger.warn({ error: redactError(error) }, 'Database connection lost');
-    this.pool.on('error', logDisconnect);
-    this.pool.on('acquire', client => client.on('error', logDisconnect));
-    this.pool.on('release', (_error, client) => client.off('error', logDisconnect));
+    this.pool.on('error', this.logDisconnect);
   }
 
   query<Row extends QueryResultRow>(sql: string, values?: unknown[]): Promise<Row[]> {
-    return this.executeStatement(this.pool, sql, values);
+    return this.useClient(client => this.executeStatement(client, sql, values));
   }
 
   /** Commits when `callback` resolves and rolls back when it rejects. */
-  async runTransaction<Result>(
-    callback: (transaction: Transaction) => Promise<Result>,
-  ): Promise<Result> {
-    const client = await this.pool.connect().catch((error: unknown) => this.throwOutage(error));
-    const transaction: Transaction = {
-      query: (sql, values) => this.executeStatement(client, sql, values),
-    };
-    try {
+  runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    return this.useClient(async client => {
+      const transaction: Transaction = {
+        query: (sql, values) => this.executeStatement(client, sql, values),
+      };
       await transaction.query('BEGIN');
-      const result = await callback(transaction);
-      await transaction.query('COMMIT');
-      client.release();
-      return result;
-    } catch (error) {
-      // Releasing with an error destroys the connection, which also ends the transaction.
-      await client.query('ROLLBACK').then(
-        () => client.release(),
-        (rollbackError: Error) => client.release(rollbackError),
-      );
-      throw error;
-    }
+      try {
+        const result = await callback(transaction);
+        await transaction.query('COMMIT');
+        return result;
+      } catch (error) {
+        await transaction.query('ROLLBACK');
+        throw error;
+      }
+    });
   }
 
   /** Nest calls this after the HTTP server has finished its open requests. */
@@ -71,13 +59,27 @@ export class DatabaseService implements OnApplicationShutdown {
     await this.pool.end();
   }
 
+  private async useClient<Result>(
+    callback: (client: PoolClient) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await this.pool.connect().catch((error: unknown) => this.throwOutage(error));
+    // The pool listens only to idle clients, and an unhandled 'error' event ends the process.
+    client.on('error', this.logDisconnect);
+    try {
+      return await callback(client);
+    } finally {
+      client.off('error', this.logDisconnect);
+      client.release();
+    }
+  }
+
   private async executeStatement<Row extends QueryResultRow>(
-    connection: Pool | PoolClient,
+    client: PoolClient,
     sql: string,
     values?: unknown[],
   ): Promise<Row[]> {
     try {
-      const result = await connection.query<Row>({
+      const result = await client.query<Row>({
         name: this.getStatementName(sql),
         text: sql,
         values,
@@ -96,6 +98,10 @@ export class DatabaseService implements OnApplicationShutdown {
     this.statementNameBySql.set(sql, name);
     return name;
   }
+
+  private readonly logDisconnect = (error: Error): void => {
+    this.logger.warn({ error: redactError(error) }, 'Database connection lost');
+  };
 
   private throwOutage(error: unknown): never {
     this.logger.error({ error: redactError(error) }, 'Database unavailable');

@@ -16,23 +16,25 @@ const ERROR_CODE_BY_FRAMEWORK_STATUS: Partial<Record<number, ErrorCode>> = {
   415: 'unsupported_media',
 };
 
+export function sendApiException(exception: ApiException, reply: FastifyReply): void {
+  if (exception instanceof RateLimitException) {
+    reply.header('Retry-After', exception.retryAfterSec);
+  }
+  const body: ErrorResponse = {
+    statusCode: exception.getStatus(),
+    code: exception.code,
+    message: exception.message,
+  };
+  reply.status(body.statusCode).send(body);
+}
+
 /** Sends every error, including those of Nest and Fastify, as an ErrorResponse. */
 @Catch()
 export class ApiExceptionFilter implements ExceptionFilter {
   private readonly logger = new Logger(ApiExceptionFilter.name);
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const exception = this.convertError(error);
-    const reply = host.switchToHttp().getResponse<FastifyReply>();
-    if (exception instanceof RateLimitException) {
-      reply.header('Retry-After', exception.retryAfterSec);
-    }
-    const body: ErrorResponse = {
-      statusCode: exception.getStatus(),
-      code: exception.code,
-      message: exception.message,
-    };
-    reply.status(body.statusCode).send(body);
+    sendApiException(this.convertError(error), host.switchToHttp().getResponse<FastifyReply>());
   }
 
   private convertError(error: unknown): ApiException {

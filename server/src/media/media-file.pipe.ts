@@ -1,4 +1,5 @@
 import { Injectable, type PipeTransform } from '@nestjs/common';
+import type { UploadedMultipartFile } from '@nestjs/platform-fastify/multipart';
 import { fileTypeFromBuffer } from 'file-type';
 import { z } from 'zod';
 import { ApiException } from '../errors/api.exception.js';
@@ -8,14 +9,16 @@ import { getMediaFormat } from './media-format.util.js';
 import type { MediaFile } from './media.dto.js';
 
 const uploadSchema = z.object({
-  file: z.object({ originalname: mediaIdSchema, buffer: z.instanceof(Buffer) }),
+  file: z.instanceof(Buffer, { error: 'must be a multipart file part' }),
+  filename: mediaIdSchema,
 });
 
 /** Checks that an upload is named by a media id and that its content matches the extension. */
 @Injectable()
-export class MediaFilePipe implements PipeTransform<unknown, Promise<MediaFile>> {
-  async transform(file: unknown): Promise<MediaFile> {
-    const { originalname: id, buffer: content } = parseRequestInput(uploadSchema, { file }).file;
+export class MediaFilePipe implements PipeTransform {
+  async transform(upload: UploadedMultipartFile | undefined): Promise<MediaFile> {
+    const input = { file: upload?.buffer, filename: upload?.originalname };
+    const { file: content, filename: id } = parseRequestInput(uploadSchema, input);
     const { contentType, detectedTypes } = getMediaFormat(id);
     // file-type rejects on some truncated files, which are unsupported like undetected ones.
     const fileType = await fileTypeFromBuffer(content).catch(() => undefined);
