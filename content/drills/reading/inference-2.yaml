@@ -1,0 +1,133 @@
+subject: reading
+passage:
+  id: drill-reading-inference-2
+  title: Number Ninety
+  passageType: literary-narrative
+  body: |
+    I clerked eleven years for Lyman Stroh, and at the Tidwell sale, as at every other, I sat below him on the hay wagon and wrote down the lot, the price, and the buyer's number. We had given out eighty-three numbers that morning. Lyman had told the church women to make sandwiches for two hundred, and he kept glancing from the empty end of the pasture to the sky, which was cloudless for the first time in nine days. On every side of us, far off, you could hear combines running.
+
+    Orpha Tidwell had been advised, as sellers always were, to spend the day elsewhere. She brought out a kitchen chair and sat in front. Her son had flown in to help, and it was he who had written the tags. She listened to Lyman read off "metal tool" and "large metal tool" and "part of something," and each time she said, not loudly, "Fence stretcher," or "Hay knife," and Lyman said, "Fence stretcher, I beg your pardon."
+
+    She watched the bedroom set go without a flicker. She watched the wedding china go, and the piano, and remarked to a neighbor that she had dusted that piano for fifty years. When the boys carried up the platform scale from the egg house, where she had run her own business and kept her own accounts, she became interested in a button on her cuff.
+
+    Gaskill, the dealer, was leaning on the fence with his back to us. He had faced the wagon all morning, chatting, and bought nothing. I had seen that back at a good many sales, and I had his number half written before the bidding opened.
+
+    He lifted one finger at twenty dollars. "Thirty," said Lyman, nodding toward the lilacs. Gaskill went forty. The lilacs went fifty. At a hundred and ten Gaskill turned all the way around to see who was over there, and Lyman, who could ordinarily spin out a last call for a full minute, said, "Sold, number ninety," and was halfway through a box of canning jars before I had lifted my pencil.
+
+    I looked up at him. "Ninety, Renny," he said. "Nine, zero."
+
+    We settled up that evening at her kitchen table. Lyman's commission was ten percent, and I had known him to drive back twelve miles over an error of two dollars. He looked at my total, said that I had overpaid him by a hundred and ten, and pushed that much across to her side. [I had never been out a nickel in my life.](#nickel) I said I was sorry and would be more careful.
+
+    "That ninety never came for his scale," Lyman said, finding his hat. "It happens. You'd oblige me by keeping it until he does."
+
+    "I'll only have the two rooms in town," said Mrs. Tidwell. She squared the bills and looked at him for some time. "You tell him he went too high. Tell him that Gaskill would have quit at sixty if he hadn't been hurried."
+questions:
+  - id: drill-reading-inference-2-01
+    conceptId: inference
+    difficulty: 2
+    stem: 'Paragraph 1 most strongly suggests that attendance at the sale is:'
+    choices:
+      - text: higher than expected, because the fields are too wet to work.
+        rationale: There has been a spell of bad weather, but the combines are running now, and part of the pasture stands empty.
+      - text: higher than expected, because fine weather has drawn people out.
+        rationale: The day is fine, but Lyman planned for two hundred and has given out only eighty-three numbers.
+      - text: lower than expected, because neighbors are busy harvesting.
+        correct: true
+        rationale: On the first clear day in nine, farmers are running their combines instead of coming to the sale.
+      - text: lower than expected, because rain has damaged the roads.
+        rationale: The turnout is low, but the passage says nothing about roads. It points to the combines.
+    explanation: |
+      1. Compare the plan with the result: sandwiches for two hundred, but eighty-three bidders and an "empty end of the pasture." Attendance is low.
+      2. Follow Lyman's glance to the cause. The sky is clear "for the first time in nine days," and combines are running all around.
+      3. The missing bidders are using the good weather to bring in their crops.
+  - id: drill-reading-inference-2-02
+    conceptId: inference
+    difficulty: 2
+    stem: 'It can most reasonably be inferred that Mrs. Tidwell''s son:'
+    choices:
+      - text: pressed his mother to hold the sale.
+        rationale: He came "to help." Nothing shows whose idea the sale was.
+      - text: expects the goods to bring high prices.
+        rationale: The tags quoted in the passage give descriptions, not prices or hopes.
+      - text: is reluctant to see the household broken up.
+        rationale: This supplies a natural feeling for which the passage gives no evidence.
+      - text: knows little about the work of the farm.
+        correct: true
+        rationale: He labels a fence stretcher and a hay knife with phrases such as "metal tool."
+    explanation: |
+      1. Collect everything that the passage says about the son. It is all in paragraph 2: he flew in, and he wrote the tags.
+      2. The tags read "metal tool" and "part of something," and his mother has to supply the real names.
+      3. Someone who cannot name the tools does not know the work. Guesses about his motives or feelings go beyond the evidence.
+  - id: drill-reading-inference-2-03
+    conceptId: inference
+    difficulty: 3
+    stem: 'The passage suggests that the possession Mrs. Tidwell finds hardest to give up is one that she associates with:'
+    choices:
+      - text: her independence.
+        correct: true
+        rationale: She looks away only from the scale, from the place "where she had run her own business and kept her own accounts."
+      - text: her marriage.
+        rationale: She watches both the bedroom set and the wedding china go without any sign of distress.
+      - text: her love of music.
+        rationale: She speaks up about the piano, but only to recall dusting it. It was a chore to her.
+      - text: her parents' way of life.
+        rationale: She knows the old tools by name, but nothing connects them, or anything else, with her parents.
+    explanation: |
+      1. Paragraph 3 sets up a pattern: she *watched* the bedroom set go, and she *watched* the china and the piano go.
+      2. Find the break in the pattern. When the scale comes up, she studies a button. It is the one thing that she cannot bear to watch.
+      3. The sentence tells you what the scale stands for by repeating a phrase: "her own business" and "her own accounts."
+  - id: drill-reading-inference-2-04
+    conceptId: inference
+    difficulty: 3
+    stem: 'It can reasonably be inferred that the narrator has learned from earlier sales that Gaskill:'
+    choices:
+      - text: acts uninterested when he means to buy.
+        correct: true
+        rationale: As soon as Gaskill turns his back, the narrator starts writing him down as the buyer.
+      - text: drives up prices on goods he does not want.
+        rationale: The narrator expects Gaskill to win the lot, and the clerk records only the buyer's number.
+      - text: stops bidding once he meets any competition.
+        rationale: He keeps bidding against a rival here, and the narrator assumes from the start that he will win.
+      - text: chats with neighbors to learn what is valuable.
+        rationale: He does chat, but the passage gives no purpose for it. What the narrator recognizes is his back.
+    explanation: |
+      1. Note the contrast in paragraph 4. While Gaskill faced the wagon, he "bought nothing." Now he has turned away.
+      2. The narrator has "seen that back" before and starts writing his number. Paragraph 1 says that the clerk records the *buyer's* number.
+      3. So the narrator reads a turned back as a sign that Gaskill intends to buy. His indifference is an act.
+  - id: drill-reading-inference-2-05
+    conceptId: inference
+    difficulty: 3
+    anchorId: nickel
+    stem: 'In context, the highlighted sentence and the one after it most strongly suggest that the narrator:'
+    choices:
+      - text: is shaken to have made a first mistake.
+        rationale: There is no mistake. The supposed error is exactly the price of the scale.
+      - text: is too afraid of Lyman to dispute an unfair charge.
+        rationale: Nothing in eleven years of clerking suggests fear. The narrator knows that there was no number ninety and sees what the money is for.
+      - text: suspects that a buyer has left without paying.
+        rationale: Only eighty-three numbers were given out, so the narrator knows that this buyer does not exist.
+      - text: is willing to take blame to support a pretense.
+        correct: true
+        rationale: The narrator knows that the total is right but apologizes so that Lyman can pay for the scale without admitting it.
+    explanation: |
+      1. Connect the numbers. Only eighty-three bidders registered, so "number ninety" is Lyman's invention, and the narrator's look shows that the narrator knows it.
+      2. The "error" of a hundred and ten dollars equals the winning bid. Lyman is paying for the scale out of his commission.
+      3. The highlighted sentence tells you that the books are right. By apologizing anyway, the narrator joins in the cover story.
+  - id: drill-reading-inference-2-06
+    conceptId: inference
+    difficulty: 3
+    stem: 'Mrs. Tidwell''s words and manner in the last paragraph most strongly suggest that she:'
+    choices:
+      - text: believes her goods were sold too cheaply.
+        rationale: She says that the winning bidder "went too high," not that the price was too low.
+      - text: is having second thoughts about moving.
+        rationale: She mentions the two rooms as a settled fact and shows no wish to change her plans.
+      - text: knows more than she will say outright.
+        correct: true
+        rationale: Her long look and her message for "him" show that she knows Lyman was the bidder, though she never says so.
+      - text: is too proud to accept what she is offered.
+        rationale: Her remark about two rooms sounds like the start of a refusal, but she squares the bills and refuses nothing.
+    explanation: |
+      1. Notice her manner first. She looks at Lyman "for some time" before she speaks.
+      2. Then notice what is odd about her message. Advice on bidding is useless to a vanished stranger, and she assumes that Lyman can deliver it.
+      3. The advice is meant for Lyman. By saying "tell him," she lets him know that she has seen through the story while allowing him to keep it.
