@@ -1,0 +1,128 @@
+subject: reading
+passage:
+  id: drill-reading-claims-evidence-1
+  title: Play First
+  passageType: social-science
+  body: |
+    > *In this fictional letter to a school board, the writer and the data are invented.*
+
+    In all six of our elementary schools, children have traditionally eaten lunch and then gone out to recess. Last fall one school, Fairmount, reversed the order. I manage its cafeteria, and I am writing to ask that the board try the same schedule in two more schools next year before deciding the matter for the whole district.
+
+    Under the old schedule, lunch was the only thing standing between a child and the playground, and children disposed of it accordingly. For four weeks before the change and four weeks after, my staff weighed everything scraped into the bins. The daily average fell from ninety pounds to sixty. We served exactly the same menus in both periods, so no one can say that we simply switched to pizza.
+
+    There have been other gains. The nurse's log shows eleven midday stomachaches a week before the change and four after it. Our sales records show that we go through two more crates of milk a day. Garnet Oyelaran, who teaches third grade, timed her class and found that it settles down to afternoon work six minutes sooner. And I am convinced that the children are kinder to one another.
+
+    Some parents worry that children will come to the table with dirty hands. They were right to raise the point, and we have since put a washing station at the playground door. Others say that the youngest pupils cannot wait so long to eat. But kindergartners used to be served at 10:45, when many were not yet hungry; they now eat at 11:10, which is still earlier than most of them have lunch at home on a Saturday.
+
+    I will not pretend that the change was painless. It took the principal three tries to rebuild the timetable, and we have not yet found a good place for two hundred wet coats. I should also say that Fairmount is our only school whose playground adjoins its cafeteria. Elsewhere, children would have to cross the whole building, and minutes lost in the hallway might come out of their meal. That is why I do not ask you to convert every school at once.
+
+    But I have worked in school kitchens for nineteen years, and I have seen posters, prizes, and a visiting actor dressed as a carrot. None of them got as much food into children as letting them run around first. A lunch does no good in the bin, however carefully it was planned.
+questions:
+  - id: drill-reading-claims-evidence-1-01
+    conceptId: claims-evidence
+    difficulty: 1
+    stem: 'The writer''s central claim is that the board should:'
+    choices:
+      - text: adopt Fairmount's schedule throughout the district.
+        rationale: This goes too far. The writer says, "I do not ask you to convert every school at once."
+      - text: test Fairmount's schedule in additional schools.
+        correct: true
+        rationale: The writer asks the board to "try the same schedule in two more schools."
+      - text: let Fairmount keep its schedule for another year.
+        rationale: Nothing suggests that Fairmount's schedule is at risk. The request concerns other schools.
+      - text: let each principal decide whether to follow Fairmount.
+        rationale: A principal rebuilt the timetable, but the writer leaves the decision to the board.
+    explanation: |
+      1. In a persuasive letter, the central claim is the action that the writer requests. Look for wording such as "I am writing to ask."
+      2. Paragraph 1 asks the board to "try the same schedule in two more schools."
+      3. Match the size of the claim. The writer is enthusiastic, but paragraph 5 repeats that the request is only for a trial.
+  - id: drill-reading-claims-evidence-1-02
+    conceptId: claims-evidence
+    difficulty: 1
+    stem: 'The writer cites Garnet Oyelaran as a source of evidence that children now:'
+    choices:
+      - text: begin their lessons more promptly.
+        correct: true
+        rationale: She found that her class "settles down to afternoon work six minutes sooner."
+      - text: complain less often of feeling ill.
+        rationale: The evidence about stomachaches comes from the nurse's log.
+      - text: throw away less of their food.
+        rationale: The evidence about waste comes from the cafeteria staff, who weighed it.
+      - text: stay alert later into the afternoon.
+        rationale: She timed how soon her class starts working, not how long it stays attentive.
+    explanation: |
+      1. Scan for the name. It appears once, in paragraph 3, in a list in which each claim has its own source.
+      2. Read only her sentence. She "timed her class" and found that it gets down to work "six minutes sooner."
+      3. Evidence supports just what was measured. Her timing shows a quicker start and nothing more.
+  - id: drill-reading-claims-evidence-1-03
+    conceptId: claims-evidence
+    difficulty: 1
+    stem: 'The writer supports the claim about milk by referring to:'
+    choices:
+      - text: a count of unopened cartons.
+        rationale: No one counts cartons. The milk is measured in crates sold.
+      - text: the weight of the trash bins.
+        rationale: The weighing in paragraph 2 supports the claim about waste in general.
+      - text: the cafeteria's sales figures.
+        correct: true
+        rationale: The writer says, "Our sales records show" two more crates a day.
+      - text: a log kept by the school nurse.
+        rationale: The nurse's log, in the sentence before, is the evidence about stomachaches.
+    explanation: |
+      1. Find the claim. Paragraph 3 says that the school goes through "two more crates of milk a day."
+      2. Ask how the writer knows. The verb *show* usually links evidence to a claim, and its subject here is "our sales records."
+      3. The passage contains other evidence too, but each piece supports a different claim.
+  - id: drill-reading-claims-evidence-1-04
+    conceptId: claims-evidence
+    difficulty: 2
+    stem: 'The writer responds to the objection concerning the youngest pupils by:'
+    choices:
+      - text: granting it and describing a remedy now in place.
+        rationale: This is how the writer handles the other objection, about dirty hands.
+      - text: admitting that no solution has yet been found.
+        rationale: The unsolved problem is the wet coats in paragraph 5.
+      - text: reporting that those who raised it have changed their minds.
+        rationale: The passage never says what the parents think now.
+      - text: making a comparison to show that it is unfounded.
+        correct: true
+        rationale: The new lunchtime is "still earlier" than the time at which most of the children eat at home.
+    explanation: |
+      1. Paragraph 4 has two objections, and the writer treats them differently. Locate the second: the youngest "cannot wait so long to eat."
+      2. The reply begins with *But*, so the writer is disputing it instead of conceding.
+      3. Name the method. The writer compares 11:10 with the children's Saturday lunchtime to show that the wait is not long.
+  - id: drill-reading-claims-evidence-1-05
+    conceptId: claims-evidence
+    difficulty: 2
+    stem: 'In paragraph 2, the writer guards against the objection that the measured change was really caused by a difference in:'
+    choices:
+      - text: the number of children present.
+        rationale: Attendance could affect the totals, but the writer never addresses it.
+      - text: the length of the lunch period.
+        rationale: The four-week measuring periods were equal, but the paragraph says nothing about how long lunch lasts.
+      - text: the appeal of the dishes offered.
+        correct: true
+        rationale: The menus were the same, "so no one can say that we simply switched to pizza."
+      - text: the weather during the two periods.
+        rationale: The weather may have changed over eight weeks, but the writer does not mention it.
+    explanation: |
+      1. Look for the place where the writer imagines a critic. The words "so no one can say" mark it.
+      2. The imagined critic says that the cafeteria "switched to pizza," meaning that children wasted less because they liked the food better.
+      3. Identical menus rule that out. Other objections might be reasonable, but the question asks which one the writer actually answers.
+  - id: drill-reading-claims-evidence-1-06
+    conceptId: claims-evidence
+    difficulty: 2
+    stem: 'The writer acknowledges that the evidence has limits because Fairmount differs from other schools in:'
+    choices:
+      - text: the layout of its building.
+        correct: true
+        rationale: It is the only school "whose playground adjoins its cafeteria."
+      - text: the size of its enrollment.
+        rationale: Two hundred coats hint at Fairmount's size, but the writer never compares it with that of other schools.
+      - text: the dedication of its staff.
+        rationale: The staff worked hard, but the writer does not suggest that other staffs would do less.
+      - text: the ages of its pupils.
+        rationale: All six are elementary schools, and no difference in ages is mentioned.
+    explanation: |
+      1. Concessions are often flagged. Paragraph 5 has "I will not pretend" and "I should also say."
+      2. Only the second compares Fairmount with other schools: it is the only one "whose playground adjoins its cafeteria."
+      3. That is a matter of layout. It limits the evidence because children elsewhere might lose eating time in the hallway.
