@@ -8,13 +8,13 @@ passage:
 
     In all six of our elementary schools, children have traditionally eaten lunch and then gone out to recess. Last fall one school, Fairmount, reversed the order. I manage its cafeteria, and I am writing to ask that the board try the same schedule in two more schools next year before deciding the matter for the whole district.
 
-    Under the old schedule, lunch was the only thing standing between a child and the playground, and children disposed of it accordingly. For four weeks before the change and four weeks after, my staff weighed everything scraped into the bins. The daily average fell from ninety pounds to sixty. We served exactly the same menus in both periods, so no one can say that we simply switched to pizza.
+    Under the old schedule, lunch was the only thing standing between a child and the playground, and children disposed of it accordingly. For four weeks before the change and four weeks after, my staff weighed everything scraped into the bins. The daily average fell from ninety pounds to sixty. Attendance was the same in both periods, so no one can say that we simply had fewer trays to scrape.
 
     There have been other gains. The nurse's log shows eleven midday stomachaches a week before the change and four after it. Our sales records show that we go through two more crates of milk a day. Garnet Oyelaran, who teaches third grade, timed her class and found that it settles down to afternoon work six minutes sooner. And I am convinced that the children are kinder to one another.
 
     Some parents worry that children will come to the table with dirty hands. They were right to raise the point, and we have since put a washing station at the playground door. Others say that the youngest pupils cannot wait so long to eat. But kindergartners used to be served at 10:45, when many were not yet hungry; they now eat at 11:10, which is still earlier than most of them have lunch at home on a Saturday.
 
-    I will not pretend that the change was painless. It took the principal three tries to rebuild the timetable, and we have not yet found a good place for two hundred wet coats. I should also say that Fairmount is our only school whose playground adjoins its cafeteria. Elsewhere, children would have to cross the whole building, and minutes lost in the hallway might come out of their meal. That is why I do not ask you to convert every school at once.
+    I will not pretend that the change was painless. It took the principal three tries to rebuild the timetable, and we have not yet found a good place for two hundred wet coats. I should also say that Fairmount has the fewest pupils of any of our schools and needs only two lunch shifts. Elsewhere there are as many as five, and one class that came in late would hold up all the rest. That is why I do not ask you to convert every school at once.
 
     But I have worked in school kitchens for nineteen years, and I have seen posters, prizes, and a visiting actor dressed as a carrot. None of them got as much food into children as letting them run around first. A lunch does no good in the bin, however carefully it was planned.
 questions:
@@ -95,34 +95,34 @@ questions:
     difficulty: 2
     stem: 'In paragraph 2, the writer guards against the objection that the measured change was really caused by a difference in:'
     choices:
-      - text: the number of children present.
-        rationale: Attendance could affect the totals, but the writer never addresses it.
+      - text: the appeal of the dishes offered.
+        rationale: A change of menu could affect the totals, but the writer never addresses it.
       - text: the length of the lunch period.
         rationale: The four-week measuring periods were equal, but the paragraph says nothing about how long lunch lasts.
-      - text: the appeal of the dishes offered.
+      - text: the number of children eating.
         correct: true
-        rationale: The menus were the same, "so no one can say that we simply switched to pizza."
-      - text: the weather during the two periods.
-        rationale: The weather may have changed over eight weeks, but the writer does not mention it.
+        rationale: Attendance was the same, "so no one can say that we simply had fewer trays to scrape."
+      - text: the size of the portions served.
+        rationale: The writer mentions how many trays there were, not how much was put on each.
     explanation: |
       1. Look for the place where the writer imagines a critic. The words "so no one can say" mark it.
-      2. The imagined critic says that the cafeteria "switched to pizza," meaning that children wasted less because they liked the food better.
-      3. Identical menus rule that out. Other objections might be reasonable, but the question asks which one the writer actually answers.
+      2. The imagined critic says that there were "fewer trays," meaning that waste fell only because fewer children ate lunch.
+      3. Equal attendance rules that out. Other objections might be reasonable, but the question asks which one the writer actually answers.
   - id: drill-reading-claims-evidence-1-06
     conceptId: claims-evidence
     difficulty: 2
-    stem: 'The writer acknowledges that the evidence has limits because Fairmount differs from other schools in:'
+    stem: 'The writer acknowledges that Fairmount may be an unusual case because of:'
     choices:
-      - text: the layout of its building.
-        correct: true
-        rationale: It is the only school "whose playground adjoins its cafeteria."
       - text: the size of its enrollment.
-        rationale: Two hundred coats hint at Fairmount's size, but the writer never compares it with that of other schools.
+        correct: true
+        rationale: It "has the fewest pupils" and so needs only two lunch shifts.
+      - text: the layout of its building.
+        rationale: The playground door and the wet coats are mentioned, but the building is never compared with any other.
       - text: the dedication of its staff.
         rationale: The staff worked hard, but the writer does not suggest that other staffs would do less.
       - text: the ages of its pupils.
         rationale: All six are elementary schools, and no difference in ages is mentioned.
     explanation: |
       1. Concessions are often flagged. Paragraph 5 has "I will not pretend" and "I should also say."
-      2. Only the second compares Fairmount with other schools: it is the only one "whose playground adjoins its cafeteria."
-      3. That is a matter of layout. It limits the evidence because children elsewhere might lose eating time in the hallway.
+      2. Only the second compares Fairmount with other schools: it "has the fewest pupils."
+      3. That limits the evidence, because a schedule that works with two lunch shifts might break down with five.

@@ -10,9 +10,9 @@ passage:
 
     The lure camp likes to cite a meadow survey in which decorated webs held half again as many insects as plain ones. The survey was large, and its counts were careful. But the spiders had decided for themselves whether to decorate, and that is a serious flaw. In a later laboratory study, spiders given extra flies spun large zigzags, while those on short rations spun small ones or none. A spider in a rich corner of the meadow, then, would have both a full web and a fancy one, even if no insect ever gave the zigzag a glance.
 
-    A better test was run in an orchard. Researchers removed the spiders from eighty decorated webs, flipped a coin for each web, and cut the zigzag out of those that lost the toss. By evening, the stripped webs had been torn twice as often as the others. They had also caught slightly more insects.
+    A better test was run in an orchard. Researchers removed the spiders from eighty decorated webs, flipped a coin for each web, and cut the zigzag out of those that lost the toss, snipping an equal number of plain threads in the rest. By evening, the stripped webs had been torn by birds twice as often as the others. They had also caught slightly more insects.
 
-    I find this persuasive, with one reservation. No one stayed to watch. The researchers took any large hole to be the work of a bird, and a web that has had a piece cut from its middle may simply be more likely to give way in a breeze. It would have been easy to snip a few threads in the other webs as well, and I wish they had.
+    I find this persuasive, with one reservation. A garden spider is a large, boldly marked animal that ordinarily sits all day at the hub, and a bird that can see the owner may need no further notice. The experiment shows that a zigzag protects a vacant property. Whether it adds anything to an occupied one, we have yet to learn.
 
     Defenders of the lure have a different complaint. They point out that the zigzag reflects ultraviolet light, as many flowers do, and that many insects can see ultraviolet. Both statements are true. But many birds can see it too. A fact that both sides would have predicted cannot be claimed as the property of either.
 
@@ -27,7 +27,7 @@ questions:
         correct: true
         rationale: The author has noticed this "on my own morning walks."
       - text: Birds change course when they approach a decorated web.
-        rationale: No one in the passage reports seeing this. Even in the orchard, "no one stayed to watch."
+        rationale: The orchard results suggest this, but the author never reports seeing it happen.
       - text: A decoration makes a web easy to see from a distance.
         rationale: The zigzag is called "bold," but the author gives no account of spotting one from far off.
       - text: Plain webs are often found torn by the end of the day.
@@ -41,19 +41,19 @@ questions:
     difficulty: 2
     stem: 'The author''s reservation about the orchard study is that:'
     choices:
-      - text: too few webs were included to reveal a pattern.
-        rationale: The author reports the number, eighty, without objecting to it.
-      - text: the webs had no spiders in them during the test.
-        rationale: The spiders were removed, but the author does not treat that as a problem.
+      - text: the cause of the damage was never confirmed.
+        rationale: The author accepts without question that birds tore the webs.
+      - text: the procedure may have weakened one group of webs.
+        rationale: The researchers guarded against this by snipping threads in both groups, and the author does not raise it.
       - text: the two groups of webs hung in different surroundings.
         rationale: A coin toss assigned the webs to groups, and the author raises no concern about location.
-      - text: the procedure may have weakened one group of webs.
+      - text: the webs were less conspicuous than they normally are.
         correct: true
-        rationale: A web with a piece cut out "may simply be more likely to give way in a breeze."
+        rationale: The spiders had been removed, and a large, boldly marked spider might be warning enough without a zigzag.
     explanation: |
       1. The word *reservation* opens paragraph 4, so the answer is in that paragraph.
-      2. The researchers blamed birds for the holes. The author offers another cause: cutting out the zigzag may have made those webs easier for wind to tear.
-      3. The proposed fix confirms the concern. Snipping threads in the other webs would have weakened both groups equally.
+      2. Translate the metaphor. A "vacant property" is a web without its spider, and paragraph 3 says that the spiders were removed.
+      3. Ask why that matters. A "boldly marked" spider makes a web easier for birds to see, so the zigzag may have counted for more in the test than it does in nature.
   - id: drill-reading-claims-evidence-2-03
     conceptId: claims-evidence
     difficulty: 3

@@ -14,28 +14,28 @@ passage:
 
     Every lesson ended with parallel parking, always in Section 14, although the lane there was no different from any other. She would get out to inspect my distance from the grass. This took her about five seconds. Then she would walk a little way up the slope, take a pair of kitchen scissors from her purse, and trim around one of the stones, talking the whole time in the comfortable, complaining voice I used to hear through our wall at suppertime, back when there had been a lower voice to answer it.
 
-    The first time, I tapped the horn to ask whether I had passed. [I only did that once.](#once) Afterward I shut off the engine and studied the driver's manual, and if she came back saying that she hadn't meant to be so long, I said I had barely gotten through a page.
+    The first time, I tapped the horn to ask whether I had passed. [I only did that once.](#q5) Afterward I shut off the engine and studied the driver's manual, and if she came back saying that she hadn't meant to be so long, I said I had barely gotten through a page.
 
     I got my license on a Friday. That Sunday I slept late, for the first time in months, and when I raised the blind I saw the brown sedan in its driveway and Mrs. Pruszko on her porch, in her house slippers, not looking at our door. I found my shoes. I went over and told her that the examiner had been very concerned about my parallel parking. The score sheet, with its column of perfect marks, I left in my pocket.
 questions:
   - id: drill-reading-inference-1-01
     conceptId: inference
     difficulty: 1
-    stem: 'It can reasonably be inferred that the narrator''s mother stops teaching him because she:'
+    stem: 'Paragraph 1 suggests that the narrator''s mother goes next door because she:'
     choices:
-      - text: has too little free time.
-        rationale: This is a believable reason in real life, but the passage says nothing about her schedule.
-      - text: finds the lesson frightening.
+      - text: thinks that her neighbor is lonely.
+        rationale: The ending hints that Mrs. Pruszko is lonely, but nothing in paragraph 1 shows that the mother has this in mind.
+      - text: has just had a bad scare.
         correct: true
-        rationale: She has gripped the door handle so hard that she must unbend her fingers one at a time.
-      - text: regrets losing her temper.
+        rationale: She has gripped the door handle so hard that she must unbend her fingers one at a time, and she never gives another lesson.
+      - text: regrets having lost her temper.
         rationale: Closed eyes might suggest anger, but no quarrel is mentioned, and clutching a door handle shows fear.
-      - text: cannot spare the family car.
-        rationale: Later lessons use the neighbor's sedan, but nothing suggests that the car was the problem.
+      - text: needs to borrow a car.
+        rationale: Later lessons use the neighbor's sedan, but the mother has just given a lesson in a car.
     explanation: |
-      1. The mother appears only in paragraph 1, and her reason is not stated. Look at what she does.
+      1. The mother's reason is not stated, so look at what she does just before she goes.
       2. She sits with her eyes closed, "unbending her fingers from the door handle one at a time."
-      3. Take one small step from that evidence. A passenger who grips the handle so tightly has been scared.
+      3. Take one small step from that evidence. A passenger who grips the handle so tightly has been scared, and she wants someone else to do the teaching.
   - id: drill-reading-inference-1-02
     conceptId: inference
     difficulty: 1
@@ -75,55 +75,55 @@ questions:
   - id: drill-reading-inference-1-04
     conceptId: inference
     difficulty: 2
-    stem: 'It can reasonably be inferred that when the groundskeeper first comes out of his shed, he intends to:'
+    stem: 'It can reasonably be inferred that the groundskeeper:'
     choices:
-      - text: greet a visitor he has been expecting.
+      - text: has been told to expect Mrs. Pruszko on the first Sunday.
         rationale: He does not know who is in the car until he stoops, and then his manner changes.
-      - text: offer directions to a driver who seems lost.
-        rationale: If he meant to be helpful, recognizing the passenger would not make him drop his arm and begin making exceptions.
-      - text: open a part of the grounds that is chained off.
-        rationale: He unhooks the chain on later visits, as a result of seeing who the passenger is.
-      - text: object to something that is against the rules.
+      - text: was once a pupil of Mrs. Pruszko himself.
+        rationale: He clearly knows her, but nothing shows that she ever taught him. Her visits to Section 14 would be enough.
+      - text: tends one plot with special care for Mrs. Pruszko.
+        rationale: She trims around the stone herself. His favor is unhooking the chain.
+      - text: comes close to ordering Mrs. Pruszko's car to stop.
         correct: true
-        rationale: He comes out ready to shout and pointing at a sign, and he gives way only when he recognizes Mrs. Pruszko.
+        rationale: He comes out ready to shout and pointing at a sign, and he gives way only when he recognizes her.
     explanation: |
       1. Picture the start of paragraph 3: an arm up, a mouth "already open," a finger pointing at a sign. This is a man about to stop someone.
-      2. *Then* marks a reversal. He sees Mrs. Pruszko, lowers his arm, and becomes helpful.
-      3. The question asks about his intention before the reversal, which must have been to enforce whatever the sign says.
+      2. *Then* marks a reversal. He sees Mrs. Pruszko, lowers his arm, and takes off his cap.
+      3. Only one thing has changed: he now knows who the passenger is. Until then, he meant to put an end to the lesson.
   - id: drill-reading-inference-1-05
     conceptId: inference
     difficulty: 2
-    anchorId: once
-    stem: 'The highlighted sentence and the rest of its paragraph suggest that the narrator realized he had:'
+    anchorId: q5
+    stem: 'The highlighted sentence and the rest of its paragraph most strongly suggest that the narrator:'
     choices:
-      - text: intruded on something private.
+      - text: feels that he has behaved in an impolite way.
         correct: true
         rationale: He had honked while she was talking at a grave, and afterward he takes care never to hurry her.
-      - text: overestimated his own skill.
-        rationale: He asks whether he has passed, but no verdict on his parking follows. The manual is only a way to wait.
-      - text: put another person in danger.
-        rationale: The car is parked and she is up the slope, so the horn endangers no one.
-      - text: neglected an important part of his studies.
+      - text: has learned to judge his own progress.
+        rationale: He stops asking whether he has passed, but out of tact. Nothing shows that he now grades himself.
+      - text: is more anxious than he cares to admit.
+        rationale: He does hide something from her, but it is how long he has waited, not any worry of his own.
+      - text: has begun to take his lessons seriously.
         rationale: This takes the manual at face value. He reads it so that she will not feel she is keeping him waiting.
     explanation: |
       1. Work out what the horn interrupted. In paragraph 5, Mrs. Pruszko tends a stone and talks as she once did at supper, so she is visiting someone she lived with.
       2. See what the narrator does from then on. He shuts off the engine and pretends that hardly any time has passed.
-      3. His new tact shows what he understood: the moment was hers, and he had broken in on it.
+      3. His new tact shows what he understood: the moment was private, and it was rude to break in on it.
   - id: drill-reading-inference-1-06
     conceptId: inference
     difficulty: 2
-    stem: 'The narrator most likely leaves the score sheet in his pocket because it would:'
+    stem: 'In the last paragraph, the narrator most likely mentions the examiner in order to:'
     choices:
-      - text: show how narrowly he had passed.
+      - text: give Mrs. Pruszko credit for his success.
+        rationale: The perfect score would do that, and he keeps it hidden.
+      - text: admit that Mrs. Pruszko was right about a weakness.
         rationale: This believes what he says about the examiner. The sheet has a "column of perfect marks."
-      - text: reveal that he had ignored her advice.
-        rationale: Nothing suggests that he drove differently from the way she taught him.
-      - text: contradict what he has just said.
+      - text: get Mrs. Pruszko to make another trip with him.
         correct: true
-        rationale: He claims that his parking worried the examiner, but the sheet shows perfect marks.
-      - text: make him appear to be boasting.
-        rationale: Modesty might explain hiding the sheet, but it would not explain inventing a fault in the one skill they practice in Section 14.
+        rationale: He invents a fault in the one skill that they always practice in Section 14.
+      - text: tease Mrs. Pruszko about her strict standards.
+        rationale: A joke would end with his showing her the sheet. He wants her to believe him.
     explanation: |
       1. Put the last two sentences together. He says that the examiner was "very concerned" about his parallel parking, yet his marks are perfect. His report is untrue.
-      2. Ask why he picks that skill. Parallel parking is what takes them to Section 14, so he is giving her a reason to keep up the Sunday visits.
-      3. Showing the sheet would expose the excuse.
+      2. Ask why he picks that skill. Parallel parking is what takes them to the grave in Section 14.
+      3. He has just seen her in her slippers, expecting no more Sunday drives. The fib gives her a reason to continue them.

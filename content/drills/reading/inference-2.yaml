@@ -16,7 +16,7 @@ passage:
 
     I looked up at him. "Ninety, Renny," he said. "Nine, zero."
 
-    We settled up that evening at her kitchen table. Lyman's commission was ten percent, and I had known him to drive back twelve miles over an error of two dollars. He looked at my total, said that I had overpaid him by a hundred and ten, and pushed that much across to her side. [I had never been out a nickel in my life.](#nickel) I said I was sorry and would be more careful.
+    We settled up that evening at her kitchen table. Lyman's commission was ten percent, and I had known him to drive back twelve miles over an error of two dollars. He looked at my total, said that I had overpaid him by a hundred and ten, and pushed that much across to her side. [I had never been out a nickel in my life.](#q5) I said I was sorry and would be more careful.
 
     "That ninety never came for his scale," Lyman said, finding his hat. "It happens. You'd oblige me by keeping it until he does."
 
@@ -81,7 +81,7 @@ questions:
     difficulty: 3
     stem: 'It can reasonably be inferred that the narrator has learned from earlier sales that Gaskill:'
     choices:
-      - text: acts uninterested when he means to buy.
+      - text: acts uninterested in the goods that he means to buy.
         correct: true
         rationale: As soon as Gaskill turns his back, the narrator starts writing him down as the buyer.
       - text: drives up prices on goods he does not want.
@@ -97,37 +97,37 @@ questions:
   - id: drill-reading-inference-2-05
     conceptId: inference
     difficulty: 3
-    anchorId: nickel
+    anchorId: q5
     stem: 'In context, the highlighted sentence and the one after it most strongly suggest that the narrator:'
     choices:
-      - text: is shaken to have made a first mistake.
-        rationale: There is no mistake. The supposed error is exactly the price of the scale.
-      - text: is too afraid of Lyman to dispute an unfair charge.
-        rationale: Nothing in eleven years of clerking suggests fear. The narrator knows that there was no number ninety and sees what the money is for.
-      - text: suspects that a buyer has left without paying.
+      - text: has miscounted on purpose, out of sympathy.
+        rationale: The narrator's total is correct. The kindly deception is Lyman's idea.
+      - text: is stung by an accusation but too proud to show it.
+        rationale: The narrator knows that there was no number ninety and can see what the money is for, so there is no real accusation.
+      - text: is covering for a neighbor who is unable to pay.
         rationale: Only eighty-three numbers were given out, so the narrator knows that this buyer does not exist.
-      - text: is willing to take blame to support a pretense.
+      - text: has recognized a cue and has decided to follow it.
         correct: true
         rationale: The narrator knows that the total is right but apologizes so that Lyman can pay for the scale without admitting it.
     explanation: |
-      1. Connect the numbers. Only eighty-three bidders registered, so "number ninety" is Lyman's invention, and the narrator's look shows that the narrator knows it.
-      2. The "error" of a hundred and ten dollars equals the winning bid. Lyman is paying for the scale out of his commission.
-      3. The highlighted sentence tells you that the books are right. By apologizing anyway, the narrator joins in the cover story.
+      1. Connect the numbers. Only eighty-three bidders registered, so "number ninety" is Lyman's invention, as the clerk well knows.
+      2. The supposed error of a hundred and ten dollars equals the winning bid. Lyman is paying for the scale out of his commission.
+      3. The highlighted sentence tells you that the books are right. By apologizing anyway, the narrator takes the hint and joins in the cover story.
   - id: drill-reading-inference-2-06
     conceptId: inference
     difficulty: 3
     stem: 'Mrs. Tidwell''s words and manner in the last paragraph most strongly suggest that she:'
     choices:
-      - text: believes her goods were sold too cheaply.
-        rationale: She says that the winning bidder "went too high," not that the price was too low.
-      - text: is having second thoughts about moving.
-        rationale: She mentions the two rooms as a settled fact and shows no wish to change her plans.
-      - text: knows more than she will say outright.
+      - text: is moved by a stranger's generosity.
+        rationale: This takes "tell him" at face value. Her long look at Lyman shows that she does not believe in the stranger.
+      - text: had a private understanding with Gaskill.
+        rationale: She can guess where Gaskill would have quit because she is a shrewd trader, not because they had made a deal.
+      - text: is finding fault with Lyman's tactics.
         correct: true
-        rationale: Her long look and her message for "him" show that she knows Lyman was the bidder, though she never says so.
+        rationale: Her long look and her message for "him" show that she knows Lyman was the bidder and thinks that he bid too fast.
       - text: is too proud to accept what she is offered.
         rationale: Her remark about two rooms sounds like the start of a refusal, but she squares the bills and refuses nothing.
     explanation: |
       1. Notice her manner first. She looks at Lyman "for some time" before she speaks.
       2. Then notice what is odd about her message. Advice on bidding is useless to a vanished stranger, and she assumes that Lyman can deliver it.
-      3. The advice is meant for Lyman. By saying "tell him," she lets him know that she has seen through the story while allowing him to keep it.
+      3. The criticism is meant for Lyman. By saying "tell him," she lets him know that she has seen through the story while allowing him to keep it.

@@ -31,7 +31,7 @@ questions:
         rationale: Her friends get one short sentence. That is a detail, not the paragraph's point.
       - text: tiring, because the small chores never end.
         rationale: This misreads the chores. She invents them because she has too little to do.
-      - text: dull, because the hours pass so slowly.
+      - text: dull, because the hours seem to go by so slowly.
         correct: true
         rationale: The twice-sprayed shoes, the sorted pencils, and the crawling clock all show boredom.
     explanation: |
@@ -43,8 +43,8 @@ questions:
     difficulty: 1
     stem: 'The main idea of paragraph 3 is that the pinsetting machines:'
     choices:
-      - text: are wearing out after years of service.
-        rationale: The machines are the same age, but the paragraph never says that they are getting worse.
+      - text: give warning before they break down.
+        rationale: This misreads the groaning. The machine that groans is the one that never gives any trouble.
       - text: tend to fail when the alley is busiest.
         rationale: This stretches one example. Only number eight jams on league night.
       - text: differ from one another in their habits.

@@ -12,7 +12,7 @@ passage:
 
     The sociologist then had assistants leave two hundred bags, phones, and wallets on seats around the system. More than three-quarters reached the office. The riders she had interviewed, asked to predict that figure, had typically guessed one-quarter. Their belongings were very likely sitting on a shelf, kept from them by nothing but a low opinion of their neighbors.
 
-    Those who do come in must prove ownership, and the clerks have learned what to listen for. Anyone can guess that an umbrella is black or name a popular brand, and true owners are often wrong about the date and the route. But an owner knows that the zipper sticks, that one rib is bent, that the dog has been at the strap. A claimant who begins by apologizing for the state of a thing generally leaves with it.
+    Those who do come in must prove ownership, and the clerks have learned what to listen for. A cry of joy proves nothing, and descriptions are little better, since people who have carried a bag for years cannot say where it is scuffed. But every object is tagged with the place and time it was found, and an owner knows that it was Tuesday, that she was coming from the dentist, that she sat near the back. A claimant who can tell the story of her afternoon generally leaves with her umbrella.
 
     The transit agency has since replaced its posters, which used to give only the office's address and hours. The new ones say, "Somebody probably turned it in."
 questions:
@@ -23,9 +23,9 @@ questions:
     choices:
       - text: are more numerous than the staff can store.
         rationale: The total is large, but the head clerk makes room in advance. No shortage of space is described.
-      - text: reflect the wide variety of people who ride.
-        rationale: The examples are grouped by time of year, not by the kind of person who lost them.
-      - text: turn up in a pattern the staff can foresee.
+      - text: form a record of how the city's habits have changed.
+        rationale: The objects change with the seasons, but the same cycle repeats every year. No lasting change is described.
+      - text: seldom come as a surprise to the staff.
         correct: true
         rationale: Each season brings its own objects, so reliably that the head clerk prepares a week ahead.
       - text: are mostly things people are unused to carrying.
@@ -39,13 +39,13 @@ questions:
     difficulty: 2
     stem: 'The central idea of the passage is that lost property often goes unclaimed because its owners:'
     choices:
-      - text: underrate the honesty of other people.
+      - text: underrate the honesty of their fellow passengers.
         correct: true
         rationale: Riders assume that finders keep things, although more than three-quarters of the planted items were turned in.
       - text: find replacing it easier than fetching it.
         rationale: Paragraph 2 raises the idea that goods are too cheap to fetch and then rejects it. Many owners still mourned the loss.
-      - text: are mistaken about where they lost it.
-        rationale: Paragraph 4 says that owners often get the route wrong, but those are the owners who do come in.
+      - text: do not know that there is an office to ask.
+        rationale: The old posters already gave the address. Riders stayed away because they doubted that anything had been turned in.
       - text: discover that they do not really miss it.
         rationale: This reverses the interviews, in which many riders were "still mourning the loss."
     explanation: |
@@ -57,16 +57,16 @@ questions:
     difficulty: 2
     stem: 'The main point of paragraph 4 is that clerks recognize a true owner chiefly by the person''s:'
     choices:
-      - text: familiarity with the object's defects.
+      - text: memory of the trip on which the object was lost.
         correct: true
-        rationale: The sticking zipper, the bent rib, and the chewed strap are flaws that only an owner would know.
-      - text: account of the trip on which it was lost.
-        rationale: The paragraph says that true owners "are often wrong about the date and the route."
+        rationale: The day, the errand, and the seat can be checked against the tag on the object.
+      - text: familiarity with the object's small defects.
+        rationale: The paragraph says that even longtime owners "cannot say where it is scuffed."
       - text: reaction on first seeing the object again.
-        rationale: The clerks listen to a description. No reaction to seeing the object is mentioned.
-      - text: courtesy in answering their questions.
-        rationale: This misreads the apology, which matters because it shows knowledge of the object's condition.
+        rationale: The paragraph dismisses this sign. "A cry of joy proves nothing."
+      - text: story of how the object came to matter.
+        rationale: The story that counts is about an afternoon of travel, not about what the object means to its owner.
     explanation: |
-      1. The paragraph first lists what does not prove ownership: color, brand, date, and route.
-      2. After *But* it lists what does: a zipper that sticks, a bent rib, a chewed strap. Name the category. These are all defects.
-      3. The last sentence makes the same point, because apologizing for "the state of a thing" shows that you know its flaws.
+      1. The paragraph first lists what does not prove ownership: a joyful reaction and a description.
+      2. After *But* it lists what does: the day, the errand, the seat. Name the category. These are all facts about a trip.
+      3. The last sentence sums up the point. The person who can "tell the story of her afternoon" gets the object.

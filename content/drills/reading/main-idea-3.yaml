@@ -19,11 +19,11 @@ questions:
     choices:
       - text: a way of discarding damaged tissue.
         rationale: The damaged branch in the paragraph is the one that fails to shed its leaves.
-      - text: a heavy drain on a tree's nutrients.
-        rationale: This reverses a detail. The tree takes nutrients back before it lets a leaf go.
+      - text: a defense against the hazards of winter.
+        rationale: This may be true of trees, but the paragraph explains how leaves are shed and never discusses the dangers of winter.
       - text: an event whose timing varies by species.
         rationale: Paragraph 1 discusses only the maple. A second species does not appear until paragraph 2.
-      - text: a task that a tree itself carries out.
+      - text: a task that takes work on the part of a tree.
         correct: true
         rationale: The tree withdraws, seals, and releases, and a dead branch that cannot do so keeps its leaves.
     explanation: |

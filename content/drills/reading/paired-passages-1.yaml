@@ -32,7 +32,7 @@ questions:
     choices:
       - text: The beams under the floor
         rationale: The steel beams appear only in Passage A.
-      - text: The man on the roof
+      - text: The man who rode on the roof
         correct: true
         rationale: He lifts the wires in Passage A, and Wilda questions him in Passage B.
       - text: The crack over the stairs
@@ -64,21 +64,21 @@ questions:
   - id: drill-reading-paired-passages-1-03
     conceptId: paired-passages
     difficulty: 1
-    stem: Which choice best describes how the two narrators experienced the day?
+    stem: 'Wilda describes the procession mostly through what she saw. By contrast, Anselmo describes it mostly through what he:'
     choices:
-      - text: For Wilda it was a loss; for Anselmo it was a fresh start.
-        rationale: Moving can feel like a loss, but Wilda has "never since had so good a day."
-      - text: For Wilda it was an adventure; for Anselmo it was a humiliation.
-        rationale: This accepts Wilda's guess about her brother. His own account shows no embarrassment.
-      - text: For Wilda it was a marvel; for Anselmo it was a responsibility.
+      - text: was told about it afterward.
+        rationale: He hears Wilda's story every Thanksgiving, but his description comes from the day itself.
+      - text: felt from inside the house.
+        rationale: He does not climb into the house until the trip is over.
+      - text: heard while it was moving along.
         correct: true
-        rationale: She remembers a wonderful parade, while he remembers the money at stake and the job he was given.
-      - text: For Wilda it was a worry; for Anselmo it was a holiday.
-        rationale: This reverses the two. He did the worrying, and she had the fun.
+        rationale: With his eyes on the road, he "could hear" the timbers, the neighbors, and his sister.
+      - text: had imagined the night before.
+        rationale: The night before, Papa explained the costs and the job. Anselmo reports no imaginings.
     explanation: |
-      1. Sum up each passage from its own first sentence. Wilda has "never since had so good a day." Anselmo chiefly remembers "the arithmetic."
-      2. Check the details. She watches the spectacle, while he clears stones and inspects for damage.
-      3. Both halves of the answer must be right, and each narrator is the best authority on his or her own feelings.
+      1. Find the part of Passage B that covers the same event. It is paragraph 5, which begins, "So I saw very little of the famous procession."
+      2. Note what he offers instead: "Behind me I could hear" groaning timbers, laughing neighbors, and Wilda's question.
+      3. Two narrators can report one event differently because of where they were. She watched from behind, and he listened from in front.
   - id: drill-reading-paired-passages-1-04
     conceptId: paired-passages
     difficulty: 2
@@ -102,7 +102,7 @@ questions:
     difficulty: 2
     stem: Which of Wilda's beliefs does Passage B show to be mistaken?
     choices:
-      - text: That the mover made good on his boast
+      - text: That the mover did what he had said he would
         correct: true
         rationale: The glass had rolled under the stove, and Anselmo refilled it before she came in.
       - text: That the move was finished in a single day
@@ -120,9 +120,9 @@ questions:
     difficulty: 2
     stem: 'The endings of the two passages are similar in that each one:'
     choices:
-      - text: describes the way the house looks today.
-        rationale: Passage B mentions a crack that is still there, but neither ending describes the house.
-      - text: shows the day still mattering years later.
+      - text: hints at something left unsaid in the family.
+        rationale: This fits only Passage B. Wilda has no secret and does not suspect that her brother has one.
+      - text: moves forward to the narrator's later life.
         correct: true
         rationale: Wilda still draws comfort from the glass, and Anselmo still slips away when she tells the story.
       - text: admits that the narrator's memory may be faulty.

@@ -119,16 +119,16 @@ questions:
     difficulty: 3
     stem: Which discovery, if made, would most strengthen Passage A's position against an argument in Passage B?
     choices:
-      - text: Thrale's estate was larger than had been believed.
-        rationale: This would correct a remark in Passage B, but greater wealth would make Thrale look more bent on profit, not less.
-      - text: Thrale resold customers' butter for double what he allowed them.
-        rationale: This would support Passage B's suggestion that he used his power to set the value of butter.
-      - text: Thrale's losses on unpaid accounts used up his added markup.
+      - text: Thrale sued far fewer customers than other storekeepers did.
+        rationale: Passage B already grants that he "seldom sued." Its argument concerns whom he sued.
+      - text: Thrale often urged struggling families not to hurry their payments.
+        rationale: This sounds kindly, but it is just what Passage B would predict of a man who was not "eager to be paid off."
+      - text: Thrale ended up earning no more on a credit sale than on a cash sale.
         correct: true
         rationale: The higher credit price would then have merely covered his costs, as one would expect of a man not seeking profit.
-      - text: Thrale's ledger lists more purchases than were first counted.
-        rationale: Neither author's interpretation depends on the total number of purchases.
+      - text: Thrale stated in a letter that he had never charged interest.
+        rationale: Passage B agrees that he charged none "under that name." The statement leaves his higher prices unexplained.
     explanation: |
       1. State the disagreement. Passage A says that Thrale was not "bent on profit." Passage B replies that he profited from credit through a markup of forty-five percent instead of twenty.
       2. A helpful discovery must give that markup an innocent explanation.
-      3. If bad debts consumed all of the extra charge, then Thrale gained nothing by offering credit, and the picture of a patient neighbor survives.
+      3. Passage B admits that some debts were never collected. If such losses consumed all of the extra charge, then Thrale gained nothing by offering credit, and the picture of a patient neighbor survives.

@@ -12,7 +12,7 @@ passage:
 
     In the sixth inning you will race a child around the bases, and you will lose. People will ask whether this gets you down, and you should know that my record is zero and one hundred ninety-four. But anybody can lose by a mile. To lose by half a step, to a four-year-old who has stopped at second base to look at a bug, takes timing that I have never seen our shortstop equal. Not one of those children ever suspected a thing. I'd like you to keep that streak going.
 
-    You may have heard that wearing the suit sets a shy person free, and that you will discover your true self in there. A reporter once tried for half an hour to get me to say so. It is a nice idea, and maybe it happens to the Hornet over in the next county. I went in shy and I came out shy and damp.
+    You may have heard that wearing the suit sets a shy person free, and that you will discover your true self in there. A reporter once tried for half an hour to get me to say so, and I told her that I mostly felt damp. Between you and me, she had it exactly. I knew by the end of my first week, when I caught myself dancing on the dugout roof. I just didn't see why it should be in the newspaper, where my relatives could read it.
 
     As for the players, they will mostly ignore you. They are all hoping to be somewhere else by August, and that's their business; I never learned half their names, and I don't expect they learned mine. The person to know is Lorna at the snow cone stand. She controls the ice.
 
@@ -42,7 +42,7 @@ questions:
     stem: 'The tone of paragraph 2 is best described as:'
     choices:
       - text: weary and complaining.
-        rationale: The suit sounds uncomfortable, but the narrator never says how it felt to wear it.
+        rationale: The suit sounds uncomfortable, but this paragraph never says how it felt to wear it.
       - text: brisk and practical.
         correct: true
         rationale: The paragraph is a quick series of facts and instructions.
@@ -77,11 +77,11 @@ questions:
     difficulty: 2
     stem: 'The narrator looks back on the sixth-inning races mainly with:'
     choices:
-      - text: pride in having done something difficult.
+      - text: pride in an athletic accomplishment.
         correct: true
         rationale: The narrator boasts that losing convincingly takes better timing than the shortstop has.
-      - text: embarrassment at having looked foolish.
-        rationale: Other people assume that losing is discouraging. The narrator rejects that view at *But*.
+      - text: good-humored acceptance of an indignity.
+        rationale: Other people assume that losing is an indignity. The narrator rejects that view at *But* and treats it as a feat.
       - text: guilt at having misled small children.
         rationale: The children were fooled, but the narrator counts that as a "streak" worth continuing.
       - text: gratitude for having been cheered by a crowd.
@@ -114,16 +114,16 @@ questions:
     difficulty: 2
     stem: 'The narrator regards the reporter''s idea as:'
     choices:
-      - text: accurate but too personal to discuss.
-        rationale: The narrator would not repeat the idea because it was untrue, not because it was private.
-      - text: doubtful at first but convincing in the end.
-        rationale: This is how such stories usually go, but after three summers the narrator still "came out shy."
-      - text: well meant but insulting to performers.
-        rationale: The narrator calls it "a nice idea" and takes no offense.
       - text: appealing but untrue to experience.
+        rationale: This takes the reply about feeling damp as sincere. The narrator goes on to admit that "she had it exactly."
+      - text: doubtful at first but convincing in the end.
+        rationale: The narrator needed no convincing, having known it "by the end of my first week."
+      - text: well meant but somewhat exaggerated.
+        rationale: The word *exactly* shows that the narrator finds no exaggeration in it.
+      - text: accurate but not suitable for publication.
         correct: true
-        rationale: It is "a nice idea," but the narrator was just as shy after wearing the suit as before.
+        rationale: The narrator agrees with the idea but did not want it "in the newspaper."
     explanation: |
       1. Identify the idea in paragraph 5: wearing the suit "sets a shy person free."
-      2. The narrator's judgment has two parts. "It is a nice idea" grants its appeal, and "I went in shy and I came out shy" denies that it happened.
-      3. When the choices have two parts, find evidence for each part before you choose.
+      2. Separate what the narrator told the reporter from what the narrator believes. "Between you and me" introduces the real opinion: "she had it exactly."
+      3. The last sentence explains the dodge. The truth was too personal for the newspaper. When the choices have two parts, find evidence for each.

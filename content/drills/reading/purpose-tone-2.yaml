@@ -27,7 +27,7 @@ questions:
         rationale: His career was not ruined. He went on to design eleven schools.
       - text: belated appreciation of his talent.
         rationale: The author still finds the terminal ugly and calls none of the schools distinguished.
-      - text: respect for his conduct.
+      - text: respect for the way that he behaved.
         correct: true
         rationale: The author calls Ferreby's refusal to make excuses "the best-made thing in the whole affair."
       - text: impatience with his excuses.
@@ -98,13 +98,13 @@ questions:
     choices:
       - text: make amends to a person whom he once treated harshly.
         rationale: Ferreby gets one respectful paragraph, but the column begins and ends with a different matter.
-      - text: object to a plan that his words have been used to promote.
+      - text: argue against a project that officials have proposed.
         correct: true
         rationale: A council member quoted him in favor of demolition, and he writes to oppose the replacement.
       - text: win permanent protection for a building that is out of favor.
         rationale: That is the young defenders' goal. The author would "swing the first hammer" if something better were built.
-      - text: examine how the passing of time alters standards of taste.
-        rationale: Younger people admire the building, but that is a side point, and his own taste has not changed.
+      - text: withdraw a judgment that others have continued to quote.
+        rationale: He objects to the use made of his phrase, but he stands by the judgment and repeats the phrase in his last sentence.
     explanation: |
       1. Find what prompted the column. In paragraph 1, a council member quotes the author's old phrase "in support of tearing the building down."
       2. Find what the author asks for at the end: no demolition without "a better warm room," and "some other author to quote."

@@ -6,13 +6,13 @@ passage:
   body: |
     To see how a small decision can settle a large question, imagine two towns, Aldery and Brinsop, standing seven miles apart on the same river. In 1820 there is little to choose between them. Aldery has a few hundred more people and the better road. Brinsop has five inns to Aldery's three. Each has a stone bridge, each charges a penny for a stall, and each holds its market on Saturday.
 
-    In 1824 Brinsop moves its market to Thursday. Later generations will say that the council shrewdly meant to get ahead of its rival, or that the minister had complained of finding the square full of cabbage leaves on Sunday mornings. The council's minutes tell a duller story. The county had only one inspector of weights, a new rule required him to attend every market, and he could not be in two places at once.
+    In 1824 Brinsop moves its market to Thursday. Later generations will say that the council shrewdly meant to get ahead of its rival, or that the county's only inspector of weights could not attend two markets at once. The council's minutes tell a humbler story. The minister had written three times to say that he was tired of wading to church through cabbage leaves on Sunday mornings, and the council was tired of hearing from him.
 
     Farmers, who dislike changing their habits, take years to respond, and the cattle dealers wait to see what the farmers will do. But the cloth sellers notice within a month that they can now work both markets, and they naturally unroll their best goods at the one that comes first in the week. By Saturday the stock has been picked over. Shoppers begin to say that Aldery gets the leftovers. In the second summer, the potters follow the shoppers.
 
     One thing leads to another. The bank that opens in Brinsop in 1835 is often taken for the start of the town's rise, but the bankers have been attracted by the wool warehouse, built four years earlier. The warehouse, in turn, would have gone elsewhere if the mail coach had not already added a stop. By 1838 there is enough happening to fill a newspaper, and one is founded.
 
-    Aldery does not give up quietly. Its council debates lowering the stall fee, changing its own market day, and putting a roof over the square. In the end it votes for the one measure that costs nothing, a rule that no trader may sell in both towns in the same week. The council expects the traders to abandon Brinsop. Instead they simply set up their Saturday stalls in a field just beyond the town line, where Aldery can collect nothing from them at all.
+    Aldery does not give up quietly. Its council debates lowering the stall fee, changing its own market day, and putting a roof over the square. In the end it votes for the one measure that costs nothing, a rule that no trader may sell in both towns in the same week. The council expects the traders to abandon Brinsop. Instead they keep their Thursday stalls and send their apprentices to Aldery, where the service is soon as second-rate as the stock.
 
     When the railway's surveyors come through the valley in 1850, they report that Aldery offers flatter ground and cheaper land. The directors thank them and put the station at Brinsop, which by then has twice the freight. A century later, visitors to the busy city and the sleepy village will look for some natural advantage to explain the difference. They will probably find one, too.
 questions:
@@ -39,19 +39,19 @@ questions:
     difficulty: 1
     stem: 'The passage indicates that Brinsop makes its change in 1824 because of:'
     choices:
-      - text: a complaint from a minister.
+      - text: a conflict in an inspector's schedule.
         rationale: This is a story told by later generations, which the council's minutes do not support.
       - text: a plan to outdo a neighbor.
         rationale: Getting ahead of Aldery is the result of the change. Only later is it mistaken for the purpose.
-      - text: a rule about an inspector.
+      - text: a complaint about litter in a public place.
         correct: true
-        rationale: The one inspector had to attend every market and could not attend two on the same day.
-      - text: a new mail coach schedule.
+        rationale: The minister objected to the cabbage leaves left by the Saturday market.
+      - text: a change in the mail coach's route.
         rationale: The coach stop is one of the later effects of the change, not its cause.
     explanation: |
       1. Paragraph 2 gives three possible causes, so check where each one comes from.
       2. Two are only what "later generations will say." The third comes from the council's own minutes, and the author accepts it.
-      3. The minutes say that a new rule required the inspector of weights at every market, and he "could not be in two places at once."
+      3. The minutes say that the minister kept writing about "cabbage leaves on Sunday mornings." That is a complaint about litter.
   - id: drill-reading-sequence-cause-1-03
     conceptId: sequence-cause
     difficulty: 1
@@ -96,16 +96,16 @@ questions:
       - text: stop traveling to Brinsop for a time.
         rationale: The council expects traders to abandon Brinsop, but *Instead* shows that they do not.
       - text: come to Aldery on a different day.
-        rationale: Changing the day is debated but not adopted. The traders still come on Saturday.
-      - text: bring Aldery only their leftover goods.
-        rationale: The leftovers are an earlier effect of Brinsop's change, not an effect of Aldery's rule.
-      - text: do business just outside Aldery.
+        rationale: Changing the day is debated but not adopted.
+      - text: withdraw their goods from Aldery.
+        rationale: The traders themselves stay away, but their goods are still sold there by apprentices.
+      - text: leave their Aldery stalls to beginners.
         correct: true
-        rationale: They set up their stalls "in a field just beyond the town line."
+        rationale: They work in Brinsop themselves and "send their apprentices to Aldery."
     explanation: |
       1. In paragraph 5, separate what the council debates from what it adopts. It adopts only the rule against selling in both towns.
       2. Then separate the intended effect from the actual one. *Expects* introduces the intention, and *Instead* introduces the result.
-      3. The result is that the traders move to a field "just beyond the town line."
+      3. The result is that the traders "send their apprentices," who are still learning the trade, to Aldery.
   - id: drill-reading-sequence-cause-1-06
     conceptId: sequence-cause
     difficulty: 2

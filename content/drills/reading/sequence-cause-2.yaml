@@ -8,7 +8,7 @@ passage:
 
     On coasts with dry summers, many streams spend part of the year cut off from the sea. Waves are always pushing sand into a stream's mouth, and once the current is too weak to push it back out, a bar forms and a lagoon rises behind it. For one year, researchers followed two such lagoons, at Tessel Creek and Marl Creek.
 
-    Tessel drains the larger valley and carries more water in every month, so the team expected it to stay open longer. Yet Tessel closed on June 20, three weeks ahead of its neighbor. Both beaches are made of the same coarse sand, and the tides are identical. But Tessel's beach faces south, into the summer swell, while Marl's faces northwest.
+    Tessel drains the larger valley and carries more water in every month, so the team expected it to stay open longer. Yet Tessel closed on June 20, three weeks ahead of its neighbor. Both beaches face south, into the summer swell, and the tides are identical. But Tessel's mouth lies beside a crumbling sandstone bluff, while Marl's lies between headlands of hard rock that give the waves little to work with.
 
     Each bar trapped a layer of seawater, which, being dense, settled beneath the fresh water and began to lose its oxygen. At Marl the salty layer was gone by September. The team first credited wind, until the instruments showed that the layers had never mixed; the salt water had seeped out through the base of the bar. Tessel's bar leaked just as freely, but its salt water lay in a pit left by gravel mining, too low to drain, and there it stayed.
 
@@ -23,19 +23,19 @@ questions:
     difficulty: 2
     stem: 'The passage attributes the difference in the two creeks'' closing dates to a difference in the:'
     choices:
-      - text: coarseness of the sand on their beaches.
-        rationale: Both beaches have "the same coarse sand," so sand cannot explain a difference.
+      - text: direction in which their beaches face.
+        rationale: Both beaches "face south," so direction cannot explain a difference.
       - text: volume of water that they carry.
         rationale: The creeks do differ in flow, but that difference should have made Tessel close later, not earlier.
       - text: strength of the tides at their mouths.
         rationale: Paragraph 2 says that "the tides are identical."
-      - text: direction in which their beaches face.
+      - text: kind of rock found along their shores.
         correct: true
-        rationale: Tessel's beach faces into the summer swell, and waves are what build a bar.
+        rationale: Crumbling sandstone supplies the waves with sand at Tessel, while Marl's hard rock supplies little.
     explanation: |
-      1. Paragraph 2 compares four features. Cross out the two that are the same at both creeks: sand and tides.
+      1. Paragraph 2 compares four features. Cross out the two that are the same at both creeks: direction and tides.
       2. Of the two differences, flow points the wrong way. *Yet* tells you that Tessel closed first in spite of its greater flow.
-      3. That leaves direction. Tessel faces "into the summer swell," and paragraph 1 explains that waves push sand into a stream's mouth.
+      3. That leaves the rock. Tessel lies beside "a crumbling sandstone bluff," and paragraph 1 explains that waves build a bar out of sand.
   - id: drill-reading-sequence-cause-2-02
     conceptId: sequence-cause
     difficulty: 2
@@ -81,7 +81,7 @@ questions:
         rationale: Wind was the team's first idea, and the instruments ruled it out.
       - text: how easily water passed through their bars.
         rationale: Marl's salt water did leave through the bar, but "Tessel's bar leaked just as freely."
-      - text: how their beds were shaped.
+      - text: how the ground at the bottom of each was shaped.
         correct: true
         rationale: Tessel's bed had a mining pit that held the salt water too low for it to drain.
       - text: how often waves washed into them.
@@ -113,15 +113,15 @@ questions:
     difficulty: 3
     stem: 'The passage traces the condition of Tessel''s bottom water in January back through a chain of events that includes:'
     choices:
-      - text: the return of the pondweed.
-        rationale: The weed's decay lowered the oxygen in August, but the passage never says that the weed grew back.
-      - text: a concern about a road.
+      - text: an effort to free the trout.
+        rationale: The trench did send trout to sea, but that was a side effect. The county dug it for another reason.
+      - text: a concern about a nearby road.
         correct: true
         rationale: Worry about the road led to the trench, the trench to the rush, and the rush to a channel that let the tides flush the pit.
       - text: the storm waves of November.
         rationale: Those waves opened Marl. Tessel's bar held until December.
-      - text: a drop in the number of fish.
-        rationale: The loss of trout and the fresh bottom water were two effects of the same rush. Neither caused the other.
+      - text: a complaint from local residents.
+        rationale: Residents blamed a heat wave for the events of August, but they are not linked to the opening of the bar.
     explanation: |
       1. Start from the result in the last sentence and keep asking why. The bottom water had oxygen because tides flushed the pit.
       2. Tides reached the pit because the rush of water cut a deep channel, and the rush came from opening a very full lagoon.

@@ -69,7 +69,7 @@ questions:
       - text: high on the stem.
         rationale: This seizes on *reach* and misses "without stooping." High galls were the ones that students favored.
     explanation: |
-      1. "Chose galls freely" paraphrases "Left to themselves" in paragraph 3.
+      1. The words *chose galls freely* paraphrase "Left to themselves" in paragraph 3.
       2. That sentence rules out two preferences, for big galls and for pecked ones, before it gives the real one: galls that students "could reach without stooping."
       3. The question asks which galls were left out, so turn the detail around. Students who will not stoop miss the galls low on the stem.
   - id: drill-reading-stated-details-2-04

@@ -8,11 +8,11 @@ passage:
 
     Every Friday, in the laundry of a downtown hotel, twelve workers each hand Mrs. Quiambao fifty dollars. She counts the bills on top of a dryer, puts all six hundred dollars into an envelope, and gives the envelope to one of the twelve. Next Friday it will be someone else's turn. After twelve weeks, everyone will have paid in exactly what she has taken out, and the circle will begin again.
 
-    Economists call this a rotating savings and credit association. [In Mexico it is a *tanda*, in much of West Africa a *susu*, in the Philippines a *paluwagan*.](#names) The laundry's workers come from all three places, and for the first month they could not agree on which word to use. They settled on "the envelope."
+    Economists call this a rotating savings and credit association. [In Mexico it is a *tanda*, in much of West Africa a *susu*, in the Philippines a *paluwagan*.](#q2) The laundry's workers come from all three places, and for the first month they could not agree on which word to use. They settled on "the envelope."
 
-    On paper, the arrangement makes little sense. The member who collects first gets a loan without interest, but the member who collects last has merely waited twelve weeks for her own money, and has run the risk that someone will quit in the meantime. [There is a bank directly across the street.](#bank) Its accounts are free, and most of the twelve already have one. Whatever keeps the circle going, it is not a lack of alternatives.
+    On paper, the arrangement makes little sense. The member who collects first gets a loan without interest, but the member who collects last has merely waited twelve weeks for her own money, and has run the risk that someone will quit in the meantime. [There is a bank directly across the street.](#q4) Its accounts are free, and most of the twelve already have one. Whatever keeps the circle going, it is not a lack of alternatives.
 
-    The members themselves see no mystery. A bank, they point out, does not notice if you skip a week. Eleven coworkers do. And money in a bank can be asked for, by a cousin or a landlord or one's own weaker self, while money promised to the circle is out of reach. ["I can't say no to my brother,"](#brother) one presser explains, "but I can tell him it's in the envelope."
+    The members themselves see no mystery. A bank, they point out, does not notice if you skip a week. Eleven coworkers do. And money in a bank can be asked for, by a cousin or a landlord or one's own weaker self, while money promised to the circle is out of reach. ["I can't say no to my brother,"](#q3) one presser explains, "but I can tell him it's in the envelope."
 
     Lately, several companies have built phone apps that organize such circles among strangers. The apps send reminders, keep perfect records, and guarantee the payout if a member disappears. Mrs. Quiambao's daughter uses one and has bought a car with it. Circles like hers can be far larger than any laundry could support, and some report payments to credit bureaus, which helps members qualify for ordinary loans. The old idea appears to have plenty of life ahead of it.
 
@@ -39,14 +39,14 @@ questions:
   - id: drill-reading-structure-function-1-02
     conceptId: structure-function
     difficulty: 1
-    anchorId: names
+    anchorId: q2
     stem: 'Within paragraph 2, the highlighted list of terms mainly serves to:'
     choices:
       - text: trace the route by which a practice spread.
         rationale: Three places are named, but the author never says that the practice traveled from one to another.
       - text: distinguish among three forms of a practice.
         rationale: The terms are three names for the same thing. No differences are described.
-      - text: set up an account of a small disagreement.
+      - text: set up an account of a disagreement within a group.
         correct: true
         rationale: The next sentence says that the workers could not agree on which of these words to use.
       - text: define words used in the rest of the passage.
@@ -58,36 +58,36 @@ questions:
   - id: drill-reading-structure-function-1-03
     conceptId: structure-function
     difficulty: 1
-    anchorId: brother
-    stem: 'The quotation in paragraph 4 is included mainly to:'
+    anchorId: q3
+    stem: 'The quotation in paragraph 4 is included mainly to illustrate the point that the arrangement:'
     choices:
-      - text: raise a doubt about the statement before it.
-        rationale: The presser agrees with the statement before hers. Her *but* contrasts two things that she can say to her brother.
-      - text: give an instance of the statement before it.
+      - text: makes members ashamed to miss a payment.
+        rationale: The paragraph makes this point earlier, but the quotation says nothing about missing a week.
+      - text: puts money where it cannot be touched.
         correct: true
-        rationale: Her brother is one example of a person who might ask for money that the circle keeps out of reach.
-      - text: introduce the subject of the next paragraph.
-        rationale: The next paragraph is about phone apps, which the quotation does not mention.
-      - text: reveal a cost that the members had overlooked.
-        rationale: Being unable to get at the money could be a cost, but the presser describes it as a benefit.
+        rationale: Her brother is one example of a person who might ask for money that the circle keeps "out of reach."
+      - text: helps members provide for their relatives.
+        rationale: This stops at "I can't say no to my brother." The rest of the quotation shows her turning him down.
+      - text: makes coworkers feel like a family.
+        rationale: The brother is an actual relative who is outside the circle, not a coworker.
     explanation: |
-      1. Read the sentence before the quotation. It makes a general claim: relatives and others can ask for money in a bank, but the circle's money is "out of reach."
-      2. The quotation shows one member using the circle in just that way with her brother.
-      3. A specific case that follows a general claim serves as an example of it.
+      1. A quotation usually illustrates the claim just before it, so read that sentence.
+      2. It says that relatives and others can ask for money in a bank, but the circle's money is "out of reach."
+      3. Check the match. The presser uses the envelope in just that way when her brother asks for money.
   - id: drill-reading-structure-function-1-04
     conceptId: structure-function
     difficulty: 2
-    anchorId: bank
+    anchorId: q4
     stem: 'The author includes the highlighted sentence in paragraph 3 primarily to:'
     choices:
-      - text: rule out one possible explanation.
+      - text: establish that the workers have a choice.
         correct: true
         rationale: A nearby bank shows that the workers do not use the circle for "lack of alternatives."
-      - text: point to a contrast between rich and poor.
-        rationale: The bank is not presented as a place for the rich. Most of the workers have accounts there.
-      - text: recommend a safer course of action.
-        rationale: The paragraph mentions a risk, but the author is setting out a puzzle, not advising the workers.
-      - text: identify a threat to a tradition.
+      - text: suggest that the workers have been overlooked.
+        rationale: The bank has not shut them out. Its accounts are free, and most of the workers have one.
+      - text: emphasize how much the workers trust one another.
+        rationale: The sentence before mentions a risk, but the paragraph draws no conclusion about trust.
+      - text: anticipate a threat to the workers' custom.
         rationale: The circle keeps going in spite of the bank, and nothing suggests that it is in danger.
     explanation: |
       1. A plain fact often gets its purpose from the conclusion that it leads to. Read to the end of the paragraph.
@@ -116,11 +116,11 @@ questions:
     difficulty: 2
     stem: Which choice best describes the shift from paragraph 3 to paragraph 4?
     choices:
-      - text: From a practice's early history to its present form
-        rationale: Both paragraphs are about the present. The passage gives no history.
+      - text: From a practice's main risk to a case in which it was overcome
+        rationale: Paragraph 3 mentions the risk that someone will quit, but paragraph 4 tells of no one who quit. It explains why members join.
       - text: From a single group's experience to a worldwide pattern
         rationale: Both paragraphs stay with the twelve workers. Other countries appear only in paragraph 2.
-      - text: From a practice's seeming flaws to its attractions
+      - text: From a practice's disadvantages to the benefits it offers
         correct: true
         rationale: Paragraph 3 says why the circle "makes little sense" on paper, and paragraph 4 says why members value it.
       - text: From a group's official rules to the ways they are bent

@@ -8,11 +8,11 @@ passage:
 
     The jury has sent word that it has a verdict, and Hollis Nakagawa has already drawn most of it. The paneling is done, and the flag, and the judge. The lawyers are in their places. In the middle of the sheet, above a carefully rendered necktie, is a bare oval the size of an egg.
 
-    Nakagawa has spent thirty-four years sketching trials in courtrooms where cameras are not allowed. [He carries sixty pastels, a pair of opera glasses, and a cushion.](#equipment) Younger artists, he says, ask him about the first two. But a trial is mostly waiting, and the people who have lasted in his profession are not the most gifted ones; they are the ones who were still in their seats at ten past four, when something finally happened.
+    Nakagawa has spent thirty-four years sketching trials in courtrooms where cameras are not allowed. [He carries sixty pastels, a pair of opera glasses, and a cushion.](#q3) Younger artists, he says, ask him about the first two. But a trial is mostly waiting, and the people who have lasted in his profession are not the most gifted ones; they are the ones who were still in their seats at ten past four, when something finally happened.
 
-    [It is often said that a drawing can capture a truth that a photograph misses.](#saying) Nakagawa has heard this at every gallery opening he has ever attended, usually from someone who means it kindly, and it makes him wince. He moves the witness closer to the judge so that both will fit. He combines a gesture from the morning with a glare from the afternoon. These are not higher truths, in his view, but the compromises of a man with one sheet of paper, and he would give them all up for a faster hand.
+    [It is often said that a drawing can capture a truth that a photograph misses.](#q4) Nakagawa has heard this at every gallery opening he has ever attended, usually from someone who means it kindly, and it makes him wince. He moves the witness closer to the judge so that both will fit. He combines a gesture from the morning with a glare from the afternoon. These are not higher truths, in his view, but the compromises of a man with one sheet of paper, and he would give them all up for a faster hand.
 
-    Early in his career he drew an accountant, charged with fraud, whom he had privately decided was guilty. Nothing in the picture was false. The man did have narrow eyes; he did glance sideways. The sketch ran on the evening news for a week, and then the real embezzler confessed. The accountant never complained. [He wrote, in fact, to ask whether he could buy it.](#letter) Nakagawa, who could have borne an angry letter, was unable to answer this one, and he keeps it in the lid of his pastel box.
+    Early in his career he drew an accountant, charged with fraud, whom he had privately decided was guilty. Nothing in the picture was false. The man did have narrow eyes; he did glance sideways. The sketch ran on the evening news for a week, and then the real embezzler confessed. The accountant never complained. [He wrote, in fact, to ask whether he could buy it.](#q5) Nakagawa, who could have borne an angry letter, was unable to answer this one, and he keeps it in the lid of his pastel box.
 
     Since then he has worn earplugs during testimony. He reads nothing about a case until it is over, and he asks the reporters to tap his shoulder when someone important stands up. Colleagues consider this eccentric, and one or two consider it irresponsible: how can he know what matters in a scene he cannot hear? He admits that he has missed things. He once spent a famous cross-examination drawing the stenographer.
 
@@ -47,7 +47,7 @@ questions:
         rationale: The sentence supports the colleagues' objection instead of answering it.
       - text: an indication of how tedious most of his working days are.
         rationale: Tedium is the subject of paragraph 2. This cross-examination was "famous," not dull.
-      - text: a piece of evidence that his critics have a point.
+      - text: a piece of evidence that Nakagawa's critics have a fair point.
         correct: true
         rationale: Colleagues doubt that he can tell what matters, and here he drew the wrong person at a key moment.
     explanation: |
@@ -57,7 +57,7 @@ questions:
   - id: drill-reading-structure-function-2-03
     conceptId: structure-function
     difficulty: 3
-    anchorId: equipment
+    anchorId: q3
     stem: 'The author includes the highlighted list in paragraph 2 primarily to:'
     choices:
       - text: suggest how little Nakagawa's trade has changed over time.
@@ -76,16 +76,16 @@ questions:
   - id: drill-reading-structure-function-2-04
     conceptId: structure-function
     difficulty: 3
-    anchorId: saying
+    anchorId: q4
     stem: 'The two examples of Nakagawa''s technique in paragraph 3 relate to the highlighted sentence by:'
     choices:
       - text: demonstrating the skill that has earned the praise it reports.
         rationale: The examples might look like artistry, but the praise makes Nakagawa "wince."
-      - text: presenting as mere necessities what it treats as merits.
+      - text: giving practical reasons to doubt the view it reports.
         correct: true
         rationale: What admirers call a special truth, he calls "the compromises of a man with one sheet of paper."
-      - text: showing that it held true in the past but no longer does.
-        rationale: Both examples are in the present tense, and no change over time is described.
+      - text: showing how small inaccuracies can serve the goal it names.
+        rationale: This is how an admirer would read the examples. The paragraph says that they are "not higher truths."
       - text: marking rare exceptions to the general rule that it states.
         rationale: The examples are his regular practice, and he rejects the saying itself instead of limiting it.
     explanation: |
@@ -95,7 +95,7 @@ questions:
   - id: drill-reading-structure-function-2-05
     conceptId: structure-function
     difficulty: 3
-    anchorId: letter
+    anchorId: q5
     stem: 'In the context of paragraph 4, the highlighted detail mainly serves to:'
     choices:
       - text: lighten a serious episode with a comic outcome.
@@ -104,7 +104,7 @@ questions:
         rationale: The man's wish to own the sketch does not clear it. Nakagawa changed his whole method because of that picture.
       - text: mark the point at which Nakagawa's work gained notice.
         rationale: The sketch had already been on the news for a week, and the paragraph is not about his reputation.
-      - text: account for the lasting sting of an episode.
+      - text: account for the lasting sting of an episode for Nakagawa.
         correct: true
         rationale: He "could have borne an angry letter," but the man's courtesy left him unable to reply, and he still keeps the letter.
     explanation: |
@@ -118,9 +118,9 @@ questions:
     choices:
       - text: show how expertly Nakagawa has learned to read emotion.
         rationale: The remark says that the expression could mean opposite things, and he has to ask what happened.
-      - text: suggest that long experience has dulled Nakagawa's sympathy.
-        rationale: The remark is a generalization, but it concerns what a face reveals, not how much he cares.
-      - text: establish that Nakagawa is recording what he cannot interpret.
+      - text: suggest that Nakagawa notices what a camera would miss.
+        rationale: This is the saying that he rejects in paragraph 3. A slack face would be just as plain in a photograph.
+      - text: indicate that Nakagawa is still missing a piece of information.
         correct: true
         rationale: The look fits "very good news" and "very bad" alike, so he draws it without knowing the verdict.
       - text: link the person Nakagawa is drawing to one he drew years before.

@@ -4,22 +4,22 @@ passage:
   title: Under the Shed Roof
   passageType: natural-science
   body: |
-    Look along the wall of an old shed, where the eaves keep the ground dry, and you may find a row of neat, cone-shaped dents in the dust. Each is a trap, and at the bottom of each, buried up to its jaws, lies the larva of an insect called an antlion. A single shower can ruin its work, so the antlion usually digs where there is some [cover](#cover), such as a rock ledge, a porch, or the trunk of a leaning tree.
+    Look along the wall of an old shed, where the eaves keep the ground dry, and you may find a row of neat, cone-shaped dents in the dust. Each is a trap, and at the bottom of each, buried up to its jaws, lies the larva of an insect called an antlion. A single shower can ruin its work, so the antlion usually digs where there is some [cover](#q1), such as a rock ledge, a porch, or the trunk of a leaning tree.
 
-    The larva is plump, bristly, and no bigger than a fingernail, and it walks backward. To build, it plows a circle in the sand with its hind end, then a smaller circle inside that one, spiraling inward and downward. As it goes, it loads sand onto its flat head and flicks it over the rim. When it [meets](#meets) a pebble too heavy to throw, it may push the thing up the slope and out of the way.
+    The larva is plump, bristly, and no bigger than a fingernail, and it walks backward. To build, it plows a circle in the sand with its hind end, then a smaller circle inside that one, spiraling inward and downward. As it goes, it loads its flat head with sand and gives a flick so hard that the sand [clears](#q2) the rim and lands outside. When it meets a pebble too heavy to throw, it may push the thing up the slope and out of the way.
 
-    The finished walls are about as steep as loose sand can be. They will [stand](#stand) for days if nothing touches them, but the footstep of an ant is enough to start a slide. The harder the ant scrambles, the faster the ground runs out from under it. If it seems about to [gain](#gain) the rim anyway, the antlion hurls sand from below, and the little avalanche brings the climber back down.
+    The finished walls are about as steep as loose sand can be. They will [stand](#q3) for days if nothing touches them, but the footstep of an ant is enough to start a slide. The harder the ant scrambles, the faster the ground runs out from under it. If it seems about to [gain](#q4) the rim anyway, the antlion hurls sand from below, and the little avalanche brings the climber back down.
 
-    The hunter does all this with hardly any help from its eyes. It depends on vibrations that travel through the sand, and it is a [close](#close) reader of them. Little escapes it. From the faint tremor of six feet several centimeters away, it can tell in which direction to aim.
+    The hunter does all this with hardly any help from its eyes. It depends on vibrations that travel through the sand, and it is a [close](#q5) reader of them. Little escapes it. From the faint tremor of six feet several centimeters away, it can tell in which direction to aim.
 
-    Trapping may look like an easy living, but it has a drawback: the trapper must take what comes, and often nothing does. An antlion can go for weeks without a meal. It could move and dig again, and eventually it will, but digging burns far more energy than lying still, and the new site may be no better. For an animal on so narrow a budget, waiting frequently [answers](#answers) better than wandering. Depending on its luck, a larva may take a year or two, or even longer, to finish growing.
+    Trapping may look like an easy living, but it has a drawback: the trapper must take what comes, and often nothing does. An antlion can go for weeks without a meal. It could move and dig again, and eventually it will, but digging burns far more energy than lying still, and the new site may be no better. For an animal on so narrow a budget, waiting frequently [answers](#q6) better than wandering. Depending on its luck, a larva may take a year or two, or even longer, to finish growing.
 
     At last it spins a round cocoon of silk and sand. What climbs out some weeks later is a slender, gauzy-winged creature that looks a little like a damselfly and flutters weakly around porch lights. It will live for perhaps a month. Few people who see it there would connect it with the dents in the dust below.
 questions:
   - id: drill-reading-words-in-context-1-01
     conceptId: words-in-context
     difficulty: 1
-    anchorId: cover
+    anchorId: q1
     stem: 'As it is used in paragraph 1, the word *cover* most nearly means:'
     choices:
       - text: disguise.
@@ -38,26 +38,26 @@ questions:
   - id: drill-reading-words-in-context-1-02
     conceptId: words-in-context
     difficulty: 1
-    anchorId: meets
-    stem: 'As it is used in paragraph 2, the word *meets* most nearly means:'
+    anchorId: q2
+    stem: 'As it is used in paragraph 2, the word *clears* most nearly means:'
     choices:
-      - text: joins with.
-        rationale: One river meets another in this sense, but the larva gets rid of the pebble.
-      - text: lives up to.
-        rationale: This is the sense in *meets a standard*. A pebble is not a standard.
-      - text: waits for.
-        rationale: You can meet a train by waiting for it, but the larva is moving and the pebble is not.
-      - text: runs into.
+      - text: tidies up.
+        rationale: This is the sense in *clears the table*. Flying sand does not make the rim neater.
+      - text: empties out.
+        rationale: The larva is emptying the pit, but the subject of this verb is the sand, and its object is the rim.
+      - text: breaks through.
+        rationale: The sand is thrown through the air. If it broke through the rim, it would spoil the trap.
+      - text: passes over.
         correct: true
-        rationale: The larva is plowing through the sand and comes upon a pebble in its path.
+        rationale: The sand is flicked into the air, goes above the rim, and "lands outside."
     explanation: |
-      1. Picture the action. The larva is plowing along in a spiral, and a pebble is in the way.
-      2. Put each choice into the sentence: "When it ___ a pebble too heavy to throw."
-      3. Only *runs into* describes coming upon an obstacle. The other phrases can replace *meets* in other sentences, but not in this one.
+      1. Find the subject and the object. It is the *sand* that clears the *rim*.
+      2. Picture the action. The sand starts inside the pit, gets a hard flick, and "lands outside."
+      3. Put each choice into the sentence. Only *passes over* gets the sand from inside to outside, as when a jumper clears a bar.
   - id: drill-reading-words-in-context-1-03
     conceptId: words-in-context
     difficulty: 1
-    anchorId: stand
+    anchorId: q3
     stem: 'As it is used in paragraph 3, the word *stand* most nearly means:'
     choices:
       - text: tolerate.
@@ -76,7 +76,7 @@ questions:
   - id: drill-reading-words-in-context-1-04
     conceptId: words-in-context
     difficulty: 2
-    anchorId: gain
+    anchorId: q4
     stem: 'As it is used in paragraph 3, the word *gain* most nearly means:'
     choices:
       - text: build up.
@@ -95,7 +95,7 @@ questions:
   - id: drill-reading-words-in-context-1-05
     conceptId: words-in-context
     difficulty: 2
-    anchorId: close
+    anchorId: q5
     stem: 'As it is used in paragraph 4, the word *close* most nearly means:'
     choices:
       - text: attentive.
@@ -114,7 +114,7 @@ questions:
   - id: drill-reading-words-in-context-1-06
     conceptId: words-in-context
     difficulty: 2
-    anchorId: answers
+    anchorId: q6
     stem: 'As it is used in paragraph 5, the word *answers* most nearly means:'
     choices:
       - text: reacts.

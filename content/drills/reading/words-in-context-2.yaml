@@ -4,22 +4,22 @@ passage:
   title: Up from the Basement
   passageType: humanities
   body: |
-    In the late nineteenth century, an American city that wanted a museum did not need to wait for masterpieces. It could order them from a catalog. European workshops took molds from famous statues and shipped plaster copies by the crate, so that for the price of one doubtful marble a town might [command](#command) the whole history of sculpture, from Egypt to the Renaissance, and consult any chapter of it on a Saturday afternoon.
+    In the late nineteenth century, an American city that wanted a museum did not need to wait for masterpieces. It could order them from a catalog. European workshops took molds from famous statues and shipped plaster copies by the crate, so that for the price of one doubtful marble a town might [command](#q1) the whole history of sculpture, from Egypt to the Renaissance, and consult any chapter of it on a Saturday afternoon.
 
-    Nobody was deceived, and nobody was embarrassed. The value of a statue was thought to lie in its form, and the form was all there. Because every museum ordered from much the same list, the casts also gave the public a [common](#common) stock of images. A lecturer could mention the *Discus Thrower* in Pittsburgh or in Boston and be sure that the same figure crouched in every mind.
+    Nobody was deceived, and nobody was embarrassed. The value of a statue was thought to lie in its form, and the form was all there. Because every museum ordered from much the same list, the casts also gave the public a [common](#q2) stock of images. A lecturer could mention the *Discus Thrower* in Pittsburgh or in Boston and be sure that the same figure crouched in every mind.
 
-    Then great fortunes began bringing originals across the Atlantic, and curators discovered that they had always found plaster a little dead. It lacked the glow of marble; it had never felt the master's hand. Some of these objections were sincere. Others were plainly [interested](#interested), coming as they did from dealers with marbles to sell and donors with galleries to fill. By the middle of the twentieth century most of the casts had been lent to schools, sent to basements, or broken up. Museums that had once boasted of them now treated them as [poor relations](#relations): the connection could not be denied, but it was not brought up in front of company.
+    Then great fortunes began bringing originals across the Atlantic, and curators discovered that they had always found plaster a little dead. It lacked the glow of marble; it had never felt the master's hand. Some of these objections were sincere. Others were plainly [interested](#q3), coming as they did from dealers with marbles to sell and donors with galleries to fill. By the middle of the twentieth century most of the casts had been lent to schools, sent to basements, or broken up. Museums that had once boasted of them now treated them as [poor relations](#q4): the connection could not be denied, but it was not brought up in front of company.
 
-    The basement, however, is a safe place to spend a century. While the copies sat in the dark, many of the originals stood outdoors in the smoke of industrial cities. On some monuments, faces that were crisp when the molds were taken have since blurred like soap. The cast, having no ideas of its own, has gone on repeating what it was told in 1870, and scholars who wish to count the straps on a sandal are now grateful for so [simple](#simple) a witness. A cleverer copyist would have improved something.
+    The basement, however, is a safe place to spend a century. While the copies sat in the dark, many of the originals stood outdoors in the smoke of industrial cities. On some monuments, faces that were crisp when the molds were taken have since blurred like soap. The cast, having no ideas of its own, has gone on repeating what it was told in 1870, and scholars who wish to count the straps on a sandal are now grateful for so [simple](#q5) a witness. A cleverer copyist would have improved something.
 
-    A few museums have accordingly dusted off their collections, and I recently spent a day in one. I had expected to feel the chill that the curators complained of. But originals are so precious that each is given its own wall and its own hush, whereas casts can be crowded together like commuters, a Greek athlete at the elbow of a Gothic saint. The arrangement is wonderfully [free](#free) with comparisons; it hands you three or four every time you turn your head.
+    A few museums have accordingly dusted off their collections, and I recently spent a day in one. I had expected to feel the chill that the curators complained of. But originals are so precious that each is given its own wall and its own hush, whereas casts can be crowded together like commuters, a Greek athlete at the elbow of a Gothic saint. The arrangement is wonderfully [free](#q6) with comparisons; it hands you three or four every time you turn your head.
 
     I do not say that plaster is as good as marble. But the case against it was always pressed further than the evidence would go, and I left thinking that a city could do worse than send for the catalog.
 questions:
   - id: drill-reading-words-in-context-2-01
     conceptId: words-in-context
     difficulty: 2
-    anchorId: command
+    anchorId: q1
     stem: 'As it is used in paragraph 1, the word *command* most nearly means:'
     choices:
       - text: have the use of.
@@ -38,7 +38,7 @@ questions:
   - id: drill-reading-words-in-context-2-02
     conceptId: words-in-context
     difficulty: 2
-    anchorId: common
+    anchorId: q2
     stem: 'As it is used in paragraph 2, the word *common* most nearly means:'
     choices:
       - text: unrefined.
@@ -57,7 +57,7 @@ questions:
   - id: drill-reading-words-in-context-2-03
     conceptId: words-in-context
     difficulty: 3
-    anchorId: interested
+    anchorId: q3
     stem: 'As it is used in paragraph 3, the word *interested* most nearly means:'
     choices:
       - text: self-serving.
@@ -76,7 +76,7 @@ questions:
   - id: drill-reading-words-in-context-2-04
     conceptId: words-in-context
     difficulty: 3
-    anchorId: relations
+    anchorId: q4
     stem: 'As it is used in paragraph 3, the phrase *poor relations* most nearly refers to things that are:'
     choices:
       - text: weak likenesses.
@@ -95,7 +95,7 @@ questions:
   - id: drill-reading-words-in-context-2-05
     conceptId: words-in-context
     difficulty: 3
-    anchorId: simple
+    anchorId: q5
     stem: 'As it is used in paragraph 4, the word *simple* most nearly means:'
     choices:
       - text: undecorated.
@@ -114,7 +114,7 @@ questions:
   - id: drill-reading-words-in-context-2-06
     conceptId: words-in-context
     difficulty: 3
-    anchorId: free
+    anchorId: q6
     stem: 'As it is used in paragraph 5, the word *free* most nearly means:'
     choices:
       - text: inexact.
