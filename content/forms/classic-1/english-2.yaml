@@ -8,7 +8,7 @@ passage:
 
     The solution lay underfoot. Just beneath the sod is a layer of [limestone, it formed](#q19) at the bottom of a sea that covered Kansas in the age of the dinosaurs. The layer is remarkably [monotonous,](#q20) measuring eight to twelve inches thick for mile after mile. Better still, the stone is soft enough to be worked with hand tools when it is first uncovered. Only after it has been exposed to the air for some time [and has hardened.](#q21) [B]
 
-    To make posts, workers cleared away the soil and drilled a row of holes across the slab. Into each hole went two curved strips of iron—quarry workers called them [feathers, and](#q22) a wedge. The wedges were tapped one after another until the rock split along a [surprising straight](#q23) line. A finished post [could weigh four hundred pounds and had to be hauled to the fence line by horses.](#q24)
+    To make posts, workers cleared away the soil and drilled a row of holes across the slab. Into each hole went two curved strips of iron—quarry workers called them [feathers, and](#q22) a wedge. The wedges were tapped one after another until the rock split along a [relative straight](#q23) line. A finished post [could weigh four hundred pounds and had to be hauled to the fence line by horses.](#q24)
 
     The labor paid off. The life span of a stone post, which could neither rot nor burn in a prairie fire, was far longer than [a wooden one.](#q25) [C] By the 1920s, [therefore,](#q26) inexpensive factory-made posts were easy to obtain, and the quarrying [gradually dwindled little by little.](#q27) [D]
 
@@ -154,18 +154,18 @@ questions:
     stem: Which choice makes the sentence most grammatically acceptable?
     choices:
       - text: NO CHANGE
-        rationale: The adjective *surprising* cannot modify another adjective, *straight*.
-      - text: surprising straightness
+        rationale: The adjective *relative* cannot modify another adjective, *straight*.
+      - text: relative straightness
         rationale: The noun *straightness* cannot describe *line*.
-      - text: surprisingly straightest
+      - text: relatively straightest
         rationale: The superlative needs *the* and a group of lines to compare.
-      - text: surprisingly straight
+      - text: relatively straight
         correct: true
-        rationale: The adverb *surprisingly* modifies the adjective *straight*, which describes *line*.
+        rationale: The adverb *relatively* modifies the adjective *straight*, which describes *line*.
     explanation: |
-      1. Work backward from the noun. The word that describes *line* must be an adjective, and nothing is being compared, so it is *straight*.
+      1. Work backward from the noun. The word that describes *line* must be an adjective, and no group of lines is being ranked, so it is *straight*.
       2. The word before it tells how straight the line was.
-      3. A word that modifies an adjective must be an adverb, so it takes *-ly*: *a surprisingly straight line*.
+      3. A word that modifies an adjective must be an adverb, so it takes *-ly*: *a relatively straight line*.
   - id: classic-1-english-24
     conceptId: stated-goal
     difficulty: 1

@@ -37,37 +37,37 @@ questions:
     difficulty: 2
     stem: 'The passage is told from the point of view of a narrator who:'
     choices:
-      - text: has described the same events differently on other occasions.
+      - text: has related these events to other people before.
         correct: true
-        rationale: In paragraph 7, the narrator admits to having sometimes told the story with a nobler motive.
-      - text: came to understand the events fully only many years later.
-        rationale: The narrator is looking back but knew the cause of the extra weight from the first night.
-      - text: suspects that time has blurred the most important of the events.
-        rationale: The narrator recalls exact nights and weights. The earlier versions were altered by choice and not by poor memory.
-      - text: has pieced the events together partly from a relative's account.
-        rationale: Ysidro is a relative, but the narrator saw him climb into the truck and reports no account from him.
+        rationale: In paragraph 7, the narrator mentions having "sometimes told this story" and knows how it goes over.
+      - text: learned the cause of these events only long afterward.
+        rationale: The narrator is looking back but knew the cause of the extra weight as soon as it appeared.
+      - text: admits to inventing details that time has erased.
+        rationale: The narrator admits to having claimed a nobler motive, but never to having forgotten anything.
+      - text: remembers these events differently than a relative does.
+        rationale: Paragraph 7 contrasts two versions of the story, but both are the narrator's. Ysidro gives none.
     explanation: |
       1. For point of view, look for a moment when the narrator steps outside the story to comment on telling it.
       2. Paragraph 7 begins, "I have sometimes told this story as though I kept quiet to protect him."
-      3. "The truth is" then introduces a different version, so this telling departs from earlier ones.
+      3. The next sentence, "It goes over well that way," confirms that other people have heard the story, though in a more flattering form.
   - id: classic-1-reading-02
     conceptId: stated-details
     difficulty: 1
-    stem: 'The passage indicates that Ysidro uses his breaks to:'
+    stem: 'According to the passage, Noreen chose her window because it:'
     choices:
-      - text: warm up beside a heater.
-        rationale: The nights are cold, but the passage never gives warmth as his reason.
-      - text: keep a tired driver awake.
-        rationale: He rides with Mr. Halbakken late at night, but the person he goes to talk to works at a bakery.
-      - text: pick up food from a bakery.
-        rationale: The bakery is where the person he loves works. He goes only as far as the field.
-      - text: make a telephone call.
+      - text: let her test her memory.
+        rationale: She does recite the trucks' empty weights there, but that is not the reason given for her choice.
+      - text: gave her a view of the pile.
+        rationale: Paragraph 6 says that it is the narrator's window that looks toward the pile.
+      - text: spared her from making small talk.
+        rationale: She says little at first, but the passage never connects her silence with the window.
+      - text: kept her out of the wind.
         correct: true
-        rationale: He rides to the one place where a phone can find a signal and talks for ten minutes.
+        rationale: She took the outbound window "because it faced away from the wind."
     explanation: |
-      1. Scan for the name *Ysidro*, which first appears in paragraph 6.
-      2. The paragraph says that the Halbakken field is on a rise "where a phone could find a signal" and that Ysidro "rode out, talked for ten minutes, and rode back."
-      3. Together these details show that he goes there to make a call.
+      1. Scan for *window*. The two windows of the scale house are introduced in paragraph 2.
+      2. The word *because* marks the reason: "Noreen took the outbound window because it faced away from the wind."
+      3. The rest of the paragraph tells what she does at that window, which is not the same as why she chose it.
   - id: classic-1-reading-03
     conceptId: inference
     difficulty: 3
@@ -95,8 +95,8 @@ questions:
       - text: resentment at having been treated as slow to learn.
         correct: true
         rationale: Having been shown twice how to tear a ticket, the narrator enjoys knowing something that Noreen does not.
-      - text: reluctance to spoil a coworker's evident enjoyment.
-        rationale: Noreen does enjoy the search, but the only pleasure the narrator mentions here is the narrator's own.
+      - text: reluctance to embarrass a coworker who is rarely wrong.
+        rationale: Noreen is rarely wrong, but the narrator relishes her puzzlement instead of trying to spare her.
       - text: concern that a family member could lose his job.
         rationale: This is the motive that the narrator disowns, noting that the foreman would not have fired Ysidro.
       - text: fear that the nights would become lonely again.
@@ -110,32 +110,32 @@ questions:
     difficulty: 2
     stem: Which of the following actions does Noreen take last?
     choices:
-      - text: Getting out the old records
+      - text: Checking the ticket books
         correct: true
         rationale: The ticket books are mentioned first, but she turns to them only after testing the equipment.
-      - text: Inspecting the platform
+      - text: Crawling beside the platform
         rationale: This is one of the equipment checks, all of which come before the ticket books.
-      - text: Bringing in a thermometer
-        rationale: The thermometer tests a theory about the cables, so it belongs to the earlier equipment checks.
+      - text: Questioning the truck's driver
+        rationale: Paragraph 8 ends with this possibility, but it is "the one thing she would not do."
       - text: Weighing the narrator repeatedly
-        rationale: This is the last action that paragraph 8 lists, but it is not the last to happen.
+        rationale: This is the last test that paragraph 8 lists, but it is not the last to happen.
     explanation: |
-      1. All four actions are in paragraph 8. Use its time words and not the order of its sentences.
-      2. Noreen "would end up" hauling down the ticket books, "but not until she had exhausted the equipment."
-      3. The platform, the thermometer and the weighing are all tests of the equipment, so the records come last.
+      1. Noreen's investigation is in paragraph 8. Use its time words and not the order of its sentences.
+      2. She "would end up" hauling down the ticket books, "but not until she had exhausted the equipment."
+      3. Searching the platform and weighing the narrator are tests of the equipment, and she refuses to ask Mr. Halbakken at all. The ticket books come last.
   - id: classic-1-reading-06
     conceptId: inference
     difficulty: 2
     anchorId: q6
     stem: 'The highlighted comparison in paragraph 11 most strongly suggests that Noreen feels:'
     choices:
-      - text: grateful to be spared any more tiring effort.
-        rationale: A ride can be a favor, but not in the middle of a *good* walk. The word *But* also rules out relief.
-      - text: embarrassed to have needed a beginner's help.
+      - text: tired now that she is finally free to rest.
+        rationale: A ride can rescue a weary walker, but this one interrupts a *good* walk that is only half over.
+      - text: foolish for having taken the long way to a simple answer.
         rationale: Nothing in the comparison suggests shame, and she later volunteers her oddest theory.
-      - text: hurt to have been left out of a shared secret.
-        rationale: She never mentions the deception. Her one regret is a theory that she did not get to try.
-      - text: sorry to have had a pleasant task cut short.
+      - text: touched by a kindness that she would not have asked for.
+        rationale: A ride is usually a kindness, but Noreen responds by turning her back and speaking only numbers.
+      - text: unhappy about having to stop what she was doing.
         correct: true
         rationale: Like a walker who is driven home, she has reached the end and lost the part that she enjoyed.
     explanation: |
@@ -148,18 +148,18 @@ questions:
     anchorId: q7
     stem: 'As it is used in paragraph 9, the highlighted word most nearly means:'
     choices:
-      - text: visibly.
+      - text: openly.
         rationale: This draws on *clear* as easy to see, but the word tells how far the chair turned.
-      - text: safely.
-        rationale: This draws on *clear* as out of danger, and no danger is present.
-      - text: smoothly.
+      - text: promptly.
+        rationale: Noreen is eager to talk, but the word tells how far she turned and not how soon.
+      - text: easily.
         rationale: This draws on *clear* as free of obstacles, but the point is the extent of the turn.
       - text: fully.
         correct: true
         rationale: The two sit back to back, so Noreen must turn all the way around to talk.
     explanation: |
       1. Cover the word and supply your own: she swiveled her chair *all the way* around.
-      2. Check it against the scene. Paragraph 2 says that the two sit "back to back," so facing the narrator takes a complete turn.
+      2. Check it against the scene. Paragraph 2 says that the two sit "back to back," so Noreen must turn all the way around to face the narrator.
       3. *Fully* is closest to *all the way*.
   - id: classic-1-reading-08
     conceptId: stated-details
@@ -183,21 +183,21 @@ questions:
     conceptId: structure-function
     difficulty: 3
     anchorId: q9
-    stem: 'The highlighted comparison in paragraph 9 mainly serves to convey that Noreen:'
+    stem: 'The highlighted comparison in paragraph 9 mainly serves to convey that Noreen''s remarks:'
     choices:
-      - text: buries her sound ideas under a mass of far-fetched ones.
-        rationale: The things stuck to her theories are facts about her life and not additional theories.
-      - text: gives up her private thoughts only after much prodding.
-        rationale: Harvesting suggests digging, but the narrator does no prodding. Noreen turns around on her own.
-      - text: lets out bits of her own life while discussing other things.
+      - text: contain sound ideas beneath a rough surface.
+        rationale: This takes the soil for poor wording, but the paragraph judges neither her wording nor her ideas.
+      - text: are brought into the open only with effort.
+        rationale: Harvesting suggests digging, but Noreen turns around on her own and talks freely.
+      - text: include information that is off the subject.
         correct: true
-        rationale: Personal facts come along with her theories as unintentionally as soil comes along with beets.
-      - text: draws her explanations from a lifetime spent around farms.
+        rationale: Personal facts come along with her theories about the scale, as soil comes along with beets.
+      - text: are shaped by a lifetime spent around farms.
         rationale: The farm image is the narrator's. Noreen's theories involve such things as cables and the moon.
     explanation: |
       1. Match the parts of the comparison. The beets are what Noreen means to bring up, her theories. The soil is whatever comes along with them.
       2. Read on to learn what that is: the surveying program, the boots and her dislike of sugar.
-      3. These are personal details, and they slip out while she is talking about the scale.
+      3. These personal details have nothing to do with the heavy truck. They slip out while she is talking about it.
   - id: classic-1-reading-10
     conceptId: inference
     difficulty: 2

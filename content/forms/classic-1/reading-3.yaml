@@ -30,39 +30,38 @@ questions:
   - id: classic-1-reading-21
     conceptId: inference
     difficulty: 2
-    stem: 'In Passage A, the author takes the question asked at the end of paragraph 1 as a sign that the actors had:'
+    stem: 'In Passage A, the question at the end of paragraph 1 most strongly suggests that the person who asked it had:'
     choices:
-      - text: sounded too different from one another.
+      - text: been unsure how the characters were connected.
         correct: true
-        rationale: The author explains that five actors had reached "five correct destinations" and did not seem to be a family.
-      - text: been too hard for the audience to understand.
+        rationale: The characters were a family, but they sounded so unlike one another that she wondered whether they were strangers.
+      - text: been unable to make out much of the dialogue.
         rationale: The mother is puzzled about the characters' relationships and not about their words.
-      - text: attended more to their vowels than to their feelings.
-        rationale: Cold acting could prompt such a question, but the author blames only the mismatched accents.
-      - text: sounded too old for their roles.
-        rationale: The recordings were matched to each character's age, and no one faults the result on that ground.
+      - text: noticed how hard the actors were concentrating.
+        rationale: Stiff acting could prompt such a question, but paragraph 2 blames only the mismatched accents.
+      - text: caught mispronunciations that an expert had missed.
+        rationale: The linguist was right about the pronunciation. Paragraph 2 calls all five accents "correct."
     explanation: |
-      1. The mother asks whether the members of a stage family "were supposed to have just met."
+      1. The play is "a family drama," yet the mother asks whether the characters "were supposed to have just met."
       2. The author interprets this in paragraph 2: "Five actors had reached five correct destinations," so no one believed that they shared a home.
-      3. Each accent was accurate, but the accents did not match.
+      3. Because the accents did not match, she could not tell that the characters belonged together.
   - id: classic-1-reading-22
     conceptId: stated-details
     difficulty: 1
-    stem: 'The author of Passage A prefers recordings in which a speaker is:'
+    stem: 'The author of Passage A compares an actor who is especially good at accents to a:'
     choices:
-      - text: recalling a childhood event.
-        rationale: The author avoids life stories because people who tell them "tend to perform."
-      - text: giving practical instructions.
+      - text: singer.
+        rationale: It is the actor with the poor ear who is compared to a singer in a choir.
+      - text: visitor.
         correct: true
-        rationale: The author looks for someone explaining how to can peaches or hang a gate.
-      - text: arguing with a family member.
-        rationale: A family appears in the play, but the chosen recording has only one speaker.
-      - text: gossiping about the neighbors.
-        rationale: The author wants unguarded speech but finds it in explanations of tasks. Gossip is never mentioned.
+        rationale: The gifted mimic improves until she stands out from the cast "like a visitor."
+      - text: witness.
+        rationale: A court is mentioned in paragraph 1, but only to stress how accurate the accents were.
+      - text: bird.
+        rationale: The flock in paragraph 3 describes how the whole cast's accent moves, not one skilled actor.
     explanation: |
-      1. The author describes choosing a recording in paragraph 3.
-      2. The ideal speaker is "explaining how to can peaches or hang a gate," because people who are thinking about the next step forget the microphone.
-      3. Both examples are instructions for a practical task.
+      1. The author discusses weak and strong actors in paragraph 4. An actor who is especially good at accents is "the gifted mimic."
+      2. The paragraph has two comparisons, so match each to its subject. The actor with the poor ear is "like a weak singer," while the mimic stands out "like a visitor."
   - id: classic-1-reading-23
     conceptId: words-in-context
     difficulty: 1
@@ -85,21 +84,21 @@ questions:
   - id: classic-1-reading-24
     conceptId: inference
     difficulty: 2
-    stem: 'Before the play began, the author of Passage B most likely expected to:'
+    stem: 'In Passage B, the author''s account of where the actors got their accent is most likely based on:'
     choices:
-      - text: enjoy noticing the actors' mistakes.
+      - text: an impression formed in the theater.
         correct: true
-        rationale: The author is fond of hearing the accent mangled and looks forward to "feeling superior."
-      - text: be offended by the actors' exaggerations.
-        rationale: The author expects a poor accent but has "grown fond of the mangling."
-      - text: feel homesick on hearing the dialogue.
-        rationale: The familiar voice comes as a shock, so it was not expected.
-      - text: have to explain the story to a friend.
-        rationale: A companion does attend, but the author mentions no plan to explain anything.
+        rationale: The author recognizes Mr. Scull's voice onstage and reasons backward to what "must have" happened.
+      - text: a note printed in the program.
+        rationale: No program is mentioned, and a reader of such a note would not need to say "must have."
+      - text: a memory of a researcher's visit.
+        rationale: The words "Some folklorist must have taped him" show that the author only supposes that there was a visit.
+      - text: a recording heard years earlier.
+        rationale: The author knew Mr. Scull's voice in person and never claims to have heard a tape.
     explanation: |
-      1. Passage B opens with the author's earlier experience: actors mangle the accent, and the author has "grown fond of the mangling."
-      2. The author therefore anticipates "a comfortable evening of feeling superior."
-      3. The superiority would come from hearing errors, and *fond* and *comfortable* show that this would be a pleasure.
+      1. The account is in paragraph 6: "Some folklorist must have taped him once, and the tape must have found its way to a library."
+      2. *Some* and *must have* signal a guess, so the author has no direct knowledge of a folklorist or a tape.
+      3. The only evidence is in paragraph 5, where the author listens to the actors and realizes that "they were all Harmon Scull."
   - id: classic-1-reading-25
     conceptId: stated-details
     difficulty: 2
@@ -107,36 +106,36 @@ questions:
     choices:
       - text: concealing that she had been away at school.
         rationale: Going away to school is a separate example of how island speech varies.
-      - text: preparing to ask someone for a favor.
-        rationale: Softening consonants for a favor is mentioned nearby but is not applied to the young woman.
-      - text: being disrespectful to a parent.
+      - text: meant to be much older than she looked.
+        rationale: She does talk like her father, but the author takes this as a sign of her attitude and not of her age.
+      - text: behaving rudely toward another character.
         correct: true
         rationale: An island girl would speak exactly like her father only "to be insolent."
-      - text: being played by an islander.
+      - text: being played by someone from the island.
         rationale: Her accent is perfect, but the author never supposes that the performer is from the island.
     explanation: |
       1. The young woman appears in paragraphs 5 and 7. The mistake is in paragraph 7, at "I took it for part of the plot."
       2. She speaks exactly like her father, which "no island girl would do" except "to be insolent."
-      3. *Insolent* means disrespectful, which is why the author keeps waiting for the father to notice.
+      3. *Insolent* means rude, which is why the author keeps waiting for the father to notice.
   - id: classic-1-reading-26
     conceptId: structure-function
     difficulty: 3
     anchorId: q26
     stem: 'In Passage B, the highlighted sentence mainly serves to suggest that the actors had:'
     choices:
-      - text: captured the physical toll of the characters' work.
-        rationale: The asthma was one man's condition, and the author does not connect it with anyone's work.
-      - text: been unable to tell which features were regional.
+      - text: revealed a local habit that the author had never noticed.
+        rationale: The author knows the pauses well and attributes them to one man's asthma, not to the island.
+      - text: misjudged what the local accent consisted of.
         correct: true
         rationale: They copied one man's breathing along with his vowels, as if both belonged to the island.
-      - text: slowed their delivery so that outsiders could follow.
-        rationale: The pauses were copied from Mr. Scull and not added for the audience.
-      - text: preserved a habit that younger islanders have lost.
+      - text: mastered the local rhythm as well as the vowels.
+        rationale: This reads *also* as further praise and misses the last word. The rhythm came from asthma and was not local.
+      - text: preserved a habit that islanders have since lost.
         rationale: The pauses were never an island habit. They belonged to Mr. Scull alone.
     explanation: |
       1. Read the sentence with the one before it. They are built alike: the vowels "were the island's," but the pausing "was asthma."
       2. The pairing separates what belonged to the region from what belonged to one man.
-      3. The actors reproduced both, so, with only one speaker to go by, they could not tell the two apart.
+      3. The actors reproduced both. With only one speaker to go by, they took his breathing for part of the accent.
   - id: classic-1-reading-27
     conceptId: sequence-cause
     difficulty: 1
@@ -144,13 +143,13 @@ questions:
     choices:
       - text: give the story a fairer hearing.
         rationale: On the second visit, the author chooses to "let the plot go."
-      - text: be reminded of an old acquaintance.
+      - text: be reminded of an acquaintance.
         correct: true
         rationale: With eyes shut, the author listens to the voice of Mr. Scull, who died twenty years ago.
-      - text: see how a relative will react to it.
-        rationale: The author goes back alone.
-      - text: learn whether the accents have changed.
-        rationale: Changing accents are a topic of Passage A. This author returns to hear the same voice again.
+      - text: hear a voice like that of a parent.
+        rationale: The father is a character in the play. The voice that the author misses belonged to a boatyard mechanic.
+      - text: recover an accent lost at school.
+        rationale: School is said to change some islanders' speech, but the author never mentions losing an accent.
     explanation: |
       1. Find *closing performance* in the last paragraph. The author listens with closed eyes and ignores the plot.
       2. The next sentences give the reason: Mr. Scull is dead, "he was always kind to me," and "it was good to hear him."
@@ -160,15 +159,15 @@ questions:
     difficulty: 2
     stem: 'Both passages support the idea that most theatergoers:'
     choices:
-      - text: care more about following the dialogue than about its accuracy.
-        rationale: Neither passage describes an ordinary audience struggling to understand an accent.
-      - text: find a cast believable when its members speak alike.
+      - text: stop noticing an accent once the story takes hold.
+        rationale: Neither passage says this. In Passage A, the accents shape how a playgoer understands the whole story.
+      - text: respond well to a cast whose speech has little variety.
         correct: true
-        rationale: Passage A says so directly, and in Passage B a cast with one voice strikes an outsider as a convincing community.
-      - text: judge an accent by the versions they have heard on television.
-        rationale: Television appears only in Passage B, and only as part of the author's own experience.
-      - text: overlook a faulty accent when the acting is heartfelt.
-        rationale: Passage A says that audiences accept an inexact accent when it is shared. Neither passage credits heartfelt acting.
+        rationale: Passage A says that audiences accept sounds that everyone onstage shares, and in Passage B a cast with one voice serves them well.
+      - text: find a familiar imitation more convincing than the real thing.
+        rationale: Television imitations appear only in Passage B, where the companion is convinced by an accurate accent.
+      - text: can sense that an accent is inaccurate without knowing why.
+        rationale: The mother in Passage A senses a mismatch among accurate accents. Audiences, the author says, do not know how a region talks.
     explanation: |
       1. Find Passage A's claim about audiences. They accept "nearly any set of sounds" that everyone onstage uses.
       2. Find the ordinary playgoers in Passage B. The actors all sound like one man, yet the companion has "never seen so convincing a community," and the other customers are served well.
@@ -176,36 +175,36 @@ questions:
   - id: classic-1-reading-29
     conceptId: paired-passages
     difficulty: 3
-    stem: 'Unlike the accent in a production that the author of Passage A would coach today, the accent in the production described in Passage B:'
+    stem: 'Compared with the accent in the production described in Passage B, the accent in a production that the author of Passage A coached today would most likely be:'
     choices:
-      - text: was learned from a single speaker.
-        rationale: This is true of both productions, so it is not a difference.
-      - text: varied with each character's occupation.
-        rationale: That describes the real island and the coach's early work. In the play, even the minister sounds like a mechanic.
-      - text: was softened for a city audience.
-        rationale: The theater is in a city, but the author calls the accent perfect.
-      - text: remained close to its original source.
+      - text: drawn from a wider range of speakers.
+        rationale: Both casts learn from a single speaker, so this is not a difference.
+      - text: more closely fitted to each character.
+        rationale: That describes the coach's first ten years. Today the entire cast learns from one speaker.
+      - text: easier for outsiders to understand.
+        rationale: Neither passage suggests that outsiders have trouble understanding a stage accent.
+      - text: less true to the region portrayed.
         correct: true
-        rationale: The coach lets an accent wander from the recording, but this cast still sounds exactly like Mr. Scull.
+        rationale: The coach lets an accent wander from the recording, but the cast in Passage B keeps the island's vowels exactly.
     explanation: |
       1. List the coach's current steps from paragraph 3: use one speaker, take the recording away, and let the accent wander until it is "spoken nowhere else on earth."
-      2. Compare the cast in Passage B. It also learned from one speaker, so that is a similarity.
-      3. Its accent did not wander, because an islander can recognize the very man, down to his breathing.
+      2. Compare the cast in Passage B. It also learned from one speaker, but its accent did not wander. An islander calls it "perfect."
+      3. The coach's version would therefore be further from the speech of the real place.
   - id: classic-1-reading-30
     conceptId: paired-passages
     difficulty: 3
-    stem: 'The author of Passage B would most likely say that, compared with the current method of the author of Passage A, that author''s earlier method was:'
+    stem: Which practice mentioned in Passage A would have done the most to prevent the difficulty that the author of Passage B describes in paragraph 7?
     choices:
-      - text: truer to the way people in one place actually talk.
+      - text: Sending actors off with their own sets of recordings
         correct: true
-        rationale: The earlier method matched speech to age and trade, the same kinds of difference that the islander hears at home.
-      - text: more considerate of the people who had been recorded.
-        rationale: The islander raises no objection to the use of Mr. Scull's voice and is glad to hear it.
-      - text: more likely to reduce a community to a stereotype.
-        rationale: It is the current method that gives everyone one voice, which the islander compares to a uniform.
-      - text: less likely to help a local listener follow the plot.
-        rationale: This is backward. The islander lost the plot because the characters all sounded the same.
+        rationale: Those recordings were matched to age and trade, the kinds of difference that the islander needs in order to tell who is who.
+      - text: Choosing a speaker who has forgotten the microphone
+        rationale: The speech would be natural, but the whole cast would still sound like one person.
+      - text: Taking a recording away partway through rehearsals
+        rationale: The cast might stop sounding like Mr. Scull, but its accent would wander "all together," so the characters would still sound alike.
+      - text: Asking the most accurate actor to be less exact
+        rationale: The coach does this to make a cast more uniform, and uniformity is what confuses the islander.
     explanation: |
-      1. Identify the earlier method in paragraph 1: separate recordings "matched to the character's age and trade."
-      2. Identify the islander's view in paragraph 7: a girl does not talk like her father, nor a minister like a mechanic. Those are differences of age and trade.
-      3. The method that the coach abandoned therefore produces the variety that the islander considers true to life.
+      1. Name the difficulty in paragraph 7: the islander "could not tell who anyone was," because all the characters spoke alike.
+      2. At home, a girl does not talk like her father, nor a minister like a mechanic. Those are differences of age and trade.
+      3. In paragraph 1, each actor gets separate recordings "matched to the character's age and trade." The method that the coach abandoned supplies the variety that the islander misses.

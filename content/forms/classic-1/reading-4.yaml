@@ -82,33 +82,33 @@ questions:
     anchorId: q34
     stem: 'As it is used in paragraph 1, the highlighted word most nearly means:'
     choices:
-      - text: unusual.
-        rationale: This confuses *particular* with *peculiar*.
-      - text: separate.
-        rationale: This is the sense in *each particular case*, which does not fit before *about*.
-      - text: choosy.
+      - text: inventive.
+        rationale: The cases may seem ingenious, but a builder that kept trying new designs would be hard to identify.
+      - text: economical.
+        rationale: The larvae do use scraps, but the point is which materials they pick and not how little they use.
+      - text: selective.
         correct: true
         rationale: Each kind of larva insists on certain materials and a certain design.
-      - text: expert.
-        rationale: The expert in the sentence is the specialist. Skill alone would not make each builder's case recognizable.
+      - text: skillful.
+        rationale: Building a case takes skill, but skill alone would not make each builder's case recognizable.
     explanation: |
       1. Read the word with what follows it: the larvae are "particular about materials and design."
-      2. The result is that a specialist can tell the builder from the case, so each kind must always select the same things.
-      3. Someone who accepts only certain things is *choosy*.
+      2. The result is that a specialist can tell the builder from the case, so each kind must keep choosing the same things.
+      3. Someone who accepts only certain things is *selective*.
   - id: classic-1-reading-35
     conceptId: inference
     difficulty: 3
     anchorId: q35
-    stem: 'The highlighted sentence in paragraph 7 most strongly implies that the results of the experiment:'
+    stem: 'In context, the highlighted sentence in paragraph 7 most strongly implies that:'
     choices:
-      - text: were too inconsistent to settle the disagreement.
+      - text: the results were too mixed to settle the disagreement.
         rationale: The results were clear, since dropped larvae switched to long twigs on either surface.
-      - text: showed that each side had been partly right.
+      - text: each side had predicted one part of the outcome.
         rationale: The surface made no difference and the preference could change, so neither prediction held.
-      - text: went against what both sides had predicted.
+      - text: the students' prediction had proved to be wrong.
         correct: true
-        rationale: The larvae neither measured gaps by walking nor kept a preference fixed at birth.
-      - text: favored the students over their teacher.
+        rationale: The preference was not fixed at birth, so the students had no more claim to the bet than the ecologist did.
+      - text: the students were too tactful to claim a victory.
         rationale: If the students had been right, larvae from the rubble pool would have chosen long twigs from the start.
     explanation: |
       1. The ecologist's idea predicts long twigs on widely spaced stones and short ones on sand. Both groups chose short twigs, so she was wrong.
@@ -117,16 +117,16 @@ questions:
   - id: classic-1-reading-36
     conceptId: claims-evidence
     difficulty: 3
-    stem: 'The pool described in paragraph 6 strengthened the team''s argument by showing that larvae carry long twigs even where:'
+    stem: 'The site singled out at the end of paragraph 6 helps the team rule out the possibility that twig length is determined by the:'
     choices:
-      - text: the current is weak.
+      - text: speed of the water.
         correct: true
         rationale: The pool had wide gaps without swift water, so the current could not account for its long twigs.
-      - text: the stones are small.
-        rationale: The pool was floored with coarse rubble. Long twigs among small stones would have hurt the argument.
-      - text: predators are absent.
-        rationale: Predators were tested in tanks, and the passage does not say whether any live in the pool.
-      - text: wood is scarce.
+      - text: size of the stones.
+        rationale: The pool had coarse rubble and very long twigs, so it supports this explanation instead of ruling it out.
+      - text: number of predators.
+        rationale: Predators were tested in paragraph 3, and the passage does not say whether any live in the pool.
+      - text: kind of wood available.
         rationale: A rockslide may suggest bare ground, but the supply of twigs is never discussed.
     explanation: |
       1. Find the problem that the pool solves: "large stones and swift water usually occur together," so either might explain long twigs.
@@ -196,12 +196,12 @@ questions:
         rationale: This would suggest that the twigs are chewed for food, which is a different explanation.
       - text: Adults escape more quickly from sealed cases that have no twigs.
         rationale: This would explain removing the twigs, but not by any benefit of sinking between stones.
-      - text: Insects in sealed cases develop faster in sunlit water than in shade.
-        rationale: This would favor staying on top of the streambed and so would weaken her guess.
-      - text: Insects in sealed cases survive better below the stones than on top.
+      - text: Insects in sealed cases get more oxygen where the current is strongest.
+        rationale: This would favor staying out in the current, on top of the streambed, and so would weaken her guess.
+      - text: Insects in sealed cases survive best where algae are unable to grow.
         correct: true
-        rationale: This would show that sinking into the gaps is an advantage at that stage, as she proposes.
+        rationale: Algae cannot grow in the gaps between stones, so this would suggest that sinking into them is an advantage at that stage.
     explanation: |
-      1. Put the guess in plain words. "Slipping through the cracks" is literal here: a larva removes its twigs so that it will sink between the stones.
-      2. She thinks that it is "better off" there once it no longer needs to eat.
-      3. Support must show an advantage to being down in the gaps at that stage, and better survival is one.
+      1. Put the guess in plain words. "Slipping through the cracks" is literal here: a larva removes its twigs because it is now "better off" between the stones.
+      2. Support must show an advantage to being down in those gaps once the case is sealed.
+      3. Paragraph 5 describes the gaps as the place where algae "cannot grow." Better survival in such a place is the advantage that she needs.
