@@ -537,11 +537,11 @@ cards:
       text: |
         $x = -\frac{b}{2a}$
 
-        This line is the axis of symmetry. Substitute the value into the equation to find the maximum or minimum.
+        This is also the equation of the axis of symmetry. Substitute the value into the quadratic to find its maximum or minimum.
       plainText: |
         x = −b/(2a)
 
-        This line is the axis of symmetry. Substitute the value into the equation to find the maximum or minimum.
+        This is also the equation of the axis of symmetry. Substitute the value into the quadratic to find its maximum or minimum.
   - id: algebra-033
     front:
       text: What is the vertex of the parabola $y = (x - 3)^2 + 1$?

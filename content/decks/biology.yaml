@@ -80,7 +80,7 @@ cards:
           - { shape: label, at: [6.5, 5.1], text: Optimum, position: above }
   - id: biology-009
     front:
-      text: What is the term for a cell, such as a bacterium, that has no nucleus or other membrane-bound organelles?
+      text: What is the term for a single-celled organism, such as a bacterium, that has no nucleus or other membrane-bound organelles?
     back:
       text: |
         ## A prokaryote

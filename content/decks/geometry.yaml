@@ -277,7 +277,7 @@ cards:
         Two sides and an angle that is not between them can fit two different triangles.
   - id: geometry-016
     front:
-      text: What is the fewest number of pairs of congruent angles that, alone, proves two triangles similar?
+      text: To prove two triangles similar from angles alone, at least how many pairs of angles must you show are congruent?
     back:
       text: |
         ## Two
@@ -447,9 +447,9 @@ cards:
 
         An altitude splits it into two 30°-60°-90° triangles, so its height is $\frac{s\sqrt{3}}{2}$.
       plainText: |
-        A = s²√3/4
+        A = (s²√3)/4
 
-        An altitude splits it into two 30°-60°-90° triangles, so its height is s√3/2.
+        An altitude splits it into two 30°-60°-90° triangles, so its height is (s√3)/2.
   - id: geometry-027
     front:
       text: A parallelogram has base 8, slanted side 5, and height 4. What is its area?
@@ -1080,11 +1080,11 @@ cards:
       text: |
         $10$
 
-        The square root of the larger denominator, 5, is the distance from the center to each end of the major axis.
+        The larger denominator is 25. Its square root, 5, is the distance from the center to each end of the major axis, so double it.
       plainText: |
         10
 
-        The square root of the larger denominator, 5, is the distance from the center to each end of the major axis.
+        The larger denominator is 25. Its square root, 5, is the distance from the center to each end of the major axis, so double it.
       figure:
         type: diagram
         description: An ellipse centered at the origin. Its major axis runs from (negative 5, 0) to (5, 0), and its top is at (0, 3).

@@ -82,7 +82,7 @@ cards:
   - id: grammatical-errors-008
     front:
       text: |
-        Change one punctuation mark.
+        Change one punctuation mark so that the second idea contrasts with the first.
 
         "The tickets were free, however, few people came."
     back:
@@ -193,7 +193,7 @@ cards:
   - id: grammatical-errors-018
     front:
       text: |
-        Delete one comma.
+        Delete the incorrect comma.
 
         "The shop repairs instruments such as, flutes, oboes, and clarinets."
     back:
@@ -461,7 +461,7 @@ cards:
   - id: grammatical-errors-042
     front:
       text: |
-        Fix the verb.
+        Keep "had" and fix the verb.
 
         "The pond had froze by December."
     back:
@@ -613,7 +613,7 @@ cards:
       text: |
         ## Dangling modifier
 
-        The keys were not jogging. An opening description must be followed by whoever it describes: "Jogging through the park, I dropped my keys."
+        The keys were not jogging. An opening description must be followed by the person or thing it describes: "Jogging through the park, I dropped my keys."
   - id: grammatical-errors-056
     front:
       text: |

@@ -856,8 +856,8 @@ cards:
         Amplitude is half the distance from the minimum to the maximum: (11 − 3)/2.
   - id: trigonometry-050
     front:
-      text: Which horizontal shift turns the graph of $y = \sin x$ into that of $y = \sin\left(x - \frac{\pi}{3}\right)$?
-      plainText: Which horizontal shift turns the graph of y = sin x into that of y = sin(x − π/3)?
+      text: What is the smallest horizontal shift that turns the graph of $y = \sin x$ into that of $y = \sin\left(x - \frac{\pi}{3}\right)$?
+      plainText: What is the smallest horizontal shift that turns the graph of y = sin x into that of y = sin(x − π/3)?
     back:
       text: |
         ## Right by $\frac{\pi}{3}$

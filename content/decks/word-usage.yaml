@@ -339,7 +339,7 @@ cards:
   - id: word-usage-031
     front:
       text: |
-        Fix the idiom.
+        Keep "capable" and fix the idiom.
 
         "The crane is capable to lift forty tons."
     back:
@@ -438,7 +438,7 @@ cards:
   - id: word-usage-040
     front:
       text: |
-        Fix one word.
+        Keep "superior" and fix one word.
 
         "This glue is superior than that one."
     back:
@@ -482,7 +482,7 @@ cards:
   - id: word-usage-044
     front:
       text: |
-        Fix one word.
+        Keep "between" and fix one word.
 
         "I had to choose between band or soccer."
     back:

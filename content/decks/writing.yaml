@@ -27,9 +27,9 @@ cards:
   - id: writing-003
     front:
       text: |
-        Cut one word.
+        Cut the redundant word.
 
-        "After the update failed, the phone reverted back to its old settings."
+        "After the update failed, the phone reverted back to its factory settings."
     back:
       text: |
         ## Cut "back"
@@ -73,7 +73,7 @@ cards:
       text: |
         Cut one word.
 
-        "The repairs might possibly take a week."
+        "The repair might possibly take a week."
     back:
       text: |
         ## Cut "possibly"
@@ -263,7 +263,7 @@ cards:
       text: |
         ## subsequently
 
-        *Subsequently* means "afterward." It shows order in time without claiming a cause, as *consequently* would.
+        *Subsequently* means "afterward." Unlike *consequently*, it shows order in time without claiming a cause.
   - id: writing-025
     front:
       text: |
@@ -587,7 +587,7 @@ cards:
   - id: writing-056
     front:
       text: |
-        The essay is scored on Ideas and Analysis, Organization, Language Use and Conventions, and which fourth area?
+        The essay is scored in four areas. Three are "Ideas and Analysis," "Organization" and "Language Use and Conventions." What is the other?
     back:
       text: |
         ## Development and Support
