@@ -69,6 +69,10 @@ CREATE TABLE media (
 ALTER TABLE media ALTER COLUMN content SET STORAGE EXTERNAL;
 
 -- The synced tables have no foreign keys to each other, because rows arrive in any order.
+--
+-- The predicate of their change number indexes is true for every row. It restricts those indexes to
+-- queries that compare change_number; otherwise the planner can use them for a lookup by id, which
+-- then scans the whole history of the account.
 
 CREATE TABLE user_records (
   account_id uuid PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
@@ -97,7 +101,7 @@ CREATE TABLE attempts (
   composite_score scaled_score,
   PRIMARY KEY (account_id, id)
 );
-CREATE INDEX ON attempts (account_id, change_number);
+CREATE INDEX ON attempts (account_id, change_number) WHERE change_number IS NOT NULL;
 
 CREATE TABLE section_scores (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -111,7 +115,7 @@ CREATE TABLE section_scores (
   time_used_sec nonnegative_integer NOT NULL,
   PRIMARY KEY (account_id, id)
 );
-CREATE INDEX ON section_scores (account_id, change_number);
+CREATE INDEX ON section_scores (account_id, change_number) WHERE change_number IS NOT NULL;
 
 CREATE TABLE responses (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -131,7 +135,7 @@ CREATE TABLE responses (
   PRIMARY KEY (account_id, id),
   CHECK (num_nonnulls(attempt_id, drill_session_id) = 1)
 );
-CREATE INDEX ON responses (account_id, change_number);
+CREATE INDEX ON responses (account_id, change_number) WHERE change_number IS NOT NULL;
 
 CREATE TABLE drill_sessions (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -142,7 +146,7 @@ CREATE TABLE drill_sessions (
   ended_at timestamptz,
   PRIMARY KEY (account_id, id)
 );
-CREATE INDEX ON drill_sessions (account_id, change_number);
+CREATE INDEX ON drill_sessions (account_id, change_number) WHERE change_number IS NOT NULL;
 
 CREATE TABLE decks (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -153,7 +157,7 @@ CREATE TABLE decks (
   updated_at timestamptz NOT NULL,
   PRIMARY KEY (account_id, id)
 );
-CREATE INDEX ON decks (account_id, change_number);
+CREATE INDEX ON decks (account_id, change_number) WHERE change_number IS NOT NULL;
 
 CREATE TABLE cards (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -174,7 +178,7 @@ CREATE TABLE cards (
   updated_at timestamptz NOT NULL,
   PRIMARY KEY (account_id, id)
 );
-CREATE INDEX ON cards (account_id, change_number);
+CREATE INDEX ON cards (account_id, change_number) WHERE change_number IS NOT NULL;
 
 CREATE TABLE card_reviews (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -185,7 +189,7 @@ CREATE TABLE card_reviews (
   reviewed_at timestamptz NOT NULL,
   PRIMARY KEY (account_id, id)
 );
-CREATE INDEX ON card_reviews (account_id, change_number);
+CREATE INDEX ON card_reviews (account_id, change_number) WHERE change_number IS NOT NULL;
 
 CREATE TABLE tombstones (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -194,7 +198,7 @@ CREATE TABLE tombstones (
   entity text NOT NULL CHECK (entity IN ('decks', 'cards', 'cardReviews')),
   PRIMARY KEY (account_id, id, entity)
 );
-CREATE INDEX ON tombstones (account_id, change_number);
+CREATE INDEX ON tombstones (account_id, change_number) WHERE change_number IS NOT NULL;
 
 -- Down Migration
 

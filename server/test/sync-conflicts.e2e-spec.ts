@@ -4,6 +4,7 @@ import {
   createCardReview,
   createDeck,
   createDrillSession,
+  createList,
   createUserRecord,
 } from './support/factories.js';
 import { setUpTestServer } from './support/test-server.js';
@@ -105,6 +106,19 @@ describe('tombstones', () => {
     await phone.syncChanges({ tombstones: [{ entity: 'decks', id: deck.id }] });
 
     expect((await tablet.syncChanges({ decks: [deck] })).changes.tombstones).toHaveLength(1);
+  });
+
+  it('deletes 20 rows that arrive concurrently with their tombstones', async () => {
+    const [phone, tablet] = await server.signInOnTwoDevices();
+
+    await Promise.all(
+      createList(20, createDeck).flatMap(deck => [
+        phone.postSync({ tombstones: [{ entity: 'decks', id: deck.id }] }).expect(200),
+        tablet.postSync({ decks: [deck] }).expect(200),
+      ]),
+    );
+
+    expect((await phone.syncChanges()).changes.decks).toEqual([]);
   });
 
   it('does not cascade from a deck to its cards', async () => {

@@ -1,6 +1,7 @@
 // The statements of SyncRepository that derive from SYNC_TABLES, built once at startup.
 // Every interpolated identifier is a constant; request data is always a bind parameter.
-import { ENTITIES } from './sync.dto.js';
+import { DELETABLE_ENTITIES, type Tombstone } from './record.dto.js';
+import { ENTITIES, type Entity } from './sync.dto.js';
 import { type ColumnType, SYNC_TABLES, type SyncTable } from './sync.tables.js';
 
 function getColumnName(field: string): string {
@@ -31,43 +32,93 @@ function buildSelect(table: SyncTable, condition: string): string {
     ) AS record`;
 }
 
-/**
- * Writes the JSON array $3 to account $1 with consecutive change numbers after $2.
- * A row that equals the stored one keeps its change number, so other devices do not pull it again.
- */
-function buildUpsert(table: SyncTable): string {
-  const definitions = Object.entries(table.fields).map(([field, type]) => `"${field}" ${type}`);
-  const columns = Object.keys(table.fields).map(getColumnName);
-  const storedValues = columns.map(column => `stored.${column}`).join(', ');
-  const pushedValues = columns.map(column => `excluded.${column}`).join(', ');
+/** Builds the CTE of WRITE_CHANGES that upserts the JSON array `rowsParameter`. */
+function buildUpsert(table: SyncTable, rowsParameter: string): string {
+  const fields = Object.entries({ changeNumber: 'bigint', ...table.fields });
+  const definitions = fields.map(([field, type]) => `"${field}" ${type}`);
+  const columns = fields.map(([field]) => getColumnName(field));
+  const assignments = columns.map(column => `${column} = excluded.${column}`);
   return `
-    INSERT INTO ${table.name} AS stored (account_id, change_number, ${columns.join(', ')})
-    SELECT $1, $2 + row_number() OVER (), pushed.*
-    FROM json_to_recordset($3) AS pushed (${definitions.join(', ')})
-    ON CONFLICT ON CONSTRAINT ${table.name}_pkey DO UPDATE
-    SET (change_number, ${columns.join(', ')}) = (excluded.change_number, ${pushedValues})
-    WHERE (${storedValues}) IS DISTINCT FROM (${pushedValues})`;
+    written_${table.name} AS (
+      INSERT INTO ${table.name} (account_id, ${columns.join(', ')})
+      SELECT locked_account.id, pushed.*
+      FROM locked_account, json_to_recordset(${rowsParameter}) AS pushed (${definitions.join(', ')})
+      ON CONFLICT ON CONSTRAINT ${table.name}_pkey DO UPDATE SET ${assignments.join(', ')}
+    )`;
 }
 
-/** Selects one column per entity, with the changes of account $1 after $2 and up to $3. */
-function buildSelectChanges(): string {
-  const condition = 'change_number > $2 AND change_number <= $3';
-  const outputs = ENTITIES.map(
-    entity => `(${buildSelect(SYNC_TABLES[entity], condition)}) AS "${entity}"`,
-  );
-  return `SELECT ${outputs.join(', ')}`;
+/**
+ * Builds the CTE of WRITE_CHANGES that deletes the rows of `entity` with a pushed tombstone.
+ * EXISTS is evaluated once, so a push without such a tombstone does not scan the table.
+ */
+function buildDelete(entity: Tombstone['entity']): string {
+  const table = SYNC_TABLES[entity];
+  const selectIds = `SELECT id FROM pushed_tombstones WHERE entity = '${entity}'`;
+  return `
+    deleted_${table.name} AS (
+      DELETE FROM ${table.name}
+      WHERE EXISTS (${selectIds})
+        AND account_id = (SELECT id FROM locked_account) AND id = ANY(ARRAY(${selectIds}))
+    )`;
 }
 
-export const UPSERT_STATEMENTS = ENTITIES.map(entity => ({
-  entity,
-  sql: buildUpsert(SYNC_TABLES[entity]),
-}));
+function getRowsParameter(entity: Entity): string {
+  return `$${4 + ENTITIES.indexOf(entity)}`;
+}
 
-export const SELECT_CHANGES = buildSelectChanges();
+/** Builds the member `entity` of the ChangeSet in SELECT_CHANGES. */
+function buildChangeSetMember(entity: Entity): string {
+  const records = buildSelect(SYNC_TABLES[entity], 'change_number > $2 AND change_number <= $3');
+  return entity === 'user' ? `(${records}) -> 0 AS "user"` : `(${records}) AS "${entity}"`;
+}
+
+/**
+ * Advances account $1 from change number $2 to $3 under its row lock, and writes one JSON array per
+ * entity, from $4 on. If the account is no longer at $2, `locked_account` is empty and nothing is
+ * written.
+ */
+export const WRITE_CHANGES = `
+  WITH locked_account AS (
+    UPDATE accounts SET last_change_number = $3 WHERE id = $1 AND last_change_number = $2
+    RETURNING id
+  ),
+  pushed_tombstones AS (
+    SELECT * FROM json_to_recordset(${getRowsParameter('tombstones')}) AS (entity text, id uuid)
+  ),
+  ${ENTITIES.map(entity => buildUpsert(SYNC_TABLES[entity], getRowsParameter(entity))).join(',')},
+  ${DELETABLE_ENTITIES.map(buildDelete).join(',')}
+  SELECT id FROM locked_account`;
+
+/** Selects the ChangeSet of account $1 with the change numbers after $2 and up to $3. */
+export const SELECT_CHANGES = `
+  SELECT row_to_json(changes)::text AS json
+  FROM (SELECT ${ENTITIES.map(buildChangeSetMember).join(', ')}) AS changes`;
+
+// The cardinality test is evaluated once, so a push without drill sessions does not scan the table.
+const SELECT_ENDED_DRILL_SESSIONS = buildSelect(
+  SYNC_TABLES.drillSessions,
+  'cardinality($3::uuid[]) > 0 AND id = ANY($3) AND ended_at IS NOT NULL',
+);
+
+// LATERAL with LIMIT forces one primary key lookup per row. A join could instead scan all of the
+// account's tombstones, which grow with its history.
+const SELECT_TOMBSTONES = `
+  SELECT coalesce(json_agg(stored), '[]')
+  FROM json_to_recordset($2) AS pushed (entity text, id uuid),
+    LATERAL (
+      SELECT entity, id FROM tombstones
+      WHERE account_id = $1 AND id = pushed.id AND entity = pushed.entity LIMIT 1
+    ) AS stored`;
+
+/**
+ * Selects the state of account $1, its tombstones among the JSON array $2, and its ended drill
+ * sessions among the ids $3. The cast is needed because pg returns bigint as a string.
+ */
+export const SELECT_ACCOUNT_STATE = `
+  SELECT (SELECT epoch FROM database_epoch),
+    last_change_number::float8 AS "lastChangeNumber",
+    (${SELECT_TOMBSTONES}) AS tombstones,
+    (${SELECT_ENDED_DRILL_SESSIONS}) AS "drillSessions"
+  FROM accounts WHERE id = $1`;
 
 export const SELECT_USER_RECORD = buildSelect(SYNC_TABLES.user, 'true');
-
-export const SELECT_ENDED_DRILL_SESSIONS = buildSelect(
-  SYNC_TABLES.drillSessions,
-  'id = ANY($2) AND ended_at IS NOT NULL',
-);
