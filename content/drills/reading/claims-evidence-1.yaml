@@ -6,7 +6,7 @@ passage:
   body: |
     > *In this fictional letter to a school board, the writer and the data are invented.*
 
-    In all six of our elementary schools, children have traditionally eaten lunch and then gone out to recess. Last fall one school, Fairmount, reversed the order. I manage its cafeteria, and I am writing to ask that the board try the same schedule in two more schools next year before deciding the matter for the whole district.
+    In all six of our elementary schools, board policy has long required that children eat lunch and then go out to recess. Last fall one school, Fairmount, was allowed to reverse the order for good. I manage its cafeteria, and I am writing to ask that the board drop the policy and leave the order of lunch and recess to the head of each school.
 
     Under the old schedule, lunch was the only thing standing between a child and the playground, and children disposed of it accordingly. For four weeks before the change and four weeks after, my staff weighed everything scraped into the bins. The daily average fell from ninety pounds to sixty. Attendance was the same in both periods, so no one can say that we simply had fewer trays to scrape.
 
@@ -14,7 +14,7 @@ passage:
 
     Some parents worry that children will come to the table with dirty hands. They were right to raise the point, and we have since put a washing station at the playground door. Others say that the youngest pupils cannot wait so long to eat. But kindergartners used to be served at 10:45, when many were not yet hungry; they now eat at 11:10, which is still earlier than most of them have lunch at home on a Saturday.
 
-    I will not pretend that the change was painless. It took the principal three tries to rebuild the timetable, and we have not yet found a good place for two hundred wet coats. I should also say that Fairmount has the fewest pupils of any of our schools and needs only two lunch shifts. Elsewhere there are as many as five, and one class that came in late would hold up all the rest. That is why I do not ask you to convert every school at once.
+    I will not pretend that the change was painless. It took the principal three tries to rebuild the timetable, and we have not yet found a good place for two hundred wet coats. I should also say that Fairmount has the fewest pupils of any of our schools and needs only two lunch shifts. Elsewhere there are as many as five, and one class that came in late would hold up all the rest. That is why I do not ask you to impose the change on anyone, even as a trial.
 
     But I have worked in school kitchens for nineteen years, and I have seen posters, prizes, and a visiting actor dressed as a carrot. None of them got as much food into children as letting them run around first. A lunch does no good in the bin, however carefully it was planned.
 questions:
@@ -23,19 +23,19 @@ questions:
     difficulty: 1
     stem: 'The writer''s central claim is that the board should:'
     choices:
-      - text: adopt Fairmount's schedule throughout the district.
-        rationale: This goes too far. The writer says, "I do not ask you to convert every school at once."
-      - text: test Fairmount's schedule in additional schools.
+      - text: extend Fairmount's schedule to the whole district in stages.
+        rationale: This goes too far. The writer does not ask the board "to impose the change on anyone."
+      - text: let principals decide whether to follow Fairmount.
         correct: true
-        rationale: The writer asks the board to "try the same schedule in two more schools."
+        rationale: The writer asks the board to leave the order "to the head of each school."
       - text: let Fairmount keep its schedule for another year.
         rationale: Nothing suggests that Fairmount's schedule is at risk. The request concerns other schools.
-      - text: let each principal decide whether to follow Fairmount.
-        rationale: A principal rebuilt the timetable, but the writer leaves the decision to the board.
+      - text: test Fairmount's schedule at a second school.
+        rationale: A test might seem the natural next step, but the writer does not want the change imposed "even as a trial."
     explanation: |
       1. In a persuasive letter, the central claim is the action that the writer requests. Look for wording such as "I am writing to ask."
-      2. Paragraph 1 asks the board to "try the same schedule in two more schools."
-      3. Match the size of the claim. The writer is enthusiastic, but paragraph 5 repeats that the request is only for a trial.
+      2. Paragraph 1 asks the board to leave the order of lunch and recess "to the head of each school," that is, to the principals.
+      3. Match the size of the claim. The writer is enthusiastic, but paragraph 5 confirms that no school would be made to change.
   - id: drill-reading-claims-evidence-1-02
     conceptId: claims-evidence
     difficulty: 1
@@ -46,8 +46,8 @@ questions:
         rationale: She found that her class "settles down to afternoon work six minutes sooner."
       - text: complain less often of feeling ill.
         rationale: The evidence about stomachaches comes from the nurse's log.
-      - text: throw away less of their food.
-        rationale: The evidence about waste comes from the cafeteria staff, who weighed it.
+      - text: get along better with classmates.
+        rationale: The next sentence makes this claim, but it rests only on the writer's own belief, "I am convinced."
       - text: stay alert later into the afternoon.
         rationale: She timed how soon her class starts working, not how long it stays attentive.
     explanation: |

@@ -23,13 +23,13 @@ questions:
     difficulty: 2
     stem: Which claim does the author support with personal observation?
     choices:
-      - text: An individual spider's webs vary from day to day.
+      - text: A spider does not always decorate its web.
         correct: true
-        rationale: The author has noticed this "on my own morning walks."
+        rationale: The author has noticed "on my own morning walks" that a spider decorates on some days and not on others.
       - text: Birds change course when they approach a decorated web.
         rationale: The orchard results suggest this, but the author never reports seeing it happen.
-      - text: A decoration makes a web easy to see from a distance.
-        rationale: The zigzag is called "bold," but the author gives no account of spotting one from far off.
+      - text: A spider spends the day at the center of its web.
+        rationale: Paragraph 4 states this as a general fact. The author gives no account of having watched it.
       - text: Plain webs are often found torn by the end of the day.
         rationale: The evidence about torn webs comes from the orchard researchers, not from the author.
     explanation: |
@@ -57,35 +57,35 @@ questions:
   - id: drill-reading-claims-evidence-2-03
     conceptId: claims-evidence
     difficulty: 3
-    stem: 'The author uses the laboratory study to argue that those who cite the meadow survey may have:'
+    stem: 'The author uses the laboratory study to argue that the meadow survey''s result may ultimately be due to differences in:'
     choices:
-      - text: relied on counts that left out part of the catch.
+      - text: how thoroughly the webs were searched.
         rationale: The author grants that the survey's "counts were careful."
-      - text: mistaken a result of good feeding for its cause.
+      - text: where the webs happened to be built.
         correct: true
-        rationale: If well-fed spiders spin more zigzags, then a large catch may produce the decoration instead of the reverse.
-      - text: credited a web's decoration with an effect of its size.
+        rationale: A spider in "a rich corner" would catch more and, being well fed, would also decorate more.
+      - text: how much area the webs covered.
         rationale: The laboratory study concerns the size of the zigzags. The size of the webs never comes up.
-      - text: drawn a broad conclusion from one unusual location.
-        rationale: The "rich corner" is an illustration of how spiders within the meadow differ, not a claim that the meadow is unusual.
+      - text: how large the zigzags were.
+        rationale: Zigzag size varied in the laboratory, but as a result of feeding. The author doubts that the zigzag caused the larger catch.
     explanation: |
       1. State the reasoning under attack: decorated webs hold more insects, so decorations must attract insects.
-      2. State the laboratory result: spiders that are fed more spin bigger decorations.
-      3. Put them together. The same pattern would appear in the meadow if food led to zigzags, "even if no insect ever gave the zigzag a glance." The author accepts the data but questions which is cause and which is effect.
+      2. State the laboratory result: spiders that are fed more spin bigger decorations. Food may lead to zigzags instead of the reverse.
+      3. Ask why some meadow spiders would have more food to begin with. The author points to location. A spider "in a rich corner" would have "both a full web and a fancy one."
   - id: drill-reading-claims-evidence-2-04
     conceptId: claims-evidence
     difficulty: 3
-    stem: 'The author responds to the argument in paragraph 5 by contending that the facts it relies on:'
+    stem: 'The author responds to the argument in paragraph 5 by:'
     choices:
-      - text: have been confirmed for only a few species.
+      - text: questioning whether its facts hold for most species.
         rationale: The author accepts the facts without limiting them, saying, "Both statements are true."
-      - text: give more support to the opposing view.
+      - text: showing that its facts favor the opposing view.
         rationale: This goes a step too far. The author says that the facts are not "the property of either" side.
-      - text: fit the two competing views equally well.
+      - text: supplying a fact that it leaves out.
         correct: true
-        rationale: Birds as well as insects see ultraviolet, so a warning would be expected to reflect it just as a lure would.
-      - text: matter less than results obtained outdoors.
-        rationale: The author values the orchard test, but paragraph 5 does not rank kinds of research.
+        rationale: The author adds that "many birds can see it too," so a warning would reflect ultraviolet just as a lure would.
+      - text: noting that a prediction based on it has failed.
+        rationale: The author speaks of what both sides "would have predicted," but that prediction came true.
     explanation: |
       1. There are two ways to attack evidence: deny that it is true, or deny that it proves the point. "Both statements are true" rules out the first.
       2. The author adds that birds see ultraviolet too. A signal to either audience would therefore reflect it.
@@ -114,13 +114,13 @@ questions:
     difficulty: 3
     stem: Which finding, if true, would most weaken the reasoning in the last paragraph?
     choices:
-      - text: Spiders whose webs have just been torn spin larger zigzags the next day.
+      - text: Well-fed spiders spin larger zigzags after their webs have been torn.
         rationale: This would strengthen the reasoning, since it is how a buyer of insurance would act.
-      - text: Some insects learn to steer away from webs that have zigzags.
+      - text: Underfed spiders catch more insects on days when they spin no zigzag.
         rationale: This agrees with the author's view that the zigzag costs a few meals.
-      - text: Young spiders spin zigzags of a different shape from those of adults.
+      - text: Well-fed spiders change the shape of their zigzags as they age.
         rationale: The reasoning concerns whether a spider decorates, so the decoration's shape does not affect it.
-      - text: Underfed spiders are unable to make the type of silk used in zigzags.
+      - text: Underfed spiders cannot produce the type of silk used in zigzags.
         correct: true
         rationale: Hungry spiders would then go without zigzags even if zigzags did attract food.
     explanation: |

@@ -116,13 +116,13 @@ questions:
     choices:
       - text: give Mrs. Pruszko credit for his success.
         rationale: The perfect score would do that, and he keeps it hidden.
-      - text: admit that Mrs. Pruszko was right about a weakness.
+      - text: break some disappointing news to Mrs. Pruszko gently.
         rationale: This believes what he says about the examiner. The sheet has a "column of perfect marks."
-      - text: get Mrs. Pruszko to make another trip with him.
+      - text: get Mrs. Pruszko to give him another lesson.
         correct: true
         rationale: He invents a fault in the one skill that they always practice in Section 14.
-      - text: tease Mrs. Pruszko about her strict standards.
-        rationale: A joke would end with his showing her the sheet. He wants her to believe him.
+      - text: coax Mrs. Pruszko into taking the wheel again herself.
+        rationale: He does want her back in the car, but a fault in his parking is a reason for him to drive, not for her to.
     explanation: |
       1. Put the last two sentences together. He says that the examiner was "very concerned" about his parallel parking, yet his marks are perfect. His report is untrue.
       2. Ask why he picks that skill. Parallel parking is what takes them to the grave in Section 14.

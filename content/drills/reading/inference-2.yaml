@@ -47,31 +47,31 @@ questions:
     choices:
       - text: pressed his mother to hold the sale.
         rationale: He came "to help." Nothing shows whose idea the sale was.
-      - text: expects the goods to bring high prices.
+      - text: has overestimated what the goods will bring.
         rationale: The tags quoted in the passage give descriptions, not prices or hopes.
-      - text: is reluctant to see the household broken up.
-        rationale: This supplies a natural feeling for which the passage gives no evidence.
-      - text: knows little about the work of the farm.
+      - text: is embarrassed that his mother attends the sale.
+        rationale: She was advised to stay away, but so are all sellers. His feelings about her presence are never shown.
+      - text: is unfamiliar with some of the goods for sale.
         correct: true
         rationale: He labels a fence stretcher and a hay knife with phrases such as "metal tool."
     explanation: |
       1. Collect everything that the passage says about the son. It is all in paragraph 2: he flew in, and he wrote the tags.
       2. The tags read "metal tool" and "part of something," and his mother has to supply the real names.
-      3. Someone who cannot name the tools does not know the work. Guesses about his motives or feelings go beyond the evidence.
+      3. Someone who cannot name the tools is not familiar with them. Guesses about his motives or feelings go beyond the evidence.
   - id: drill-reading-inference-2-03
     conceptId: inference
     difficulty: 3
     stem: 'The passage suggests that the possession Mrs. Tidwell finds hardest to give up is one that she associates with:'
     choices:
-      - text: her independence.
+      - text: a way in which she once earned money.
         correct: true
         rationale: She looks away only from the scale, from the place "where she had run her own business and kept her own accounts."
-      - text: her marriage.
+      - text: the early years of her marriage.
         rationale: She watches both the bedroom set and the wedding china go without any sign of distress.
-      - text: her love of music.
-        rationale: She speaks up about the piano, but only to recall dusting it. It was a chore to her.
-      - text: her parents' way of life.
-        rationale: She knows the old tools by name, but nothing connects them, or anything else, with her parents.
+      - text: a talent that she had to set aside.
+        rationale: She speaks up about the piano, but only to recall dusting it. Nothing suggests that she played.
+      - text: the daily work of her husband.
+        rationale: She knows the old tools by name, but the scale belonged to "her own business," not to anyone else's work.
     explanation: |
       1. Paragraph 3 sets up a pattern: she *watched* the bedroom set go, and she *watched* the china and the piano go.
       2. Find the break in the pattern. When the scale comes up, she studies a button. It is the one thing that she cannot bear to watch.
@@ -79,17 +79,17 @@ questions:
   - id: drill-reading-inference-2-04
     conceptId: inference
     difficulty: 3
-    stem: 'It can reasonably be inferred that the narrator has learned from earlier sales that Gaskill:'
+    stem: 'The narrator expects Gaskill to buy one particular lot most likely because Gaskill has:'
     choices:
-      - text: acts uninterested in the goods that he means to buy.
+      - text: changed the way that he is standing.
         correct: true
         rationale: As soon as Gaskill turns his back, the narrator starts writing him down as the buyer.
-      - text: drives up prices on goods he does not want.
-        rationale: The narrator expects Gaskill to win the lot, and the clerk records only the buyer's number.
-      - text: stops bidding once he meets any competition.
-        rationale: He keeps bidding against a rival here, and the narrator assumes from the start that he will win.
-      - text: chats with neighbors to learn what is valuable.
-        rationale: He does chat, but the passage gives no purpose for it. What the narrator recognizes is his back.
+      - text: bought similar goods at earlier sales.
+        rationale: What the narrator recalls from earlier sales is "that back." The passage never says what Gaskill bought at them.
+      - text: given Lyman a small signal with his hand.
+        rationale: He does lift a finger, but the narrator had started writing "before the bidding opened."
+      - text: made a point of finding fault with it.
+        rationale: He does hide his interest, but by turning away. Nothing that he says while chatting is reported.
     explanation: |
       1. Note the contrast in paragraph 4. While Gaskill faced the wagon, he "bought nothing." Now he has turned away.
       2. The narrator has "seen that back" before and starts writing his number. Paragraph 1 says that the clerk records the *buyer's* number.
@@ -104,9 +104,9 @@ questions:
         rationale: The narrator's total is correct. The kindly deception is Lyman's idea.
       - text: is stung by an accusation but too proud to show it.
         rationale: The narrator knows that there was no number ninety and can see what the money is for, so there is no real accusation.
-      - text: is covering for a neighbor who is unable to pay.
-        rationale: Only eighty-three numbers were given out, so the narrator knows that this buyer does not exist.
-      - text: has recognized a cue and has decided to follow it.
+      - text: is loyally taking the blame for Lyman's carelessness.
+        rationale: The narrator does take the blame, but Lyman has not been careless. The sum that he names is exactly the price of the scale.
+      - text: is willing to go along with another person's deception.
         correct: true
         rationale: The narrator knows that the total is right but apologizes so that Lyman can pay for the scale without admitting it.
     explanation: |

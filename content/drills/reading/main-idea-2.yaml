@@ -4,25 +4,25 @@ passage:
   title: Unclaimed
   passageType: social-science
   body: |
-    > *The study described in this passage is hypothetical.*
+    > *The office and the study described in this passage are hypothetical.*
 
     A city's buses and trains deliver about forty thousand stray objects a year to its lost-property office, and the clerks there hardly need a calendar. Gloves arrive with the first frost and sunglasses in May. September brings clarinets, left by children not yet used to carrying them. The head clerk clears a shelf for each wave a week before it comes, and she is seldom wrong.
 
-    Only one object in five is ever claimed. Officials long blamed the office's location, at the far end of a bus line. Others supposed that goods had become too cheap to be worth fetching. But when a sociologist interviewed six hundred riders who had lost something and never asked after it, few mentioned distance, and many were still mourning the loss. They had not inquired, they said, because whoever found the thing had surely kept it.
+    Only one object in five is ever claimed. Officials long supposed that goods had become too cheap to be worth fetching, or that riders expected finders to be keepers. But when a sociologist interviewed six hundred riders who had never recovered something, many were still mourning the loss, and most had thought well enough of their neighbors to telephone the office. They had called that evening or the next morning, been told that nothing had come in, and left it at that.
 
-    The sociologist then had assistants leave two hundred bags, phones, and wallets on seats around the system. More than three-quarters reached the office. The riders she had interviewed, asked to predict that figure, had typically guessed one-quarter. Their belongings were very likely sitting on a shelf, kept from them by nothing but a low opinion of their neighbors.
+    The sociologist then had assistants leave two hundred bags, phones, and wallets on seats around the system. More than three-quarters reached the office, but they traveled by way of a driver's locker, a depot, and a weekly van, and the typical trip took six days. The riders' own belongings were very likely sitting on a shelf, having arrived after everyone had stopped asking for them.
 
     Those who do come in must prove ownership, and the clerks have learned what to listen for. A cry of joy proves nothing, and descriptions are little better, since people who have carried a bag for years cannot say where it is scuffed. But every object is tagged with the place and time it was found, and an owner knows that it was Tuesday, that she was coming from the dentist, that she sat near the back. A claimant who can tell the story of her afternoon generally leaves with her umbrella.
 
-    The transit agency has since replaced its posters, which used to give only the office's address and hours. The new ones say, "Somebody probably turned it in."
+    The transit agency has since replaced its posters, which used to give only the office's address and hours. The new ones say, "Lost it today? Call us next week."
 questions:
   - id: drill-reading-main-idea-2-01
     conceptId: main-idea
     difficulty: 2
     stem: 'The main idea of paragraph 1 is that the objects that reach the office:'
     choices:
-      - text: are more numerous than the staff can store.
-        rationale: The total is large, but the head clerk makes room in advance. No shortage of space is described.
+      - text: reveal a good deal about the people who lost them.
+        rationale: Only the clarinets are linked to particular owners. The examples are organized by time of year.
       - text: form a record of how the city's habits have changed.
         rationale: The objects change with the seasons, but the same cycle repeats every year. No lasting change is described.
       - text: seldom come as a surprise to the staff.
@@ -39,19 +39,19 @@ questions:
     difficulty: 2
     stem: 'The central idea of the passage is that lost property often goes unclaimed because its owners:'
     choices:
-      - text: underrate the honesty of their fellow passengers.
+      - text: make their inquiries at the wrong time.
         correct: true
-        rationale: Riders assume that finders keep things, although more than three-quarters of the planted items were turned in.
+        rationale: Riders call within a day, but a lost object typically takes six days to reach the office.
       - text: find replacing it easier than fetching it.
         rationale: Paragraph 2 raises the idea that goods are too cheap to fetch and then rejects it. Many owners still mourned the loss.
-      - text: do not know that there is an office to ask.
-        rationale: The old posters already gave the address. Riders stayed away because they doubted that anything had been turned in.
-      - text: discover that they do not really miss it.
-        rationale: This reverses the interviews, in which many riders were "still mourning the loss."
+      - text: are mistaken about where they lost it.
+        rationale: The riders called the right office, and paragraph 4 says that owners remember their trips well.
+      - text: underrate the honesty of other riders.
+        rationale: Officials supposed so, but most riders "thought well enough of their neighbors" to call.
     explanation: |
-      1. Paragraph 2 poses the puzzle and offers two old explanations. The word *But* dismisses both and introduces the real one: riders think that finders keep things.
-      2. Paragraph 3 shows that the riders are wrong and blames their "low opinion of their neighbors."
-      3. Confirm with the ending. The new poster, "Somebody probably turned it in," corrects exactly that belief.
+      1. Paragraph 2 poses the puzzle and offers two old explanations. The word *But* dismisses both and introduces a new fact: riders call once, within a day.
+      2. Paragraph 3 shows why that fails. Objects typically take six days and arrive "after everyone had stopped asking."
+      3. Confirm with the ending. The new poster, "Call us next week," corrects exactly that mistake.
   - id: drill-reading-main-idea-2-03
     conceptId: main-idea
     difficulty: 2

@@ -15,15 +15,15 @@ questions:
   - id: drill-reading-main-idea-3-01
     conceptId: main-idea
     difficulty: 2
-    stem: 'The main idea of paragraph 1 is that the shedding of leaves is:'
+    stem: Which statement best expresses the main idea of paragraph 1?
     choices:
-      - text: a way of discarding damaged tissue.
-        rationale: The damaged branch in the paragraph is the one that fails to shed its leaves.
-      - text: a defense against the hazards of winter.
+      - text: A tree wastes little of what it puts into its leaves.
+        rationale: This stretches one detail. Withdrawing nutrients is only the first of three steps in a larger process.
+      - text: A tree is safer in winter without its leaves.
         rationale: This may be true of trees, but the paragraph explains how leaves are shed and never discusses the dangers of winter.
-      - text: an event whose timing varies by species.
-        rationale: Paragraph 1 discusses only the maple. A second species does not appear until paragraph 2.
-      - text: a task that takes work on the part of a tree.
+      - text: A tree may keep its leaves after its neighbors are bare.
+        rationale: This is the subject of paragraph 2. Paragraph 1 mentions one dead branch, and only as evidence for a different point.
+      - text: A tree has to do work in order to get rid of its leaves.
         correct: true
         rationale: The tree withdraws, seals, and releases, and a dead branch that cannot do so keeps its leaves.
     explanation: |
@@ -35,15 +35,15 @@ questions:
     difficulty: 2
     stem: 'The main point of paragraph 3 is that the botanists'' proposals:'
     choices:
-      - text: fit young trees better than they fit mature ones.
-        rationale: The paragraph mentions saplings and nut-bearing trees to show how long a test would take, not to compare them.
-      - text: would be very difficult to test conclusively.
+      - text: count a habit's benefits while ignoring its costs.
+        rationale: Cost comes up only in paragraph 4. The complaint here is that the benefits have not been followed far enough.
+      - text: would take an impractically long time to confirm.
         correct: true
         rationale: A real test would have to count offspring, which would take longer than a researcher's career.
       - text: may each account for part of the same effect.
         rationale: Each has a little support, but the paragraph never suggests combining them.
-      - text: conflict with observations of how deer feed.
-        rationale: The deer study favors one proposal. The author's complaint is that it does not go far enough.
+      - text: rest on observations that others have disputed.
+        rationale: The author does not dispute the deer study. The complaint is that it stops short of counting offspring.
     explanation: |
       1. The first sentence is a concession. The paragraph's own point begins at *Yet*.
       2. The author says that a true test must count offspring, and that a beech may need forty years to produce many.
@@ -55,13 +55,13 @@ questions:
     choices:
       - text: A trait that looks like a failure may prove to be an advantage.
         rationale: This is the hope behind the botanists' proposals in paragraph 2, which the author goes on to question.
-      - text: A trait that arose for one purpose may later come to serve another.
-        rationale: The author suggests that the habit may be inherited but gives it no new purpose. It may have none.
-      - text: A trait should not be presumed useful just because it exists.
+      - text: The simplest explanation of a trait is the likeliest to be correct.
+        rationale: The author calls inheritance "plainer" but not likelier, and adds, "I do not insist on it."
+      - text: A trait that has lasted for ages is not necessarily a useful one.
         correct: true
         rationale: The passage builds to the complaint that we assume any feature "must be for something."
-      - text: A trait is best explained by studying a species' close relatives.
-        rationale: The author raises the evergreen relatives as one possibility and then says, "I do not insist on it."
+      - text: An explanation of a trait has little value until it can be tested.
+        rationale: The author wants the inheritance idea "on the list" even though it "would be no easier to prove."
     explanation: |
       1. Separate the views that the author reports from the view that the author holds. The three purposes in paragraph 2 belong to botanists.
       2. The author's own voice is clearest in paragraph 4. Even the inheritance idea is offered only as something that belongs "on the list."

@@ -21,12 +21,12 @@ questions:
     difficulty: 3
     stem: 'The central claim of the passage is that an index:'
     choices:
-      - text: exposes how much substance a book really has.
+      - text: provides a dependable test of a book's real quality.
         correct: true
         rationale: Sorting a book into entries strips away its style and shows whether it holds a developed argument or mere repetition.
       - text: depends on judgments that no machine could make.
         rationale: The narrator declines to make this familiar argument and even concedes, "Perhaps it could."
-      - text: imposes its maker's own viewpoint on a book.
+      - text: is an interpretation shaped by the views of its maker.
         rationale: The narrator claims to uncover what is already there. With a good book, "the pile sorts itself."
       - text: frees readers to take their own paths through a book.
         rationale: The narrator begins at the back in order to judge a book, not to read it in a different order.
@@ -39,15 +39,15 @@ questions:
     difficulty: 3
     stem: 'The main point of paragraph 2 is that the narrator:'
     choices:
-      - text: must work faster than careful reading allows.
+      - text: is given too little time to do a book justice.
         rationale: The printer is booked, but the narrator never complains of haste and evidently reads very carefully.
-      - text: makes discoveries too late for them to be of use.
+      - text: comes to a book too late to be able to improve it.
         correct: true
         rationale: The narrator finds errors when "nothing can be moved," like an inspector called after the sale.
-      - text: receives little gratitude from those in publishing.
+      - text: works too far behind the scenes to be thanked.
         rationale: The publisher thanks the narrator "warmly." What is missing is a chance to act on the note.
-      - text: must become familiar with a wide range of subjects.
-        rationale: The duke and the sopranos are examples of errors, not of subjects that the narrator has had to learn.
+      - text: reads a book too closely to be able to enjoy it.
+        rationale: The duke and the sopranos show close reading, but the complaint is that the errors cannot be fixed, not that they spoil any pleasure.
     explanation: |
       1. The paragraph has no sentence that states its point, so follow its shape: the book arrives last, the narrator finds errors, and "nothing can be moved now."
       2. Interpret the closing comparison. An inspector called "the day after the sale" may find real faults, but the findings can no longer change anything.
@@ -57,14 +57,14 @@ questions:
     difficulty: 3
     stem: 'Taken as a whole, paragraph 4 conveys the idea that authors who review their indexes tend to:'
     choices:
-      - text: resist seeing their ideas reduced to short labels.
-        rationale: The entries about ideas are the ones that authors "seldom look at."
-      - text: fix on small matters of personal feeling.
+      - text: object to entries that expose weak reasoning.
+        rationale: The historian accepted just such an entry "without a murmur."
+      - text: give their attention to the lesser entries.
         correct: true
         rationale: They ignore the major entries and argue about a teacher, a rival, a friend, and a dog.
       - text: notice themes that they had not known were there.
         rationale: It is the narrator who makes discoveries. The authors overlook what the index shows.
-      - text: accept criticism with good grace.
+      - text: accept unflattering entries with good grace.
         rationale: This misreads "without a murmur." The historian was not being gracious; his attention was on his dog.
     explanation: |
       1. List what authors care about in the paragraph: a beloved teacher, a rival, a friend, a dog. All are personal attachments, and all are minor in the book.

@@ -64,17 +64,17 @@ questions:
   - id: drill-reading-paired-passages-1-03
     conceptId: paired-passages
     difficulty: 1
-    stem: 'Wilda describes the procession mostly through what she saw. By contrast, Anselmo describes it mostly through what he:'
+    stem: 'Compared with Passage A''s description of the house on the road, Passage B''s description relies more on:'
     choices:
-      - text: was told about it afterward.
-        rationale: He hears Wilda's story every Thanksgiving, but his description comes from the day itself.
-      - text: felt from inside the house.
-        rationale: He does not climb into the house until the trip is over.
-      - text: heard while it was moving along.
+      - text: stories told afterward.
+        rationale: Anselmo hears Wilda's story every Thanksgiving, but his description comes from the day itself.
+      - text: playful comparisons.
+        rationale: This is backward. It is Passage A that compares the house to a cow.
+      - text: remembered sounds.
         correct: true
-        rationale: With his eyes on the road, he "could hear" the timbers, the neighbors, and his sister.
-      - text: had imagined the night before.
-        rationale: The night before, Papa explained the costs and the job. Anselmo reports no imaginings.
+        rationale: With his eyes on the road, Anselmo "could hear" the timbers, the neighbors, and his sister.
+      - text: details of the equipment.
+        rationale: The steel beams, the wheels, and the forked pole are all in Passage A.
     explanation: |
       1. Find the part of Passage B that covers the same event. It is paragraph 5, which begins, "So I saw very little of the famous procession."
       2. Note what he offers instead: "Behind me I could hear" groaning timbers, laughing neighbors, and Wilda's question.
@@ -84,15 +84,15 @@ questions:
     difficulty: 2
     stem: 'Passage B indicates that the behavior Wilda observes in her brother in paragraph 2 was actually the result of:'
     choices:
-      - text: a quarrel he had had the night before.
-        rationale: He and Papa talked the night before, but it was a confidential explanation, not a quarrel.
-      - text: a remark he had overheard from a neighbor.
+      - text: a sadness that he was trying to hide from her.
+        rationale: He does hide something from her later, but he reports no sadness about the move.
+      - text: a remark that he had overheard from a neighbor.
         rationale: He hears the neighbors laughing, but he is already walking in front by then.
-      - text: an instruction he had received from his father.
+      - text: an order that he had been given by his father.
         correct: true
         rationale: Papa told him to "walk well out in front and kick every stone off the road."
-      - text: a warning he had been given by the mover.
-        rationale: The concern about a jolt came from Papa. The mover never speaks to Anselmo.
+      - text: a bargain that he had struck with the mover.
+        rationale: The job came from Papa. The mover never speaks to Anselmo.
     explanation: |
       1. Identify the behavior in Passage A. Anselmo walks "far ahead of everyone with his eyes on the pavement," and Wilda assumes that he is embarrassed.
       2. Find the same behavior in Passage B. Papa has told him to "walk well out in front" and clear away stones.
@@ -102,14 +102,14 @@ questions:
     difficulty: 2
     stem: Which of Wilda's beliefs does Passage B show to be mistaken?
     choices:
-      - text: That the mover did what he had said he would
+      - text: That the mover was as skillful as he claimed
         correct: true
         rationale: The glass had rolled under the stove, and Anselmo refilled it before she came in.
       - text: That the move was finished in a single day
         rationale: Passage B agrees. The trip "took until four o'clock."
-      - text: That townspeople came along for the trip
-        rationale: Passage B agrees. Anselmo mentions the "procession" and hears the neighbors laughing.
-      - text: That her mother left something on the table
+      - text: That she was the first to use the front door
+        rationale: Anselmo was inside before her, but he "climbed in at the back."
+      - text: That her mother had left a glass on the table
         rationale: Anselmo finds the glass on the floor, but only because it fell. He does not dispute that Mama left it out.
     explanation: |
       1. In Passage A, the mover boasts that he won't "spill a drop," and Wilda finds the glass full.

@@ -46,26 +46,26 @@ questions:
     difficulty: 2
     stem: 'Both authors would most likely agree that Thrale:'
     choices:
-      - text: provided a service that his neighbors relied on.
+      - text: was content to let debts stand for a long time.
         correct: true
-        rationale: In Passage A neighbors trade through his books, and in Passage B many farms "could not have operated" without his credit.
-      - text: preferred to be paid in cash whenever he could be.
-        rationale: Neither says so. Passage B argues that he earned more on credit and was not "eager to be paid off."
+        rationale: Passage A says that accounts "ran for years," and Passage B says that he was not "eager to be paid off."
+      - text: was trusted by most of the people he dealt with.
+        rationale: Passage A implies this, but Passage B suggests that his customers left as soon as they could.
       - text: cared more about his standing than about his income.
         rationale: Passage A doubts that he was "bent on profit," but Passage B shows him pursuing it closely.
-      - text: kept more exact records than others in his trade.
-        rationale: Both authors use his records, but neither compares them with another storekeeper's.
+      - text: left a ledger that shows clearly how he did business.
+        rationale: Passage A relies on the ledger, but Passage B warns that reading it "alone" gives a false impression.
     explanation: |
-      1. When two authors disagree, look for common ground in the critic's concessions. Passage B's begin at "I do not call him a villain."
-      2. There the author grants that without credit like Thrale's, "many farms could not have operated at all."
-      3. Confirm with Passage A, which describes him as a bookkeeper through whom "neighbors traded with one another." Both see him as useful.
+      1. Authors who disagree about motives often agree about facts. Look for a fact that appears in both passages.
+      2. Passage A says that accounts "ran for years without being settled" and calls Thrale patient. Passage B says, "Nor was he eager to be paid off."
+      3. One author sees kindness and the other sees strategy, but both describe a man who was in no hurry to collect.
   - id: drill-reading-paired-passages-2-03
     conceptId: paired-passages
     difficulty: 3
     anchorId: q3
     stem: 'The author of Passage B would most likely interpret the practice highlighted in Passage A as a way for Thrale to:'
     choices:
-      - text: keep a claim on what a household produced.
+      - text: assure himself a steady supply of farm goods.
         correct: true
         rationale: A family that owed him anything, "however little," was expected to bring him its butter.
       - text: collect interest without appearing to do so.
@@ -83,13 +83,13 @@ questions:
     difficulty: 3
     stem: 'In discussing Thrale''s lawsuits, the author of Passage B suggests that an account like Passage A overlooks:'
     choices:
-      - text: how many suits went unrecorded.
-        rationale: The authors agree on the number. Both say four.
-      - text: how small the disputed debts were.
+      - text: how many disputes never reached a court.
+        rationale: Passage B mentions no other disputes. It looks more closely at the same four.
+      - text: how little the defendants had owed.
         rationale: Small debts are discussed nearby, but the amounts in the lawsuits are never given.
-      - text: how costly it was to go to court.
-        rationale: Expense could explain why he seldom sued, but Passage B does not raise it.
-      - text: how the defendants were chosen.
+      - text: what the defendants lost as a result.
+        rationale: The suits are called "lessons," but their outcomes are never given.
+      - text: where the defendants had been shopping.
         correct: true
         rationale: All four "had lately begun trading at another store," which suggests that the suits were punishments.
     explanation: |
@@ -99,17 +99,17 @@ questions:
   - id: drill-reading-paired-passages-2-05
     conceptId: paired-passages
     difficulty: 3
-    stem: Which choice best describes how the authors view what happened after 1853?
+    stem: 'Unlike the author of Passage A, the author of Passage B treats what happened after 1853 as evidence of:'
     choices:
-      - text: Passage A sees a merchant's failure to adapt; Passage B sees his shrewd withdrawal.
-        rationale: Both authors focus on what the customers did. Neither discusses Thrale's response to the railroad.
-      - text: Passage A sees the start of prosperity; Passage B sees a new kind of dependence.
-        rationale: Passage A regrets the spread of cash, and Passage B places the dependence before the railroad.
-      - text: Passage A sees a sharp break with custom; Passage B sees old habits continuing.
-        rationale: Passage B sees a break too. Nearly all the customers cleared their accounts within four years.
-      - text: Passage A sees a cooling of relationships; Passage B sees a verdict on them.
+      - text: Thrale's skill at adapting to new conditions.
+        rationale: Passage B focuses on what the customers did. It does not discuss Thrale's response to the railroad.
+      - text: the farmers' growing dependence on distant buyers.
+        rationale: Passage B mentions the new buyers but places the dependence before the railroad.
+      - text: the weakening of the village's personal ties.
+        rationale: This is the view of Passage A, in which people begin to deal "as strangers do."
+      - text: the customers' attitudes during the earlier years.
         correct: true
-        rationale: One author says that neighbors became like strangers, and the other reads the paid-off accounts as proof that customers had wanted out.
+        rationale: Passage B reads the paid-off accounts as a sign of "how they had felt about the old arrangement."
     explanation: |
       1. The authors agree on the fact: after the railroad came, customers closed their accounts.
       2. Passage A treats this as a loss of warmth. "Companionable" accounts end, and people deal "as strangers do."
@@ -121,14 +121,14 @@ questions:
     choices:
       - text: Thrale sued far fewer customers than other storekeepers did.
         rationale: Passage B already grants that he "seldom sued." Its argument concerns whom he sued.
-      - text: Thrale often urged struggling families not to hurry their payments.
-        rationale: This sounds kindly, but it is just what Passage B would predict of a man who was not "eager to be paid off."
-      - text: Thrale ended up earning no more on a credit sale than on a cash sale.
+      - text: Thrale left only a modest estate to his heirs when he died.
+        rationale: Passage B already grants that he "died only modestly well off," so this answers none of its arguments.
+      - text: Thrale's own creditors made him call in every debt after 1853.
         correct: true
-        rationale: The higher credit price would then have merely covered his costs, as one would expect of a man not seeking profit.
-      - text: Thrale stated in a letter that he had never charged interest.
-        rationale: Passage B agrees that he charged none "under that name." The statement leaves his higher prices unexplained.
+        rationale: If customers were required to pay up, their doing so would not show that they had disliked the old arrangement.
+      - text: Thrale never collected some of the debts that he was owed.
+        rationale: This sounds generous, but Passage B already allows that "some debts were never collected."
     explanation: |
-      1. State the disagreement. Passage A says that Thrale was not "bent on profit." Passage B replies that he profited from credit through a markup of forty-five percent instead of twenty.
-      2. A helpful discovery must give that markup an innocent explanation.
-      3. Passage B admits that some debts were never collected. If such losses consumed all of the extra charge, then Thrale gained nothing by offering credit, and the picture of a patient neighbor survives.
+      1. Set aside whatever Passage B already concedes: few lawsuits, some uncollected debts, and modest wealth. Confirming those points changes nothing.
+      2. Find an argument that rests on an assumption. Passage B takes the clearing of accounts as proof that customers had wanted out, which assumes that they *chose* to pay.
+      3. If Thrale was forced to collect, the payments reveal nothing about their feelings, and the accounts may have been as "companionable" as Passage A says.

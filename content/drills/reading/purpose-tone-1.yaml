@@ -25,13 +25,13 @@ questions:
     choices:
       - text: explain a decision to leave a job.
         rationale: Leaving for college is mentioned once, as the occasion for the note. It is not the subject.
-      - text: thank the people who made a job enjoyable.
-        rationale: Two coworkers are spoken well of, but the note is not addressed to them.
-      - text: prepare another person to take on a job.
+      - text: reflect on the personal rewards of a job.
+        rationale: Rewards come up along the way, but the stated aim is to tell the reader "what you will need to know."
+      - text: give instructions for doing a job.
         correct: true
         rationale: The narrator tells the next mascot, "I am writing down what you will need to know."
-      - text: persuade another person to apply for a job.
-        rationale: The reader has already "been hired," so no persuading is needed.
+      - text: defend a job that others look down on.
+        rationale: The reader has already "been hired" and needs no convincing that the job is worthwhile.
     explanation: |
       1. Identify the audience. The first sentence shows that *you* is the person who has just been hired to wear the costume.
       2. Look for a stated purpose. Paragraph 1 ends with one: "I am writing down what you will need to know."
@@ -43,17 +43,17 @@ questions:
     choices:
       - text: weary and complaining.
         rationale: The suit sounds uncomfortable, but this paragraph never says how it felt to wear it.
-      - text: brisk and practical.
+      - text: direct and unemotional.
         correct: true
         rationale: The paragraph is a quick series of facts and instructions.
       - text: wistful and reflective.
         rationale: The narrator is leaving, but this paragraph contains no memories or regrets.
-      - text: eager and excited.
-        rationale: Short sentences can show excitement, but these contain no enthusiastic words.
+      - text: warm and reassuring.
+        rationale: The advice is useful, but the paragraph offers no words of comfort or encouragement.
     explanation: |
       1. Tone comes from the kinds of words and sentences that a writer uses. These sentences are short, and many are commands: *count*, *drink*, *hang*.
       2. Look for words of feeling. There are none, only steps, quarts, and a blue bin.
-      3. Useful information delivered quickly and without emotion has a brisk, practical tone.
+      3. Plain commands and facts, with no feelings attached, make a direct, unemotional tone.
   - id: drill-reading-purpose-tone-1-03
     conceptId: purpose-tone
     difficulty: 1
@@ -77,10 +77,10 @@ questions:
     difficulty: 2
     stem: 'The narrator looks back on the sixth-inning races mainly with:'
     choices:
-      - text: pride in an athletic accomplishment.
+      - text: pride in an athletic skill.
         correct: true
         rationale: The narrator boasts that losing convincingly takes better timing than the shortstop has.
-      - text: good-humored acceptance of an indignity.
+      - text: relief at being done with an indignity.
         rationale: Other people assume that losing is an indignity. The narrator rejects that view at *But* and treats it as a feat.
       - text: guilt at having misled small children.
         rationale: The children were fooled, but the narrator counts that as a "streak" worth continuing.
@@ -89,7 +89,7 @@ questions:
     explanation: |
       1. The record of no wins sounds humiliating, but a fact does not tell you the narrator's attitude. Read on past *But*.
       2. Losing by half a step "takes timing that I have never seen our shortstop equal." That is a boast about skill.
-      3. The narrator even calls the record a "streak" and wants it kept up, which confirms the pride.
+      3. No child "ever suspected a thing," and the narrator wants that "streak" kept up, which confirms the pride.
   - id: drill-reading-purpose-tone-1-05
     conceptId: purpose-tone
     difficulty: 2

@@ -23,15 +23,15 @@ questions:
     difficulty: 2
     stem: 'The author''s attitude toward Ansel Ferreby is best described as:'
     choices:
-      - text: pity for his ruined career.
-        rationale: His career was not ruined. He went on to design eleven schools.
+      - text: guilt over the harm done to his career.
+        rationale: No harm is reported. He went on to design eleven schools.
       - text: belated appreciation of his talent.
         rationale: The author still finds the terminal ugly and calls none of the schools distinguished.
-      - text: respect for the way that he behaved.
+      - text: approval of the way that he behaved.
         correct: true
         rationale: The author calls Ferreby's refusal to make excuses "the best-made thing in the whole affair."
-      - text: impatience with his excuses.
-        rationale: The excuses came from other architects. Ferreby offered none.
+      - text: puzzlement at his failure to defend himself.
+        rationale: Ferreby did stay silent, but the author admires the silence instead of wondering about it.
     explanation: |
       1. Paragraph 3 judges two things, Ferreby's buildings and his behavior. Keep them apart.
       2. The buildings get faint praise at best: "none distinguished, all dry."
@@ -62,11 +62,11 @@ questions:
     choices:
       - text: have noticed a strength that older observers missed.
         rationale: This takes "They are quite right" literally. The rest of the sentence turns the supposed strength into a fault.
-      - text: are repeating an opinion that they do not really hold.
-        rationale: The author doubts their judgment, not their sincerity.
-      - text: are too stubborn to bargain with their opponents.
-        rationale: It is the building, not its defenders, that refuses to compromise.
-      - text: give too little thought to everyday convenience.
+      - text: know the building only from pictures of it.
+        rationale: They take the photographs themselves, so they have been there. The author doubts their judgment.
+      - text: admire the building mainly because others dislike it.
+        rationale: The author mocks their word for the building but never suggests that they chose it to be contrary.
+      - text: are paying too little attention to everyday convenience.
         correct: true
         rationale: The quality that they praise is the one that makes the building hard for a parent with a stroller to use.
     explanation: |
@@ -78,15 +78,15 @@ questions:
     difficulty: 3
     stem: 'The author now regards the review that he wrote thirty years ago as:'
     choices:
-      - text: sound in its verdict but too gleefully delivered.
+      - text: correct in its verdict but written with too much pleasure.
         correct: true
         rationale: The young critic "had good eyes" but was "pleased" to have found something so bad.
-      - text: clever in its wording but mistaken in its verdict.
+      - text: mistaken in its verdict but written with real wit.
         rationale: The author warns that there has been no conversion. "The terminal is still ugly."
-      - text: honest in its aims but too swayed by fashion.
-        rationale: He suspects that he made up his mind early, but he blames his love of a phrase, not other people's tastes.
-      - text: careful in its details but too narrow in its scope.
-        rationale: He does not think it careful. He spent only "twenty minutes on the premises."
+      - text: mistaken in its verdict and too swayed by fashion.
+        rationale: He stands by the verdict. He suspects that he reached it early, but he blames his love of a phrase, not fashion.
+      - text: correct in its verdict but too personal about the architect.
+        rationale: He now respects Ferreby, but the only words quoted from the review attack the building, not the man.
     explanation: |
       1. Recognize that "the young man who wrote that review" in paragraph 2 is the author himself.
       2. He stands by the judgment. The terminal "is still ugly," and the young man "had good eyes."
@@ -114,15 +114,15 @@ questions:
     difficulty: 3
     stem: Which statement about public buildings best reflects the author's present point of view?
     choices:
-      - text: One that is well used comes in time to seem beautiful.
+      - text: One that is heavily used acquires a beauty of its own.
         rationale: He sees the terminal full of people and still calls the ceiling "dreadful."
-      - text: One that records its era is worth keeping for that reason.
-        rationale: He never appeals to history, and he makes fun of the campaign for landmark status.
-      - text: One that was built cheaply should be judged more gently.
+      - text: One that serves people well deserves lasting protection.
+        rationale: He wants the terminal kept only until something better is built, and he makes fun of the campaign for landmark status.
+      - text: One should be judged in light of its architect's constraints.
         rationale: He reports the halved budget, but he does not soften his judgment of the building because of it.
-      - text: One that is badly designed may still be the better option.
+      - text: One may fairly be torn down once another does its job better.
         correct: true
-        rationale: He finds the terminal ugly and awkward but prefers it to a plaza with no heated room.
+        rationale: He defends the terminal only because it is warm, and he would "swing the first hammer" if a better warm room were built.
     explanation: |
       1. Gather the author's two judgments. The terminal is badly designed, and he says, "I do not ask anyone to admire this." Yet it keeps people warm, and the plaza would not.
       2. Note the condition. He would gladly see it torn down for "a better warm room."

@@ -12,9 +12,9 @@ passage:
 
     One thing leads to another. The bank that opens in Brinsop in 1835 is often taken for the start of the town's rise, but the bankers have been attracted by the wool warehouse, built four years earlier. The warehouse, in turn, would have gone elsewhere if the mail coach had not already added a stop. By 1838 there is enough happening to fill a newspaper, and one is founded.
 
-    Aldery does not give up quietly. Its council debates lowering the stall fee, changing its own market day, and putting a roof over the square. In the end it votes for the one measure that costs nothing, a rule that no trader may sell in both towns in the same week. The council expects the traders to abandon Brinsop. Instead they keep their Thursday stalls and send their apprentices to Aldery, where the service is soon as second-rate as the stock.
+    Aldery does not give up quietly. Its council debates lowering the stall fee, changing its own market day, and putting a roof over the square. In the end it votes for something that looks easier, a rule that no trader may sell in both towns in the same week. The council expects the traders to abandon Brinsop. Instead they keep their Thursday stalls and send their apprentices to Aldery, where the service is soon as second-rate as the stock.
 
-    When the railway's surveyors come through the valley in 1850, they report that Aldery offers flatter ground and cheaper land. The directors thank them and put the station at Brinsop, which by then has twice the freight. A century later, visitors to the busy city and the sleepy village will look for some natural advantage to explain the difference. They will probably find one, too.
+    When the railway's surveyors come through the valley in 1850, they report that Aldery offers flatter ground and cheaper land, and that the valley's freight will come to the line wherever it stops. The directors thank them and put the station at Brinsop, whose bank has offered them a loan. A century later, visitors to the busy city and the sleepy village will look for some natural advantage to explain the difference. They will probably find one, too.
 questions:
   - id: drill-reading-sequence-cause-1-01
     conceptId: sequence-cause
@@ -115,12 +115,12 @@ questions:
         rationale: Land is cheaper in Aldery, the town that does not get the station.
       - text: the levelness of their ground.
         rationale: The surveyors report flatter ground in Aldery, but the directors set the report aside.
-      - text: the influence of their bankers.
-        rationale: Brinsop has a bank, but the passage never connects the bankers with the directors' decision.
-      - text: the amount that they ship.
+      - text: the amount of freight that they ship.
+        rationale: Brinsop is busier, but the surveyors report that freight will come to the line "wherever it stops."
+      - text: the financing that they can supply.
         correct: true
-        rationale: The station goes to Brinsop, "which by then has twice the freight."
+        rationale: The station goes to Brinsop, "whose bank has offered them a loan."
     explanation: |
       1. Find the outcome first. In paragraph 6, the station goes to Brinsop.
-      2. The cause must be something that favors Brinsop. Flat ground and cheap land both favor Aldery, so neither can explain the choice.
-      3. The cause is given without the word *because*: Brinsop "has twice the freight," which means that it ships twice as much.
+      2. The cause must be something that favors Brinsop. Flat ground and cheap land both favor Aldery, and the freight would be the same at either site.
+      3. The cause is given without the word *because*: Brinsop's bank "has offered them a loan."

@@ -14,7 +14,7 @@ passage:
 
     The young steelhead trout in Tessel spent late summer crowded at the lagoon's upstream end. When herons gathered there in the last week of August, the fish had already been in the shallows for ten days. They had moved within hours of a die-off of pondweed, whose decay used up much of the oxygen remaining in the main basin. The weed, for its part, had been shaded out by a bloom of algae. A heat wave, which local residents blamed for the whole affair, did not begin until the fish had moved, though it was over before the first heron came.
 
-    A bar can fail in several ways. A rising lagoon may spill over the top, storm waves may cut in from the ocean side, or seepage may undermine the sand until it slumps. Marl's bar gave way to waves on November 9, before any rain had fallen. Tessel's lagoon was within inches of spilling over after the storms of early December when the county, worried about a flooded road, sent an excavator to dig a trench.
+    A bar can fail in several ways. A rising lagoon may spill over the top, storm waves may cut in from the ocean side, or seepage may undermine the sand until it slumps. Marl's bar gave way to waves on November 9, before any rain had fallen. Tessel's lagoon was within inches of spilling over after the storms of early December. It threatened no roads or houses, but the county needed to fix a water main that ran beneath it and sent an excavator that week to dig a trench through the bar.
 
     The two openings had different results. Marl, which was low at the time, emptied gently and kept most of its fish until spring. Tessel dropped six feet in an afternoon, and the rush swept many of its trout to sea months early. The same rush, however, cut a channel so deep that the tides could reach the old pit and flush it. By January, the bottom water at Tessel held as much oxygen as the bottom water at Marl.
 questions:
@@ -115,14 +115,14 @@ questions:
     choices:
       - text: an effort to free the trout.
         rationale: The trench did send trout to sea, but that was a side effect. The county dug it for another reason.
-      - text: a concern about a nearby road.
+      - text: a plan to repair a pipe.
         correct: true
-        rationale: Worry about the road led to the trench, the trench to the rush, and the rush to a channel that let the tides flush the pit.
+        rationale: The water main led to the trench, the trench to the rush, and the rush to a channel that let the tides flush the pit.
       - text: the storm waves of November.
         rationale: Those waves opened Marl. Tessel's bar held until December.
-      - text: a complaint from local residents.
-        rationale: Residents blamed a heat wave for the events of August, but they are not linked to the opening of the bar.
+      - text: the flooding of a road.
+        rationale: The lagoon was very full, but it "threatened no roads or houses."
     explanation: |
       1. Start from the result in the last sentence and keep asking why. The bottom water had oxygen because tides flushed the pit.
       2. Tides reached the pit because the rush of water cut a deep channel, and the rush came from opening a very full lagoon.
-      3. Paragraph 5 supplies the next link. The county dug the opening because it was "worried about a flooded road."
+      3. Paragraph 5 supplies the next link. The county dug the opening because it "needed to fix a water main" under the lagoon.

@@ -10,7 +10,7 @@ passage:
 
     Harrop came to the trade sideways. Her mother altered wedding gowns and her father tied fishing flies, so she grew up among people who squinted for a living. She herself had spent six years repairing eyeglasses when a customer, who painted scenery for the opera, watched her hands for a while and mentioned that there was an opening upstairs.
 
-    Every wig begins with a particular head. Harrop wraps the singer's scalp in plastic film, stiffens the film with tape, and traces the hairline in marker. Over this shell a cap of fine lace is sewn. Then the hair is knotted into the lace with a tiny hook: five strands to a knot at the nape, three at the crown, two at the temples, and just one along the part, where a clumsy knot would show from the balcony.
+    Every wig begins with a particular head. Harrop wraps the singer's scalp in plastic film, stiffens the film with tape, and traces the hairline in marker. Over this shell a cap of fine lace is sewn. Then the hair is knotted into the lace with a tiny hook: five strands to a knot at the nape, three at the temples, two at the crown, and just one along the part, where a clumsy knot would show from the balcony.
 
     A full wig takes about fifty hours, and Harrop could not get through a season without her two assistants. They sew the caps, they dye the hair, and after a few years they are even trusted with the scissors. The washing, however, she leaves to no one else. "That's when you find out what is about to give way," she says.
 
@@ -61,16 +61,16 @@ questions:
     choices:
       - text: nape.
         rationale: The nape, the first item in the list, gets five strands to a knot.
-      - text: crown.
-        rationale: The word *crown* comes just before *two* in the list, but the crown gets three strands.
       - text: temples.
+        rationale: The word *temples* comes just before *two* in the list, but the temples get three strands.
+      - text: crown.
         correct: true
-        rationale: Paragraph 3 says "two at the temples."
+        rationale: Paragraph 3 says "two at the crown."
       - text: part.
         rationale: The part, the last item in the list, gets just one strand.
     explanation: |
       1. Scan for *strands* or *knot*. Both lead to the list at the end of paragraph 3.
-      2. In that list each number comes before its location: five at the nape, three at the crown, "two at the temples," and one along the part.
+      2. In that list each number comes before its location: five at the nape, three at the temples, "two at the crown," and one along the part.
       3. Look a list up rather than trusting your memory, because neighboring items are easy to swap.
   - id: drill-reading-stated-details-1-04
     conceptId: stated-details

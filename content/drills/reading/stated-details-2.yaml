@@ -10,9 +10,9 @@ passage:
 
     Corliss Abara's biology students have tallied these fates for nineteen winters. They collect a hundred galls from each of four plots: an abandoned orchard, a pond margin, a railroad bank, and a former ball field. The orchard is the largest plot and the pond margin the nearest to the school. The railroad bank, added when a meadow was paved, is the only one that has not been in the survey from the start.
 
-    Abara once held the collection in December, and later tried March, when the birds have finished their work. She settled on February because the school's vans were free then. She is less casual about method. Left to themselves, she found, students did not favor big galls, as she had feared, or pecked ones; they favored those they could reach without stooping. Now they stretch a rope across the plot and take every gall on a stem that touches it.
+    Abara once held the collection in December, during her unit on insects, and later tried March, when the birds have finished their work. She settled on February because the school's vans were free then. She is less casual about method. Left to themselves, she found, students did not favor big galls, as she had feared, or pecked ones; they favored those they could reach without stooping. Now they stretch a rope across the plot and take every gall on a stem that touches it.
 
-    Each gall is numbered and checked for holes where it stands, and its height above the ground is noted before the stem is cut. On the ride back, students measure its width. Only in the classroom is it weighed and split open. A gall that a bird has broken into is scored as a bird kill, even though the bird may have found a wasp inside. An unbroken gall with nothing recognizable in it goes down as an early death. The label "unknown" is reserved for galls whose contents are crushed by a careless knife.
+    Each gall is numbered where it stands, and its width is noted before the stem is cut. On the ride back, students match its color against a chart. Only in the classroom is it weighed, checked for holes, and split open. A gall that a bird has broken into is scored as a bird kill, even though the bird may have found a wasp inside. An unbroken gall with nothing recognizable in it goes down as an early death. The label "unknown" is reserved for galls whose contents are crushed by a careless knife.
 
     The plots have proved to have steady characters. Birds do their worst in the largest plot, and wasps in the newest. Beetles are the main hazard at the ball field. At the remaining site more than half of the flies are usually found alive, though no one has been able to say why.
 
@@ -25,13 +25,13 @@ questions:
     choices:
       - text: birds have finished feeding on them.
         rationale: This describes March, a month that she tried and gave up.
-      - text: the larvae have dug their tunnels.
-        rationale: Paragraph 1 says that the tunnels are dug in fall, but it does not link them to her schedule.
+      - text: her class is studying insects.
+        rationale: This describes December, when she used to hold the collection.
       - text: transportation can be arranged.
         correct: true
         rationale: She settled on February "because the school's vans were free then."
-      - text: the larvae are fully frozen.
-        rationale: The larvae are often frozen in winter, but the passage never gives this as her reason.
+      - text: the plots are easiest to walk through.
+        rationale: Students do cross the plots with a rope, but the passage never links the footing to her schedule.
     explanation: |
       1. Scan for the names of months. Paragraph 3 has three, and "settled on" marks the one she uses now.
       2. Read the reason attached to February: "the school's vans were free then." Free vans are available transportation.
@@ -97,17 +97,17 @@ questions:
     choices:
       - text: How much it weighs
         rationale: Galls are weighed "only in the classroom."
-      - text: Whether it has holes
-        rationale: A gall is checked for holes "where it stands," which is in the plot.
-      - text: How high it grew
-        rationale: Height is noted "before the stem is cut," while students are still in the plot.
+      - text: Whether it is punctured
+        rationale: The check for holes comes after the weighing, in the classroom.
       - text: How far across it is
+        rationale: Width is noted "before the stem is cut," while students are still in the plot.
+      - text: What shade it is
         correct: true
-        rationale: Students measure its width "on the ride back."
+        rationale: Students match its color against a chart "on the ride back."
     explanation: |
-      1. Paragraph 4 spreads the measurements over three locations. List them: holes and height in the plot, width on the ride back, and weight in the classroom.
+      1. Paragraph 4 spreads the observations over three locations. List them: width in the plot, color on the ride back, and weight and holes in the classroom.
       2. Translate the question. The time after leaving the plot and before reaching the classroom is "the ride back."
-      3. Translate the answer too. A gall's width is how far across it is.
+      3. Translate the answer too. Matching a gall's color against a chart tells what shade it is.
   - id: drill-reading-stated-details-2-06
     conceptId: stated-details
     difficulty: 3

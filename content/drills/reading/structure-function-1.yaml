@@ -23,13 +23,13 @@ questions:
     difficulty: 1
     stem: 'The main function of paragraph 1 is to:'
     choices:
-      - text: describe a problem that a group of workers faces.
-        rationale: The paragraph presents a smooth routine. No difficulty is mentioned.
+      - text: pose a question that the passage goes on to answer.
+        rationale: The puzzle of why anyone joins is not raised until paragraph 3. Paragraph 1 presents a smooth routine.
       - text: recount how a custom first got started.
         rationale: The paragraph tells what happens "every Friday," not how the circle began.
       - text: portray the personality of a group's leader.
         rationale: Mrs. Quiambao handles the money, but nothing is said about her character.
-      - text: show the steps by which a system operates.
+      - text: lay out the rules of an arrangement.
         correct: true
         rationale: The paragraph follows the money as it is collected, handed over, and rotated.
     explanation: |
@@ -68,8 +68,8 @@ questions:
         rationale: Her brother is one example of a person who might ask for money that the circle keeps "out of reach."
       - text: helps members provide for their relatives.
         rationale: This stops at "I can't say no to my brother." The rest of the quotation shows her turning him down.
-      - text: makes coworkers feel like a family.
-        rationale: The brother is an actual relative who is outside the circle, not a coworker.
+      - text: depends on trust instead of contracts.
+        rationale: The circle may run on trust, but the quotation is about a brother who is outside it.
     explanation: |
       1. A quotation usually illustrates the claim just before it, so read that sentence.
       2. It says that relatives and others can ask for money in a bank, but the circle's money is "out of reach."
@@ -85,10 +85,10 @@ questions:
         rationale: A nearby bank shows that the workers do not use the circle for "lack of alternatives."
       - text: suggest that the workers have been overlooked.
         rationale: The bank has not shut them out. Its accounts are free, and most of the workers have one.
-      - text: emphasize how much the workers trust one another.
-        rationale: The sentence before mentions a risk, but the paragraph draws no conclusion about trust.
-      - text: anticipate a threat to the workers' custom.
-        rationale: The circle keeps going in spite of the bank, and nothing suggests that it is in danger.
+      - text: explain how the workers guard against a risk.
+        rationale: The sentence before mentions a risk, but the bank does nothing to protect the circle from it.
+      - text: show why the workers distrust an institution.
+        rationale: Most of the workers have accounts at the bank, and nothing suggests that they distrust it.
     explanation: |
       1. A plain fact often gets its purpose from the conclusion that it leads to. Read to the end of the paragraph.
       2. The conclusion is "Whatever keeps the circle going, it is not a lack of alternatives."
@@ -118,13 +118,13 @@ questions:
     choices:
       - text: From a practice's main risk to a case in which it was overcome
         rationale: Paragraph 3 mentions the risk that someone will quit, but paragraph 4 tells of no one who quit. It explains why members join.
-      - text: From a single group's experience to a worldwide pattern
-        rationale: Both paragraphs stay with the twelve workers. Other countries appear only in paragraph 2.
-      - text: From a practice's disadvantages to the benefits it offers
+      - text: From a practice's financial rewards to its social pleasures
+        rationale: Paragraph 3 argues that the circle "makes little sense" financially, and paragraph 4 is about saving money, not enjoying company.
+      - text: From a practice's drawbacks to its advantages
         correct: true
         rationale: Paragraph 3 says why the circle "makes little sense" on paper, and paragraph 4 says why members value it.
-      - text: From a group's official rules to the ways they are bent
-        rationale: The phrase "on paper" means in theory, not in a rulebook, and no member bends a rule.
+      - text: From outsiders' praise of a practice to members' doubts
+        rationale: This reverses the attitudes. The doubts come first, and the members "see no mystery."
     explanation: |
       1. Compare the two opening sentences, which usually signal a shift: "On paper, the arrangement makes little sense" and "The members themselves see no mystery."
       2. Label each paragraph. The first lists drawbacks, waiting and risk. The second lists benefits, pressure to save and protection from requests.

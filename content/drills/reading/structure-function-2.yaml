@@ -23,13 +23,13 @@ questions:
     difficulty: 2
     stem: Which choice best describes the overall structure of the passage?
     choices:
-      - text: A single scene is begun, suspended for background, and then completed.
+      - text: An account of one brief event is interrupted by a much longer stretch of background.
         correct: true
         rationale: The wait for a verdict opens the passage, four paragraphs explain the artist's methods, and the verdict closes it.
-      - text: A recent scene is described, and then an earlier one is set beside it to close.
-        rationale: An earlier trial is recalled in the middle, but the passage closes in the present.
-      - text: An outcome is revealed, and then the events that led to it are retraced.
-        rationale: Paragraph 1 says that a verdict exists, but its outcome is never revealed and that trial is never retraced.
+      - text: A recent success is described and then traced, step by step, to an early failure.
+        rationale: An early failure is recalled in the middle, but the opening shows an unfinished drawing, and the passage closes in the present.
+      - text: A common belief is stated at the outset and then tested against one person's career.
+        rationale: The saying about drawings does not appear until paragraph 3, and only that paragraph discusses it.
       - text: Two similar scenes, years apart, are placed on either side of a career summary.
         rationale: The first and last paragraphs are one scene. The oval left blank in the first is filled in the last.
     explanation: |
@@ -58,16 +58,16 @@ questions:
     conceptId: structure-function
     difficulty: 3
     anchorId: q3
-    stem: 'The author includes the highlighted list in paragraph 2 primarily to:'
+    stem: 'The highlighted list in paragraph 2 mainly serves to set up a point about the importance of:'
     choices:
-      - text: suggest how little Nakagawa's trade has changed over time.
-        rationale: The tools are old-fashioned, but the paragraph draws no comparison between past and present methods.
-      - text: prepare for a point about the importance of endurance.
+      - text: working quickly.
+        rationale: Speed matters in paragraphs 3 and 6, but this paragraph says that a trial is "mostly waiting."
+      - text: having endurance.
         correct: true
         rationale: The last item, the cushion, leads to the claim that success comes from staying in one's seat.
-      - text: contrast Nakagawa's modest tools with his impressive results.
-        rationale: The paragraph says nothing about the quality of his results, and it plays down talent.
-      - text: convey how closely Nakagawa studies the people he draws.
+      - text: keeping tools simple.
+        rationale: The list is short, but the paragraph never recommends carrying less. It singles out one item for another reason.
+      - text: observing closely.
         rationale: This fits the opera glasses, one of the two items that the paragraph sets aside as less important.
     explanation: |
       1. See what the author does with the list. Younger artists ask about "the first two" items, which singles out the third, the cushion.
@@ -98,13 +98,13 @@ questions:
     anchorId: q5
     stem: 'In the context of paragraph 4, the highlighted detail mainly serves to:'
     choices:
-      - text: lighten a serious episode with a comic outcome.
-        rationale: The request could be amusing on its own, but the next sentence shows that it was painful to receive.
+      - text: reveal the resentment behind a show of politeness.
+        rationale: The accountant "never complained," and his letter is contrasted with an angry one.
       - text: suggest that Nakagawa had judged a work too harshly.
         rationale: The man's wish to own the sketch does not clear it. Nakagawa changed his whole method because of that picture.
-      - text: mark the point at which Nakagawa's work gained notice.
-        rationale: The sketch had already been on the news for a week, and the paragraph is not about his reputation.
-      - text: account for the lasting sting of an episode for Nakagawa.
+      - text: mark the moment when Nakagawa learned of an error.
+        rationale: The error came to light when "the real embezzler confessed." The letter came afterward.
+      - text: identify what Nakagawa found hardest to bear.
         correct: true
         rationale: He "could have borne an angry letter," but the man's courtesy left him unable to reply, and he still keeps the letter.
     explanation: |
@@ -118,12 +118,12 @@ questions:
     choices:
       - text: show how expertly Nakagawa has learned to read emotion.
         rationale: The remark says that the expression could mean opposite things, and he has to ask what happened.
-      - text: suggest that Nakagawa notices what a camera would miss.
-        rationale: This is the saying that he rejects in paragraph 3. A slack face would be just as plain in a photograph.
-      - text: indicate that Nakagawa is still missing a piece of information.
+      - text: explain why Nakagawa has so little time to finish.
+        rationale: The "four seconds" come in the next sentence. The remark concerns what the look means, not how long it lasts.
+      - text: show that Nakagawa cannot tell how an event turned out.
         correct: true
         rationale: The look fits "very good news" and "very bad" alike, so he draws it without knowing the verdict.
-      - text: link the person Nakagawa is drawing to one he drew years before.
+      - text: link the person Nakagawa is drawing to an earlier subject.
         rationale: The accountant was described by his narrow eyes and sideways glance. No resemblance is suggested.
     explanation: |
       1. Read the whole remark. Faces go slack "at very good news and at very bad," so this face does not reveal the verdict.

@@ -124,12 +124,12 @@ questions:
     difficulty: 2
     stem: Based on the passage and the graph, what happened from Year 1 to Year 2 to the combined loans of the tools bought with the city grant?
     choices:
+      - text: They rose by 250.
+        rationale: This adds the two changes, 150 and 100, as though both were gains. Mowers fell.
       - text: They rose by 100.
         rationale: This is the change for sanders alone, or for the two donated tools together.
       - text: They rose by 50.
         rationale: This is the change for all five tools together.
-      - text: They fell by 150.
-        rationale: This is the change for mowers alone. It leaves out the gain for sanders.
       - text: They fell by 50.
         correct: true
         rationale: Mowers and sanders together had 350 loans in Year 1 and 300 in Year 2.

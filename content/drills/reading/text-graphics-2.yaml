@@ -106,36 +106,36 @@ questions:
   - id: drill-reading-text-graphics-2-05
     conceptId: text-graphics
     difficulty: 3
-    stem: Based on the passage and the graph, which choice best describes the camera's record of the night?
+    stem: Based on the passage and the graph, at how many readings did the camera fail to take a picture?
     choices:
-      - text: It stopped after hour 4, apart from one later picture.
+      - text: '3'
         correct: true
         rationale: The floor was colder than −13 °C at hours 6, 8, and 12, but it warmed to −10 °C at hour 10.
-      - text: It stopped after hour 4 and included no later pictures.
+      - text: '4'
         rationale: This misses that the camera could resume, as it did when the floor warmed at hour 10.
-      - text: It stopped after hour 6, apart from one later picture.
-        rationale: The floor was already at −14 °C at hour 6, so that picture was skipped.
-      - text: It stopped after hour 6, apart from two later pictures.
-        rationale: This has the camera skipping only the coldest reading, but hours 6 and 12 were also colder than −13 °C.
+      - text: '5'
+        rationale: This counts every reading from hour 4 on, but the floor was warmer than −13 °C at hours 4 and 10.
+      - text: '6'
+        rationale: This counts every reading at which the floor was below 0 °C. The camera's limit was −13 °C.
     explanation: |
       1. Paragraph 5 gives the location and the rule. The camera was on the floor, and it skipped readings colder than −13 °C.
       2. Imagine a horizontal line across the graph at −13. The floor is above it at hours 0, 2, and 4 and below it at hours 6 and 8.
-      3. Keep going. The floor rises above the line at hour 10, allowing one more picture, and is below it again at hour 12.
+      3. Keep going. The floor rises above the line at hour 10, allowing one more picture, and is below it again at hour 12. That makes three skipped readings.
   - id: drill-reading-text-graphics-2-06
     conceptId: text-graphics
     difficulty: 3
-    stem: 'The graph adds to the passage''s account of clouds by suggesting that clouds:'
+    stem: 'Based on the passage and the graph, during the two hours in which clouds most likely passed over, the pool''s strength:'
     choices:
-      - text: warm all levels of a sinkhole by about the same amount.
-        rationale: Every station warmed from hour 8 to hour 10, but by different amounts, from 2 degrees to 8.
-      - text: have their greatest effect at the top of a sinkhole.
-        rationale: The rim remained the warmest station, but it changed the least, by 2 degrees.
-      - text: have their greatest effect partway down a sinkhole.
-        rationale: The ledge alone warmed from hour 2 to hour 4, but that pattern is the signature of wind.
-      - text: have their greatest effect at the bottom of a sinkhole.
+      - text: rose by 2 degrees.
+        rationale: This is the change from hour 2 to hour 4, when only the ledge warmed. That is not the signature of clouds.
+      - text: fell by 2 degrees.
+        rationale: This is the change in the gap between the rim and the ledge, but strength is measured from the rim to the floor.
+      - text: fell by 4 degrees.
+        rationale: This is the change in the gap between the ledge and the floor, but strength is measured from the rim.
+      - text: fell by 6 degrees.
         correct: true
-        rationale: When every station warmed, the floor gained 8 degrees, the ledge 4, and the rim 2.
+        rationale: The gap between the rim and the floor shrank from 14 degrees at hour 8 to 8 degrees at hour 10.
     explanation: |
       1. The graph does not label clouds, so find them by their signature in paragraph 3: "every station warms." That happens only from hour 8 to hour 10.
-      2. Measure each rise. The rim gains 2 degrees, the ledge 4, and the floor 8.
-      3. The passage does not say where clouds matter most. The graph adds that the warming is greatest at the bottom.
+      2. Paragraph 2 defines strength as the gap between the highest and lowest stations, the rim and the floor.
+      3. At hour 8 they read −4 °C and −18 °C, a gap of 14 degrees. At hour 10 they read −2 °C and −10 °C, a gap of 8. The strength fell by 6 degrees.

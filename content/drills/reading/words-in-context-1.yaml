@@ -4,13 +4,13 @@ passage:
   title: Under the Shed Roof
   passageType: natural-science
   body: |
-    Look along the wall of an old shed, where the eaves keep the ground dry, and you may find a row of neat, cone-shaped dents in the dust. Each is a trap, and at the bottom of each, buried up to its jaws, lies the larva of an insect called an antlion. A single shower can ruin its work, so the antlion usually digs where there is some [cover](#q1), such as a rock ledge, a porch, or the trunk of a leaning tree.
+    Look along the wall of an old shed, where the eaves keep the ground dry, and you may find a row of [neat](#q1), cone-shaped dents in the dust, as round and even as if they had been pressed there with a funnel. Each is a trap, and at the bottom of each, buried up to its jaws, lies the larva of an insect called an antlion. A single shower can ruin its work, so the antlion usually digs where there is some cover, such as a rock ledge, a porch, or the trunk of a leaning tree.
 
     The larva is plump, bristly, and no bigger than a fingernail, and it walks backward. To build, it plows a circle in the sand with its hind end, then a smaller circle inside that one, spiraling inward and downward. As it goes, it loads its flat head with sand and gives a flick so hard that the sand [clears](#q2) the rim and lands outside. When it meets a pebble too heavy to throw, it may push the thing up the slope and out of the way.
 
-    The finished walls are about as steep as loose sand can be. They will [stand](#q3) for days if nothing touches them, but the footstep of an ant is enough to start a slide. The harder the ant scrambles, the faster the ground runs out from under it. If it seems about to [gain](#q4) the rim anyway, the antlion hurls sand from below, and the little avalanche brings the climber back down.
+    The [finished](#q3) walls are about as steep as loose sand can be. They will stand for days if nothing touches them, but the footstep of an ant is enough to start a slide. The harder the ant scrambles, the faster the ground [runs out](#q4) from under it. If it seems about to gain the rim anyway, the antlion hurls sand from below, and the little avalanche brings the climber back down.
 
-    The hunter does all this with hardly any help from its eyes. It depends on vibrations that travel through the sand, and it is a [close](#q5) reader of them. Little escapes it. From the faint tremor of six feet several centimeters away, it can tell in which direction to aim.
+    The hunter does all this with hardly any help from its eyes. It depends on vibrations that travel through the sand, and it is a [close](#q5) reader of them. Little escapes it. From the faint tremor of an insect's steps several centimeters away, it can tell in which direction to aim.
 
     Trapping may look like an easy living, but it has a drawback: the trapper must take what comes, and often nothing does. An antlion can go for weeks without a meal. It could move and dig again, and eventually it will, but digging burns far more energy than lying still, and the new site may be no better. For an animal on so narrow a budget, waiting frequently [answers](#q6) better than wandering. Depending on its luck, a larva may take a year or two, or even longer, to finish growing.
 
@@ -20,21 +20,21 @@ questions:
     conceptId: words-in-context
     difficulty: 1
     anchorId: q1
-    stem: 'As it is used in paragraph 1, the word *cover* most nearly means:'
+    stem: 'As it is used in paragraph 1, the word *neat* most nearly means:'
     choices:
-      - text: disguise.
-        rationale: The antlion does hide, but this sentence is about keeping rain off the trap.
-      - text: vegetation.
-        rationale: Plants can be called ground cover, but a rock ledge and a porch are not plants.
-      - text: shelter.
+      - text: ingenious.
+        rationale: This is the sense in *a neat trick*. The traps may be clever, but this sentence describes only how the dents look.
+      - text: spotless.
+        rationale: A neat room is clean, but these dents are made of dust.
+      - text: regular.
         correct: true
-        rationale: A ledge, a porch, and a leaning trunk all protect the trap from showers.
-      - text: wrapping.
-        rationale: A cover can be wrapped around an object, but the things listed only hang over the ground.
+        rationale: The dents are "round and even," as if made with a funnel.
+      - text: efficient.
+        rationale: This is the sense in *a neat solution*. The sentence has not yet said that the dents do anything.
     explanation: |
-      1. Read the whole sentence. It gives a reason, "a single shower can ruin its work," and three examples: a ledge, a porch, and a leaning tree.
-      2. Supply your own word before you look at the choices. All three examples are *protection* from rain.
-      3. Choose the closest match to your word, which is *shelter*.
+      1. Read the whole sentence. It goes on to describe the dents: "as round and even as if they had been pressed there with a funnel."
+      2. Supply your own word before you look at the choices. Dents like these are *evenly shaped*.
+      3. Choose the closest match to your word, which is *regular*.
   - id: drill-reading-words-in-context-1-02
     conceptId: words-in-context
     difficulty: 1
@@ -58,40 +58,40 @@ questions:
     conceptId: words-in-context
     difficulty: 1
     anchorId: q3
-    stem: 'As it is used in paragraph 3, the word *stand* most nearly means:'
+    stem: 'As it is used in paragraph 3, the word *finished* most nearly means:'
     choices:
-      - text: tolerate.
-        rationale: This is the sense in *can't stand the noise*. It needs an object, and the sentence has none.
-      - text: last.
+      - text: polished.
+        rationale: This is the sense in *finished wood*. These walls are "loose sand."
+      - text: completed.
         correct: true
-        rationale: The walls stay in place "for days" unless something makes them slide.
-      - text: rise.
-        rationale: A person stands by getting up, but the walls are already finished and do not keep rising for days.
-      - text: rank.
-        rationale: This is the sense in *stands first in the class*. The walls are not being rated.
+        rationale: Paragraph 2 describes the digging, and paragraph 3 describes the walls once it is done.
+      - text: doomed.
+        rationale: This is the sense in *his career is finished*. It may describe the ant, but the walls can "stand for days."
+      - text: expert.
+        rationale: This is the sense in *a finished performer*, which describes a person with a skill.
     explanation: |
-      1. Use the contrast in the sentence. The walls will *stand* if nothing touches them, "but" a footstep starts "a slide."
-      2. The word must therefore mean the opposite of collapsing, and "for days" shows that it refers to a length of time.
-      3. Test the answer in the sentence. The walls will *last* for days.
+      1. Look at what comes just before. Paragraph 2 follows the larva as it builds the pit.
+      2. Paragraph 3 moves to the next stage, when the digging is over and the trap is ready for an ant.
+      3. Test the answer in the sentence: the *completed* walls are steep. Sometimes the familiar meaning is the right one, so let the context decide.
   - id: drill-reading-words-in-context-1-04
     conceptId: words-in-context
     difficulty: 2
     anchorId: q4
-    stem: 'As it is used in paragraph 3, the word *gain* most nearly means:'
+    stem: 'As it is used in paragraph 3, the phrase *runs out* most nearly means:'
     choices:
-      - text: build up.
-        rationale: This is the sense in *gain speed*. The ant is knocking sand down, not adding to the rim.
-      - text: win over.
-        rationale: This is the sense in *gain supporters*. A rim cannot be persuaded.
-      - text: arrive at.
+      - text: gets used up.
+        rationale: This is the sense in *the milk runs out*. The sand is moving, but there is no shortage of it.
+      - text: stretches ahead.
+        rationale: This is the sense in *the pier runs out into the bay*, which describes something that stays still.
+      - text: spills away.
         correct: true
-        rationale: The ant is a "climber" that is about to reach the top of the pit.
-      - text: profit from.
-        rationale: Escaping would benefit the ant, but the sentence describes where it is about to get to.
+        rationale: The loose sand slides from under the ant as it scrambles.
+      - text: comes to an end.
+        rationale: This is the sense in *the trail runs out*. The ant has not reached an edge; the slope is sliding beneath it.
     explanation: |
-      1. Look at the word's object. The thing to be gained is "the rim," which is a location.
-      2. Look at what follows. The ant is called a "climber," and the antlion acts to bring it "back down."
-      3. A climber who is about to gain the rim is about to reach it, or *arrive at* it.
+      1. Read the phrase with the words around it. The ground runs out "from under" the ant, and does so "faster" as the ant scrambles.
+      2. Look at the sentences before. The ground is "loose sand," and a footstep starts "a slide."
+      3. Sand that slides from under a climber *spills away*.
   - id: drill-reading-words-in-context-1-05
     conceptId: words-in-context
     difficulty: 2

@@ -6,7 +6,7 @@ passage:
   body: |
     In the late nineteenth century, an American city that wanted a museum did not need to wait for masterpieces. It could order them from a catalog. European workshops took molds from famous statues and shipped plaster copies by the crate, so that for the price of one doubtful marble a town might [command](#q1) the whole history of sculpture, from Egypt to the Renaissance, and consult any chapter of it on a Saturday afternoon.
 
-    Nobody was deceived, and nobody was embarrassed. The value of a statue was thought to lie in its form, and the form was all there. Because every museum ordered from much the same list, the casts also gave the public a [common](#q2) stock of images. A lecturer could mention the *Discus Thrower* in Pittsburgh or in Boston and be sure that the same figure crouched in every mind.
+    Nobody was deceived, and nobody was embarrassed. The value of a statue was thought to lie in its form, and the form was all there. Because every museum ordered from much the same list, the casts also gave the public a common stock of images. A lecturer could mention the *Discus Thrower* in Pittsburgh or in Boston and be sure that the same [figure](#q2) crouched in every mind.
 
     Then great fortunes began bringing originals across the Atlantic, and curators discovered that they had always found plaster a little dead. It lacked the glow of marble; it had never felt the master's hand. Some of these objections were sincere. Others were plainly [interested](#q3), coming as they did from dealers with marbles to sell and donors with galleries to fill. By the middle of the twentieth century most of the casts had been lent to schools, sent to basements, or broken up. Museums that had once boasted of them now treated them as [poor relations](#q4): the connection could not be denied, but it was not brought up in front of company.
 
@@ -39,21 +39,21 @@ questions:
     conceptId: words-in-context
     difficulty: 2
     anchorId: q2
-    stem: 'As it is used in paragraph 2, the word *common* most nearly means:'
+    stem: 'As it is used in paragraph 2, the word *figure* most nearly means:'
     choices:
-      - text: unrefined.
-        rationale: Later curators looked down on casts, but in this paragraph "nobody was embarrassed" by them.
-      - text: shared.
+      - text: prominent person.
+        rationale: This is the sense in *a public figure*. The statue is famous, but listeners picture its pose, not a well-known individual.
+      - text: bodily shape.
         correct: true
-        rationale: People in different cities all had the same images in mind.
-      - text: plentiful.
-        rationale: Casts were numerous, but the point is that everyone knew the same ones.
-      - text: ordinary.
-        rationale: The images were of famous masterpieces, so they were not ordinary.
+        rationale: Everyone pictures the same crouching body, known from casts of the statue.
+      - text: symbolic expression.
+        rationale: This is the sense in *a figure of speech*. The lecturer is naming an actual statue.
+      - text: printed illustration.
+        rationale: The nearby word *images* suggests this sense, but people knew the statue from plaster casts, not from a page.
     explanation: |
-      1. The sentence begins with a cause: every museum ordered from "much the same list."
-      2. The next sentence gives an example. Audiences in two different cities picture "the same" figure.
-      3. The repeated idea is sameness from person to person, so a common stock of images is a *shared* one.
+      1. Find what the word refers to. The lecturer has just mentioned a statue, the *Discus Thrower*.
+      2. Use the verb. This figure "crouched," which is something that a body does, and the paragraph has said that a statue's value lay in its "form."
+      3. What every listener pictures is the statue's *bodily shape*.
   - id: drill-reading-words-in-context-2-03
     conceptId: words-in-context
     difficulty: 3
@@ -79,19 +79,19 @@ questions:
     anchorId: q4
     stem: 'As it is used in paragraph 3, the phrase *poor relations* most nearly refers to things that are:'
     choices:
-      - text: weak likenesses.
+      - text: inaccurate copies.
         rationale: This reads *poor* as inaccurate. No one disputed that the casts reproduced the statues' form.
       - text: financial burdens.
         rationale: Needy relatives may cost money, but the sentence says nothing about expense.
       - text: objects of pity.
         rationale: This reads *poor* as unfortunate. The museums felt shame, not sympathy.
-      - text: minor disgraces.
+      - text: mild embarrassments.
         correct: true
         rationale: The museums could not deny the connection but avoided mentioning it.
     explanation: |
       1. A colon often introduces a definition. Here it says that the connection "could not be denied, but it was not brought up in front of company."
       2. The sentence also sets up a contrast. The museums had "once boasted" of the casts and *now* do the opposite.
-      3. Something that you own up to only when you must, and keep quiet about before guests, is a small disgrace.
+      3. Something that you own up to only when you must, and keep quiet about before guests, is a mild embarrassment.
   - id: drill-reading-words-in-context-2-05
     conceptId: words-in-context
     difficulty: 3

@@ -4,7 +4,7 @@ body: |
 
   These questions ask how two things are related. Finding both in the passage is not enough. You need **the words that link them**.
 
-  - **Sequence:** Writers often tell events out of order. Trust dates, words such as *earlier* and *by then*, and the helper *had*, which marks an earlier past.
+  - **Sequence:** Writers often tell events out of order. Trust dates, words such as *earlier* and *by then*, and the helping verb *had*, which marks an earlier past.
   - **Cause:** Look for *because*, *led to*, *prompted* and *stemmed from*, and note which way the link runs.
   - **Comparison:** Look for *unlike*, *whereas* and *both*, and keep track of which trait belongs to which side.
 
