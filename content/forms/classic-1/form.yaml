@@ -1,7 +1,6 @@
 id: classic-1
 title: Classic Test 1
 format: classic
-draft: true
 compositeSubjects: [english, math, reading, science]
 optionalSubjects: []
 sections:
