@@ -81,7 +81,7 @@ questions:
       - text: windows, and wrote,
         rationale: No new subject follows *and*, and the second comma cuts *wrote* off from its object.
     explanation: |
-      1. A comma goes before *and* when a full sentence follows it or when it ends a list of three.
+      1. A comma goes before *and* when a full sentence follows it or when it introduces the last item in a list of three or more.
       2. Test what follows: *wrote the number on the back of her hand* has no subject of its own.
       3. The sentence is simply *the carpenter measured and wrote*. A pair of verbs needs no comma.
   - id: drill-english-commas-05

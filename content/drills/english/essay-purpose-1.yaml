@@ -27,7 +27,7 @@ questions:
       - text: No, because it argues that more teenagers should become volunteers.
         rationale: The verdict is right, but the essay makes no such argument.
     explanation: |
-      1. Finish the sentence "This essay mainly . . ." before reading the choices. It mainly tells how a nervous volunteer got through an afternoon at the microphone.
+      1. Finish the sentence "This essay mainly . . ." before reading the choices. It mainly tells how a nervous volunteer gained confidence at the microphone.
       2. Compare that with the proposed purpose. You could not learn to play bingo from this essay, so the answer is no.
       3. Pick the reason that matches your summary.
   - id: drill-english-essay-purpose-1-02

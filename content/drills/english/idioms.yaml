@@ -20,7 +20,7 @@ questions:
     explanation: |
       1. In speech, *must have* shrinks to *must've*, which sounds just like *must of*.
       2. Remove *must* and see what the sentence needs. You would write *they have forgotten* and never *they of forgotten*.
-      3. After *must*, *might*, *could*, *should* and *would*, the word before a participle is *have*.
+      3. After *must*, *might*, *could*, *should* and *would*, the word that sounds like *of* is always written *have*.
   - id: drill-english-idioms-02
     conceptId: idioms
     difficulty: 1

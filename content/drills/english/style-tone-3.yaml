@@ -62,7 +62,7 @@ questions:
         correct: true
         rationale: This repeats the frame of the two previous sentences and ends just as simply.
       - text: A running clock says that municipal confidence remains high.
-        rationale: This begins in the pattern but trades the homely *someone* for official language.
+        rationale: This begins in the pattern but trades the everyday *someone* for official language.
       - text: Someone who plans to stay keeps a clock running.
         rationale: This keeps the plain words but reverses the order, so the object no longer speaks.
     explanation: |

@@ -4,7 +4,7 @@ passage:
   title: A Newcomer to the Old West
   passageType: informational
   body: |
-    The tumbleweed that rolls through so many Western films is not an ancient feature of the American landscape. [In fact,](#q1) it was unknown there until the 1870s, when its seeds reached South Dakota, probably in a shipment of flaxseed. By 1900, the plant, properly called Russian thistle, had spread to the Pacific coast.
+    The tumbleweed that rolls through so many Western films is not an ancient feature of the American landscape. [In fact,](#q1) it was unknown there until the 1870s, when its seeds reached what is now South Dakota, probably in a shipment of flaxseed. By 1900, the plant, properly called Russian thistle, had spread to the Pacific coast.
 
     It owes that speed to an unusual life cycle. In autumn, the mature plant dries out, snaps off at the base, and blows away, scattering thousands of seeds as it bounces along. The tumbleweed does its most important work, [by comparison,](#q2) after it has died.
 

@@ -140,7 +140,7 @@ questions:
       - text: attracted
         rationale: This matches *closed* and *filled* but ignores the move to the present in *is building*.
       - text: had attracted
-        rationale: This puts the swimmers before the quarry's closing.
+        rationale: The past perfect looks back from a past moment, but the swimmers are coming *now*.
       - text: was attracting
         rationale: An ongoing past action does not fit a result that is happening today.
     explanation: |

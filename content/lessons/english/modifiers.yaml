@@ -10,7 +10,7 @@ body: |
 
   ## Worked example
 
-  > Soaked by the sudden storm, [the mail carrier's route was finished in squelching shoes](#).
+  > Soaked to the skin by the storm, [the mail carrier's route was finished in squelching shoes](#).
 
   Which choice makes the sentence most grammatically acceptable?
 
@@ -19,7 +19,7 @@ body: |
   - the mail carrier finished her route in squelching shoes
   - finishing the route meant squelching shoes for the mail carrier
 
-  1. Stop at the comma. Who was soaked? The mail carrier.
+  1. Stop at the comma. Who was soaked to the skin? The mail carrier.
   2. Find the subject of each choice: *route*, *it*, *mail carrier* and *finishing*. You need only the first few words of each.
   3. Match them. **The mail carrier finished her route in squelching shoes** is the only choice that makes her the subject.
 
