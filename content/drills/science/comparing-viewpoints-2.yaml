@@ -57,21 +57,21 @@ questions:
   - id: drill-science-comparing-viewpoints-2-02
     conceptId: comparing-viewpoints
     difficulty: 2
-    stem: Which of the scientists would agree that the material now at the top of the ridge moved *away* from the moon's center as the ridge was being built?
+    stem: Consider the material that is now at the top of the ridge. Which of the scientists would agree that, just before the ridge began to form, this material was at or below the level of the moon's surface?
     choices:
       - text: Scientists 1 and 2 only
         correct: true
-        rationale: Scientist 1 has water rising from a buried ocean, and Scientist 2 has crust buckling upward.
+        rationale: Scientist 1's material was in a buried ocean, and Scientist 2's was part of the original surface.
       - text: Scientists 2 and 3 only
         rationale: The heap grows taller in Scientist 3's view, but its material arrives by falling toward the moon.
       - text: Scientist 1 only
-        rationale: This counts only material that came from inside the moon. Scientist 2's crust was also lifted.
+        rationale: This counts only material that came from inside the moon. Scientist 2's material began at the surface, which also qualifies.
       - text: Scientist 3 only
-        rationale: This reverses the direction. The fragments fell toward the moon's center.
+        rationale: This reverses the comparison. Only Scientist 3's material began above the surface.
     explanation: |
-      1. On a moon, moving away from the center means moving upward. Trace the ridge's material in each view.
-      2. For Scientist 1, it rose from an ocean beneath the crust. For Scientist 2, it was lifted from the level of the plains.
-      3. For Scientist 3, it fell from orbit, so only the first two would agree.
+      1. Trace the ridge's material back to its starting point in each view.
+      2. For Scientist 1, it was water in an ocean below the surface. For Scientist 2, it was a strip of the surface itself.
+      3. For Scientist 3, it was in orbit above the surface, so only Scientists 1 and 2 would agree.
 
   - id: drill-science-comparing-viewpoints-2-03
     conceptId: comparing-viewpoints

@@ -53,21 +53,21 @@ questions:
   - id: drill-science-interpolation-2-01
     conceptId: interpolation
     difficulty: 2
-    stem: Based on Table 1, the diameter of the largest fragments in Layer 2 at a distance of 25 km from the vent is most likely closest to which of the following?
+    stem: Based on Table 1, the diameter of the largest fragments in Layer 2 at a distance of 35 km from the vent is most likely closest to which of the following?
     choices:
-      - text: 12 mm
-        rationale: This is the estimate at 25 km for Layer 1.
+      - text: 8 mm
+        rationale: This is the estimate at 35 km for Layer 1.
       - text: 16 mm
-        rationale: This moves one-quarter of the way from the wrong end, which gives the value at 35 km.
-      - text: 20 mm
-        rationale: This averages 28 mm and 12 mm, but 25 km is not halfway between 20 km and 40 km.
-      - text: 24 mm
         correct: true
-        rationale: This is one-quarter of the way from 28 mm down to 12 mm.
+        rationale: This is three-quarters of the way from 28 mm down to 12 mm.
+      - text: 20 mm
+        rationale: This averages 28 mm and 12 mm, but 35 km is not halfway between 20 km and 40 km.
+      - text: 24 mm
+        rationale: This moves three-quarters of the way from the wrong end, which gives the estimate at 25 km.
     explanation: |
-      1. The neighbors of 25 km in Table 1 are 20 km and 40 km, where the Layer 2 fragments measure 28 mm and 12 mm.
-      2. The new distance is only one-quarter of the way from 20 km to 40 km.
-      3. One-quarter of the 16 mm drop is 4 mm, so the diameter is about $28 - 4 = 24$ mm.
+      1. The neighbors of 35 km in Table 1 are 20 km and 40 km, where the Layer 2 fragments measure 28 mm and 12 mm.
+      2. The new distance is three-quarters of the way from 20 km to 40 km.
+      3. Three-quarters of the 16 mm drop is 12 mm, so the diameter is about $28 - 12 = 16$ mm.
 
   - id: drill-science-interpolation-2-02
     conceptId: interpolation

@@ -160,7 +160,7 @@ questions:
         correct: true
         rationale: This is above the mesh at its highest, 5 cm, and below the rim at its lowest, 8 cm.
       - text: 9 cm
-        rationale: This clears the rim at the sieve's highest position only. The rim descends to 8 cm.
+        rationale: This checks the rim only at the sieve's highest position, 10 cm. The rim descends to 8 cm and would go under water.
       - text: 11 cm
         rationale: This keeps the entire sieve under water, but the rim had to stay above the surface.
     explanation: |

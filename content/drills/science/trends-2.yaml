@@ -91,7 +91,7 @@ questions:
   - id: drill-science-trends-2-03
     conceptId: trends
     difficulty: 3
-    stem: Assume that raising any one factor in Table 1, with the others held constant, always moves the viscosity in the same direction. How is the viscosity affected by raising the concentration of Additive X, and how is it affected by raising the pH?
+    stem: Assume that each factor in Table 1, when raised with the others held constant, either always increases the viscosity or always decreases it. How is the viscosity affected by raising the concentration of Additive X, and how is it affected by raising the pH?
     choices:
       - text: Raising X increases it; raising the pH increases it.
         rationale: This judges pH from Batches 5 and 3, but Batch 3 also had less Additive Y.

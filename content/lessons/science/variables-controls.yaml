@@ -7,7 +7,7 @@ body: |
   - The **independent variable** is what the experimenters change on purpose. They know its values before they start.
   - The **dependent variable** is the result that they measure.
   - **Constants**, or controlled variables, are kept the same in every trial.
-  - The **control** is the trial that gets no treatment. It shows what would have happened anyway.
+  - The **control** is the trial that leaves out the treatment being tested. It shows what would have happened anyway.
 
   To find the effect of one variable, compare trials that differ in **that variable and no other condition**.
 
