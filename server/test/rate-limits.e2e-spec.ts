@@ -6,7 +6,7 @@ import { setUpTestServer } from './support/test-server.js';
 describe('limits per email', () => {
   const server = setUpTestServer();
 
-  /** Returns an email that requested `codeCount` codes, `interval` apart and ending `interval` ago. */
+  /** Returns an email with `codeCount` codes, `interval` apart and ending `interval` ago. */
   async function createEmailWithCodes(codeCount: number, interval: string): Promise<string> {
     const email = createEmail();
     for (let index = 0; index < codeCount; index++) {

@@ -100,7 +100,7 @@ describe.each([
 });
 
 describe('tombstones', () => {
-  it('returns a tombstone once when it is in the page and also overrides a pushed row', async () => {
+  it('returns a tombstone after the cursor once when it overrides a pushed row', async () => {
     const [phone, tablet] = await server.signInOnTwoDevices();
     const deck = createDeck();
     await phone.syncChanges({ tombstones: [{ entity: 'decks', id: deck.id }] });
