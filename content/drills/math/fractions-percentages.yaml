@@ -165,21 +165,22 @@ questions:
   - id: drill-math-fractions-percentages-09
     conceptId: fractions-percentages
     difficulty: 3
-    stem: A tractor's cooling system is filled with 15 liters of a mixture that is 25% antifreeze by volume. A mechanic will drain some of this mixture and replace it with the same volume of a mixture that is 75% antifreeze. How many liters must be drained for the result to be 45% antifreeze?
+    stem: A nursery bought a shipment of ferns, paying the same cost for each. Of these, 20% wilted and were thrown away. The nursery sold $\frac{3}{4}$ of the rest at the regular price and all the others at 25% off that price. The money from these sales was 17% more than the cost of the whole shipment. The regular price of a fern was what percent *greater than* its cost?
     choices:
-      - text: $6$
+      - text: $56\%$
         correct: true
-        rationale: Nine liters at 25% and 6 liters at 75% hold 6.75 liters of antifreeze, which is 45% of 15.
-      - text: $9$
-        rationale: This is the amount of the original mixture that stays in the system.
-      - text: $10$
-        rationale: This is the amount to add if nothing were drained, which would make 25 liters in all.
-      - text: $13.5$
-        rationale: This solves $0.50x=6.75$, ignoring the 3.75 liters of antifreeze that the system starts with.
+        rationale: For every 100 ferns, the sales equal 75 regular prices and also 117 times the cost of a fern, and $117\div75=1.56$.
+      - text: $80\%$
+        rationale: This sells the discounted ferns at 25% *of* the regular price instead of 25% off, which gives $117\div65=1.80$.
+      - text: $95\%$
+        rationale: This leaves out the money from the discounted ferns, which gives $117\div60=1.95$.
+      - text: $156\%$
+        rationale: This is the regular price as a percent *of* the cost. Only the part beyond 100% is the increase.
     explanation: |
-      1. Track the pure antifreeze. The system has $0.25(15)=3.75$ liters and needs $0.45(15)=6.75$ liters, a gain of 3.
-      2. Each liter drained removes 0.25 liter of antifreeze, and each liter added brings 0.75. Every liter exchanged gains 0.50.
-      3. So $0.50x=3$, and the mechanic must drain $x=6$ liters.
+      1. No amounts are given, so suppose that the nursery bought 100 ferns at \$1 each. The sales then total \$117.
+      2. After 20 ferns wilt, 80 remain. Of those, 60 sell at the regular price, $p$ dollars, and 20 sell at $0.75p$ dollars.
+      3. So $60p+20(0.75p)=117$, which simplifies to $75p=117$.
+      4. The regular price is \$1.56, which is 56% greater than the \$1 cost.
 
   - id: drill-math-fractions-percentages-10
     conceptId: fractions-percentages

@@ -181,7 +181,7 @@ questions:
       - text: $360$
         rationale: This is the distance covered in the 16-second difference, which is two train lengths, one entering and one leaving.
       - text: $480$
-        rationale: This takes the speed to be $\frac{720}{24}=30$ meters per second, but the train moves less than 720 meters while fully inside.
+        rationale: This takes the speed to be $\frac{720}{24}=30$ meters per second and multiplies it by the 16-second difference. The train moves less than 720 meters while fully inside.
     explanation: |
       1. Follow the front of a train of length $L$. In 40 seconds, it travels the tunnel plus one train length, $720+L$.
       2. The train is fully inside from when its front is $L$ meters in until its front reaches the exit, a distance of $720-L$.
@@ -194,7 +194,7 @@ questions:
     stem: A crew of 12 workers has 30 days to replant a hillside. After 18 days, they have finished only $\frac{2}{5}$ of the job. The workers all keep the same constant pace, and trainees who each work at $\frac{3}{4}$ of that pace join them for the remaining days. What is the least number of trainees needed to finish on time?
     choices:
       - text: $8$
-        rationale: This assumes that the whole job takes $12(30)=360$ worker-days, but the crew's actual progress shows that it takes 540.
+        rationale: This takes the remaining work to be $\frac{3}{5}$ of $12(30)=360$ worker-days, a shortage of only 6 workers. The crew's actual progress shows that the whole job takes 540.
       - text: $12$
         rationale: This multiplies the shortage of 15 workers by $\frac{3}{4}$ and rounds up. Slower helpers mean that more are needed, not fewer.
       - text: $15$

@@ -26,7 +26,7 @@ body: |
   2. The middle of 15 values is the 8th. The 0s fill positions 1 through 5 and the 1s fill 6 through 9, so the median is 1.
   3. For the mean, multiply each value by its frequency and add: $0+4+6+6+8=24$. Then $24\div15=1.6$.
 
-  Notice how the one student with 8 pets pulls the mean above the median.
+  Notice the pull of the one student with 8 pets. Without that student, the mean would drop to about 1.1, but the median would still be 1.
 
   ## The usual trap
 

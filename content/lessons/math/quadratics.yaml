@@ -29,7 +29,7 @@ body: |
 
   ## The usual trap
 
-  The number you see in a factor is the **opposite** of the solution. The factor $x+9$ is zero when $x=-9$. In the same way, $y=(x+9)^2$ has its vertex at $x=-9$.
+  The number you see in a factor is **not** the solution. The factor $x+9$ is zero when $x=-9$, and $2x+9$ is zero when $x=-\frac{9}{2}$. In the same way, $y=(x+9)^2$ has its vertex at $x=-9$.
 
   Expect a choice with the right numbers and the wrong signs. Always ask, "What makes these parentheses equal 0?"
 figures:
