@@ -89,6 +89,11 @@ export interface Passage {
   assets: ContentAssets;
 }
 
+export interface QuestionItem {
+  question: Question;
+  passage: Passage | null;
+}
+
 export interface ConceptSummary {
   id: string;
   subject: Subject;

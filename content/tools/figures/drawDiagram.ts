@@ -8,8 +8,13 @@ import {
   drawCongruenceTicks,
   drawRightAngle,
 } from './drawMarks';
-import { buildEllipsePath, buildLinePath, buildPolygonPath } from './geometry';
-import { getEllipsePoint, getExtentPoints, sampleCurve } from './sampleShapes';
+import {
+  buildEllipsePath,
+  buildEllipticalArcPath,
+  buildLinePath,
+  buildPolygonPath,
+} from './geometry';
+import { getExtentPoints, sampleCurve } from './sampleShapes';
 
 type ElementOf<Shape> = Extract<DiagramElement, { shape: Shape }>;
 
@@ -59,9 +64,12 @@ function drawArc(canvas: Canvas, arc: ElementOf<'arc'>, project: Projection): vo
   if (sweepDegrees <= 0 || sweepDegrees >= 360) {
     throw new RangeError(`arc "to" minus "from" must be between 0 and 360, got ${sweepDegrees}`);
   }
-  const start = project(getEllipsePoint(arc, arc.from)).join(' ');
-  const end = project(getEllipsePoint(arc, arc.to)).join(' ');
-  const arcPath = `M${start}A${projectRadii(arc, project).join(' ')} 0 ${Number(sweepDegrees > 180)} 0 ${end}`;
+  const arcPath = buildEllipticalArcPath(
+    project(arc.center),
+    projectRadii(arc, project),
+    arc.from,
+    sweepDegrees,
+  );
   const sectorPath = `${arcPath}L${project(arc.center).join(' ')}Z`;
   canvas.drawPath(arc.fill === 'none' ? arcPath : sectorPath, getShapeStyle(arc));
 }

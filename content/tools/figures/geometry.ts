@@ -12,9 +12,26 @@ export function buildRectanglePath([x, y]: Point, width: number, height: number)
   return `M${x} ${y}h${width}v${height}h${-width}Z`;
 }
 
-export function buildEllipsePath([x, y]: Point, radiusX: number, radiusY = radiusX): string {
-  const arc = `A${radiusX} ${radiusY} 0 1 0`;
-  return `M${x - radiusX} ${y}${arc} ${x + radiusX} ${y}${arc} ${x - radiusX} ${y}Z`;
+/**
+ * Returns a counterclockwise arc in pieces of at most 90°. SVG derives an arc's center from its end
+ * points, so rounding them would visibly distort a single piece of about 180°.
+ */
+export function buildEllipticalArcPath(
+  [x, y]: Point,
+  [radiusX, radiusY]: number[],
+  startDegrees: number,
+  sweepDegrees: number,
+): string {
+  const pieceCount = Math.ceil(sweepDegrees / 90);
+  const points = Array.from({ length: pieceCount + 1 }, (_, index) => {
+    const radians = ((startDegrees + (sweepDegrees * index) / pieceCount) * Math.PI) / 180;
+    return `${x + radiusX * Math.cos(radians)} ${y - radiusY * Math.sin(radians)}`;
+  });
+  return `M${points.join(`A${radiusX} ${radiusY} 0 0 0 `)}`;
+}
+
+export function buildEllipsePath(center: Point, radiusX: number, radiusY = radiusX): string {
+  return `${buildEllipticalArcPath(center, [radiusX, radiusY], 0, 360)}Z`;
 }
 
 /** Returns the direction from `start` to `end` in radians. */

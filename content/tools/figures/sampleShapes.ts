@@ -15,7 +15,7 @@ function sampleRange(from: number, to: number, intervalCount: number): number[] 
   );
 }
 
-export function getEllipsePoint(ellipse: Ellipse, degrees: number): Point {
+function getEllipsePoint(ellipse: Ellipse, degrees: number): Point {
   const { center, radius, radiusY = radius } = ellipse;
   const radians = (degrees * Math.PI) / 180;
   return [center[0] + radius * Math.cos(radians), center[1] + radiusY * Math.sin(radians)];

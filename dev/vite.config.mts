@@ -1,0 +1,77 @@
+import path from 'node:path';
+import { transformAsync } from '@babel/core';
+import { defineConfig, type Plugin } from 'vite';
+
+const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
+
+// Libraries ship their browser code in `.web` files. The project itself has none.
+const EXTENSIONS = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.mjs',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+
+const WORKLET_PACKAGE_PATTERN =
+  /node_modules\/react-native-(reanimated|reanimated-carousel|worklets|gesture-handler|keyboard-controller)\//;
+
+/** Runs the Babel plugin that Metro runs, which records what each worklet depends on. */
+const workletsPlugin: Plugin = {
+  name: 'worklets',
+  async transform(code, id) {
+    const isCandidate =
+      /\.[jt]sx?$/.test(id) && (!id.includes('node_modules') || WORKLET_PACKAGE_PATTERN.test(id));
+    if (!isCandidate || !/worklet|reanimated/i.test(code)) {
+      return null;
+    }
+    const result = await transformAsync(code, {
+      filename: id,
+      configFile: false,
+      babelrc: false,
+      sourceMaps: true,
+      parserOpts: { plugins: ['jsx'] },
+      plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+    });
+    return { code: result?.code ?? code, map: result?.map };
+  },
+};
+
+export default defineConfig(({ mode }) => {
+  const define = { __DEV__: String(mode !== 'production'), global: 'globalThis' };
+  const moduleTypes = { '.js': 'jsx' } as const;
+  return {
+    root: import.meta.dirname,
+    cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules/.vite'),
+    clearScreen: false,
+    define,
+    plugins: [workletsPlugin],
+    oxc: { jsx: { runtime: 'automatic' } },
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        moduleTypes,
+        plugins: [workletsPlugin],
+        resolve: { extensions: EXTENSIONS },
+        transform: { define },
+      },
+    },
+    server: { port: 5173, strictPort: true, watch: { ignored: ['**/build/**'] } },
+    build: {
+      outDir: path.join(PROJECT_DIRECTORY, 'build/preview'),
+      emptyOutDir: true,
+      chunkSizeWarningLimit: 5000,
+      rolldownOptions: {
+        moduleTypes,
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
+      },
+    },
+  };
+});

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { createStylesHook, radii, spacing } from '../../theme';
+import { createRange } from '../../utils/collections';
+import { Column, Row } from './Flex';
+import { SurfaceCard } from './SurfaceCard';
+
+export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
+  const styles = useStyles();
+  return (
+    <SurfaceCard gap="xl" accessible role="progressbar" aria-label="Loading">
+      {createRange(rowCount).map(index => (
+        <Row key={index} gap="md">
+          <View style={styles.tile} />
+          <Column gap="sm" grows>
+            <View style={styles.line} />
+            <View style={[styles.line, styles.shortLine]} />
+          </Column>
+        </Row>
+      ))}
+    </SurfaceCard>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  tile: { width: 40, height: 40, borderRadius: radii.input, backgroundColor: colors.surfaceMuted },
+  line: {
+    width: '75%',
+    height: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+  shortLine: { width: '40%' },
+}));

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing, type ColorName } from '../../theme';
+import { AppText } from '../atoms/AppText';
+import { Column, Row } from '../atoms/Flex';
+import { Icon } from '../atoms/Icon';
+import type { IconName } from '../atoms/icons';
+import { Touchable, type TouchableProps } from '../atoms/Touchable';
+
+export interface ListRowProps extends Partial<TouchableProps> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  maxLineCount?: number;
+  leading?: ReactNode;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  accessory?: ReactNode;
+  /** Shown when the row can be pressed. Null hides it. */
+  trailingIcon?: IconName | null;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  maxLineCount,
+  leading,
+  value,
+  accessory,
+  trailingIcon = 'chevronRight',
+  onPress,
+  ...touchableProps
+}: ListRowProps) {
+  const content = (
+    <Row gap="md" accessible={!onPress} style={styles.row}>
+      {leading}
+      <Column grows>
+        <AppText font="semiBold" color={titleColor} numberOfLines={maxLineCount}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="label" color="textSecondary" numberOfLines={maxLineCount}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
+      <Row style={styles.trailing}>
+        {value !== undefined && (
+          <AppText variant="label" color="textSecondary">
+            {value}
+          </AppText>
+        )}
+        {accessory}
+        {onPress && trailingIcon && <Icon name={trailingIcon} size={18} color="textSecondary" />}
+      </Row>
+    </Row>
+  );
+  return onPress ? (
+    <Touchable {...touchableProps} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 54, paddingVertical: spacing.sm + 1 },
+  trailing: { maxWidth: '55%' },
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing, type ColorName } from '../../theme';
+import { AppText } from '../atoms/AppText';
+import { Column, Row } from '../atoms/Flex';
+import { Icon } from '../atoms/Icon';
+import { ProgressBar } from '../atoms/ProgressBar';
+import { Touchable } from '../atoms/Touchable';
+
+interface MeterRowProps {
+  title: string;
+  detail?: string;
+  badge?: ReactNode;
+  /** Null hides the bar. */
+  percent: number | null;
+  color: ColorName;
+  hint: string;
+  onPress: () => void;
+  /** A second control at the end of the row, in place of the chevron. */
+  accessory?: ReactNode;
+}
+
+/** A pressable row with a percentage and its bar. */
+export function MeterRow({
+  title,
+  detail,
+  badge,
+  percent,
+  color,
+  hint,
+  onPress,
+  accessory,
+}: MeterRowProps) {
+  return (
+    <Row gap="md">
+      <Touchable accessibilityHint={hint} onPress={onPress} style={styles.row}>
+        <Column gap="sm" grows>
+          <Row>
+            <Column gap="xxs" grows>
+              <AppText font="semiBold">{title}</AppText>
+              <Row wraps>
+                {detail !== undefined && (
+                  <AppText variant="label" color="textSecondary">
+                    {detail}
+                  </AppText>
+                )}
+                {badge}
+              </Row>
+            </Column>
+            {percent !== null && (
+              <AppText font="bold" style={styles.percent}>{`${percent}%`}</AppText>
+            )}
+          </Row>
+          {percent !== null && <ProgressBar fraction={percent / 100} color={color} height={7} />}
+        </Column>
+        {!accessory && <Icon name="chevronRight" size={18} color="textSecondary" />}
+      </Touchable>
+      {accessory}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  percent: { flexShrink: 0 },
+});

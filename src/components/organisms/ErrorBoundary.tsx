@@ -1,0 +1,34 @@
+import { Component, type ReactNode } from 'react';
+import { ErrorState } from '../molecules/ErrorState';
+import { ScreenFrame } from '../templates/ScreenFrame';
+
+interface ErrorBoundaryProps {
+  onError: (error: unknown) => void;
+  children: ReactNode;
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  componentDidCatch(error: unknown) {
+    this.props.onError(error);
+  }
+
+  render() {
+    if (!this.state.hasError) {
+      return this.props.children;
+    }
+    return (
+      <ScreenFrame>
+        <ErrorState
+          title="Something went wrong"
+          onRetry={() => this.setState({ hasError: false })}
+        />
+      </ScreenFrame>
+    );
+  }
+}

@@ -1,0 +1,68 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { durationsMs, useColors } from '../../theme';
+
+/** Closes the overlay, and runs `action` once it has left the screen. */
+export type CloseAndRun = (action: () => void) => void;
+
+export interface OverlayControl {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface OverlayProps extends OverlayControl {
+  position: 'center' | 'bottom';
+  children: (closeAndRun: CloseAndRun) => ReactNode;
+}
+
+/** The modal behind dialogs and sheets. iOS cannot present another view while one is closing. */
+export function Overlay({ isOpen, onClose, position, children }: OverlayProps) {
+  const colors = useColors();
+  const { width, height } = useWindowDimensions();
+  const reducesMotion = useReducedMotion();
+  const pendingAction = useRef<(() => void) | null>(null);
+  const slides = position === 'bottom' && !reducesMotion;
+  const durationMs = reducesMotion ? durationsMs.fade : durationsMs.sheet;
+
+  function closeAndRun(action: () => void) {
+    pendingAction.current = action;
+    onClose();
+  }
+
+  function runPendingAction() {
+    const action = pendingAction.current;
+    pendingAction.current = null;
+    action?.();
+  }
+
+  return (
+    <Modal
+      isVisible={isOpen}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={runPendingAction}
+      animationIn={slides ? 'slideInUp' : 'fadeIn'}
+      animationOut={slides ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropColor={colors.scrim}
+      backdropOpacity={0.62}
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      useNativeDriver
+      style={[styles.modal, position === 'bottom' && styles.bottom]}
+    >
+      {children(closeAndRun)}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0, alignItems: 'center' },
+  bottom: { justifyContent: 'flex-end' },
+});

@@ -1,0 +1,96 @@
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook, durationsMs, radii, sizes, spacing } from '../../theme';
+import { AppText } from '../atoms/AppText';
+import { Row } from '../atoms/Flex';
+import { Icon } from '../atoms/Icon';
+import type { IconName } from '../atoms/icons';
+import { Touchable } from '../atoms/Touchable';
+
+interface TabProps {
+  label: string;
+  icon: IconName;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+const ACTIVE_TAB_FLEX = 2.4;
+const TAB_TIMING = { duration: durationsMs.tab };
+
+function useTabBarOffset(): number {
+  return Math.max(useSafeAreaInsets().bottom, spacing.lg);
+}
+
+/** Returns the bottom padding that keeps content clear of the floating tab bar. */
+export function useTabBarClearance(): number {
+  return useTabBarOffset() + sizes.tabBar + spacing.md;
+}
+
+function Tab({ label, icon, isActive, onPress }: TabProps) {
+  const styles = useStyles();
+  const widthStyle = useAnimatedStyle(() => ({
+    flexGrow: withTiming(isActive ? ACTIVE_TAB_FLEX : 1, TAB_TIMING),
+  }));
+  return (
+    <Animated.View style={[styles.slot, widthStyle]}>
+      <Touchable
+        role="tab"
+        aria-label={label}
+        aria-selected={isActive}
+        onPress={onPress}
+        style={[styles.tab, isActive && styles.activeTab]}
+      >
+        <Icon name={icon} size={22} color={isActive ? 'onAccent' : 'onBrandSecondary'} />
+        {isActive && (
+          <AppText font="bold" color="onAccent" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {label}
+          </AppText>
+        )}
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+export function TabBar({ tabs }: { tabs: TabProps[] }) {
+  const styles = useStyles();
+  const bottom = useTabBarOffset();
+  return (
+    <View style={[styles.container, { bottom }]}>
+      <Row role="tablist" style={styles.bar}>
+        {tabs.map(tab => (
+          <Tab key={tab.label} {...tab} />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: sizes.maxDialogWidth,
+    minHeight: sizes.tabBar,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.tabBar,
+    boxShadow: `0 6px 18px ${colors.shadow}`,
+  },
+  slot: { flexBasis: 0, minWidth: sizes.touchTarget },
+  tab: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.tabBarItem,
+  },
+  activeTab: { backgroundColor: colors.accent },
+}));

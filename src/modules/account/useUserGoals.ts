@@ -1,0 +1,15 @@
+import { useRuntime } from '../runtime/RuntimeContext';
+import { useSaveMutation } from '../runtime/useSaveMutation';
+import { useCurrentUser } from './UserContext';
+import { updateUserGoals, type UserGoals } from './users';
+
+export function useUserGoals(onSaved?: () => void) {
+  const { userStore } = useRuntime();
+  const { id, targetScore, testDate } = useCurrentUser();
+  const { save } = useSaveMutation(
+    (getChanges: (goals: UserGoals) => Partial<UserGoals>) =>
+      updateUserGoals(userStore, id, getChanges),
+    { onSuccess: () => onSaved?.() },
+  );
+  return { targetScore, testDate, updateGoals: save };
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { MAX_DECK_NAME_LENGTH, MAX_DECK_SUBJECT_LENGTH } from '../../config/limits';
+
+export const deckFormSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Give your deck a name')
+    .max(MAX_DECK_NAME_LENGTH, `Use ${MAX_DECK_NAME_LENGTH} characters or fewer`),
+  subject: z
+    .string()
+    .trim()
+    .max(MAX_DECK_SUBJECT_LENGTH, `Use ${MAX_DECK_SUBJECT_LENGTH} characters or fewer`),
+});
+
+export type DeckFormValues = z.infer<typeof deckFormSchema>;

@@ -1,0 +1,92 @@
+import type { UserScope } from '../../services/database/Table';
+import type { QuestionItem, Subject } from '../../types/content';
+import { sortBy } from '../../utils/collections';
+import { MAX_TIMESTAMP, getMidnight } from '../../utils/time';
+import { DRILL_QUESTION_COUNT } from '../concepts/drillRepository';
+import { loadQuestionItems } from '../content/contentPack';
+
+const DAYS_AFTER_MISS = 1;
+const DAYS_AFTER_CORRECT_ANSWER = 3;
+
+/** A question that was missed or left blank, and not yet answered correctly twice in a row. */
+export interface Mistake {
+  questionId: string;
+  conceptId: string;
+  subject: Subject;
+  lastAnsweredAt: string;
+  /** The number of correct answers since the last miss: 0 or 1. */
+  correctCount: number;
+}
+
+/**
+ * A question's state depends only on its last two responses. The recursion steps through the
+ * index from one question id to the next, so the cost follows the bank's size, not the history's.
+ */
+const MISTAKES_SQL = `
+  WITH RECURSIVE questions(id) AS (
+    SELECT MIN(question_id) FROM responses WHERE user_id = ?1
+    UNION ALL
+    SELECT (SELECT MIN(question_id) FROM responses WHERE user_id = ?1 AND question_id > questions.id)
+    FROM questions WHERE id IS NOT NULL
+  )
+  SELECT question_id AS questionId, concept_id AS conceptId, subject,
+    answered_at AS lastAnsweredAt, is_correct AS correctCount
+  FROM questions CROSS JOIN responses AS latest ON latest.rowid = (${selectRecentResponse('rowid', 0)})
+  WHERE latest.is_correct = 0 OR (${selectRecentResponse('is_correct', 1)}) = 0`;
+
+function selectRecentResponse(column: string, offset: number): string {
+  return `SELECT ${column} FROM responses
+    WHERE user_id = ?1 AND question_id = questions.id AND answered_at < ?2
+    ORDER BY answered_at DESC, responses.id DESC LIMIT 1 OFFSET ${offset}`;
+}
+
+/** Returns the mistakes as they stood before `beforeTime`. */
+export function listMistakes(scope: UserScope, beforeTime = MAX_TIMESTAMP): Promise<Mistake[]> {
+  return scope.database.query<Mistake>(MISTAKES_SQL, [scope.userId, beforeTime]);
+}
+
+function getWaitDays(correctCount: number): number {
+  return correctCount === 0 ? DAYS_AFTER_MISS : DAYS_AFTER_CORRECT_ANSWER;
+}
+
+/** Returns the local midnight at which `mistake` comes due. */
+export function getDueTime(mistake: Mistake): string {
+  return getMidnight(mistake.lastAnsweredAt, getWaitDays(mistake.correctCount));
+}
+
+/** Returns the mistakes that are due, those that have waited longest first. */
+export function selectDueMistakes(mistakes: Mistake[], nowMs: number): Mistake[] {
+  const answeredBeforeTimes = [0, 1].map(correctCount =>
+    getMidnight(nowMs, 1 - getWaitDays(correctCount)),
+  );
+  const dueMistakes = mistakes.filter(
+    mistake => mistake.lastAnsweredAt < answeredBeforeTimes[mistake.correctCount],
+  );
+  return sortBy(
+    dueMistakes,
+    mistake => mistake.lastAnsweredAt,
+    mistake => mistake.questionId,
+  );
+}
+
+export function filterMistakes(mistakes: Mistake[], subject: Subject | null): Mistake[] {
+  return mistakes.filter(mistake => !subject || mistake.subject === subject);
+}
+
+export async function loadMistakeDrill(
+  scope: UserScope,
+  subject: Subject | null,
+): Promise<QuestionItem[]> {
+  const dueMistakes = selectDueMistakes(
+    filterMistakes(await listMistakes(scope), subject),
+    Date.now(),
+  );
+  return loadQuestionItems(
+    dueMistakes.slice(0, DRILL_QUESTION_COUNT).map(mistake => mistake.questionId),
+  );
+}
+
+export function sortByDueTime(mistakes: Mistake[]): Mistake[] {
+  const entries = mistakes.map(mistake => ({ mistake, dueTime: getDueTime(mistake) }));
+  return sortBy(entries, entry => entry.dueTime).map(entry => entry.mistake);
+}

@@ -1,0 +1,6 @@
+import { useRecordQuery } from '../runtime/queries';
+import { listMistakes } from './mistakes';
+
+export function useMistakes() {
+  return useRecordQuery(['mistakes'], listMistakes);
+}

@@ -1,0 +1,13 @@
+import { useStore } from '../../hooks/useStore';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { useSaveMutation } from '../runtime/useSaveMutation';
+import type { Settings } from './settings';
+
+export function useSettings() {
+  const { settingsStore } = useRuntime();
+  const settings = useStore(settingsStore, state => state);
+  const { save } = useSaveMutation((changes: Partial<Settings>) =>
+    settingsStore.updateState(() => changes),
+  );
+  return { settings, updateSettings: save };
+}

@@ -1,0 +1,120 @@
+import { ApiError, hasErrorCode } from '../../services/api/ApiError';
+import type { UserScope } from '../../services/database/Table';
+import { SerialQueue } from '../../utils/SerialQueue';
+import { Store } from '../../utils/Store';
+import { wipeLocalUser } from '../account/deletion';
+import { isTokenExpired, readToken } from '../account/tokens';
+import type { Runtime } from '../runtime/createRuntime';
+import { SyncCanceledError, SyncRun } from './SyncRun';
+import { readSyncState } from './syncState';
+
+export type SyncOutcome =
+  'backedUp' | 'pending' | 'quotaExceeded' | 'needsSignIn' | 'accountDeleted' | 'canceled';
+
+export interface SyncStatus {
+  isSyncing: boolean;
+  outcome: SyncOutcome | null;
+  lastBackupAt: string | null;
+  pulledRecordCount: number;
+  mediaProgress: { completedCount: number; totalCount: number } | null;
+}
+
+export const INITIAL_SYNC_STATUS: SyncStatus = {
+  isSyncing: false,
+  outcome: null,
+  lastBackupAt: null,
+  pulledRecordCount: 0,
+  mediaProgress: null,
+};
+
+export interface SyncListener {
+  onDataChanged(): void;
+  onOutcome(outcome: SyncOutcome, announcesFailure: boolean): void;
+}
+
+/** Runs one user's syncs one at a time, and reports their status. */
+export class SyncEngine extends Store<SyncStatus> {
+  private readonly queue = new SerialQueue();
+  private readonly rejectedRevisions = new Set<number>();
+  private waitingSync: Promise<SyncOutcome> | null = null;
+  private waitingSyncAnnouncesFailure = false;
+
+  constructor(
+    private readonly runtime: Runtime,
+    private readonly scope: UserScope,
+    private readonly listener: SyncListener,
+  ) {
+    super(INITIAL_SYNC_STATUS);
+  }
+
+  /** Never rejects. Requests that arrive during a sync share the next one. */
+  requestSync({ announcesFailure = false } = {}): Promise<SyncOutcome> {
+    this.waitingSyncAnnouncesFailure ||= announcesFailure;
+    this.waitingSync ??= this.queue.enqueue(() => this.runWaitingSync());
+    return this.waitingSync;
+  }
+
+  private async runWaitingSync(): Promise<SyncOutcome> {
+    const announcesFailure = this.waitingSyncAnnouncesFailure;
+    this.waitingSync = null;
+    this.waitingSyncAnnouncesFailure = false;
+
+    const outcome = await this.runSync().catch((error): SyncOutcome => {
+      this.runtime.services.reporter.recordError(error);
+      return 'pending';
+    });
+    this.setState({ isSyncing: false, outcome, pulledRecordCount: 0, mediaProgress: null });
+    this.listener.onOutcome(outcome, announcesFailure);
+    return outcome;
+  }
+
+  private async runSync(): Promise<SyncOutcome> {
+    const { keyValueStore, tokenStore } = this.runtime.services;
+    const { lastBackupAt } = await readSyncState(keyValueStore, this.scope.userId);
+    this.setState({ isSyncing: true, lastBackupAt });
+    const token = await readToken(tokenStore, this.scope.userId);
+    if (token === null) {
+      return 'needsSignIn';
+    }
+    try {
+      this.setState({ lastBackupAt: await this.createRun(token).executeSync() });
+      return this.rejectedRevisions.size > 0 ? 'pending' : 'backedUp';
+    } catch (error) {
+      const isCanceled =
+        error instanceof SyncCanceledError ||
+        (await readToken(tokenStore, this.scope.userId)) !== token;
+      return isCanceled ? 'canceled' : this.handleFailure(error, token);
+    }
+  }
+
+  private createRun(token: string): SyncRun {
+    return new SyncRun(this.runtime, this.scope, token, {
+      rejectedRevisions: this.rejectedRevisions,
+      onRecordsPulled: recordCount => {
+        if (recordCount > 0) {
+          this.setState({ pulledRecordCount: this.getState().pulledRecordCount + recordCount });
+          this.listener.onDataChanged();
+        }
+      },
+      onMediaDownloaded: (completedCount, totalCount) => {
+        this.setState({ mediaProgress: { completedCount, totalCount } });
+        this.listener.onDataChanged();
+      },
+    });
+  }
+
+  private async handleFailure(error: unknown, token: string): Promise<SyncOutcome> {
+    if (!(error instanceof ApiError)) {
+      throw error;
+    }
+    if (error.code === 'account_deleted') {
+      await wipeLocalUser(this.runtime, this.scope.userId);
+      return 'accountDeleted';
+    }
+    // The expiry is consulted only after a failure, so that a wrong device clock blocks no backup.
+    if (error.code === 'unauthorized' || isTokenExpired(token, Date.now())) {
+      return 'needsSignIn';
+    }
+    return hasErrorCode(error, 'media_quota_exceeded') ? 'quotaExceeded' : 'pending';
+  }
+}

@@ -1,0 +1,70 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { useCurrentUser } from '../modules/account/UserContext';
+import { readCardDraft } from '../modules/decks/cardDraft';
+import { useActiveExam } from '../modules/exam/examQueries';
+import { useSnapshotQuery } from '../modules/runtime/queries';
+import { useSyncStatus } from '../modules/sync/useSyncStatus';
+
+/** Opens the runner, which submits the section, once its deadline has passed. */
+function useExpiredSectionRedirect() {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { data: exam, isStale } = useActiveExam();
+  const deadlineMs = isStale ? null : (exam?.deadlineMs ?? null);
+  // If the submission fails and the student leaves, the same deadline must not send them back.
+  const handledDeadlineMs = useRef<number | null>(null);
+
+  useEffect(() => {
+    if (isFocused && deadlineMs !== null && deadlineMs !== handledDeadlineMs.current) {
+      const timeout = setTimeout(
+        () => {
+          handledDeadlineMs.current = deadlineMs;
+          navigation.navigate('ExamRunner');
+        },
+        Math.max(0, deadlineMs - Date.now()),
+      );
+      return () => clearTimeout(timeout);
+    }
+  }, [deadlineMs, isFocused, navigation]);
+}
+
+/** Reopens the card that was being edited when the process ended. */
+function useCardDraftRedirect() {
+  const navigation = useNavigation();
+  const { keyValueStore } = useServices();
+  const { data: draft } = useSnapshotQuery(scope => readCardDraft(keyValueStore, scope.userId));
+
+  useEffect(() => {
+    if (draft) {
+      navigation.navigate('CardEditor', { deckId: draft.deckId, cardId: draft.baseCard?.id });
+    }
+  }, [draft, navigation]);
+}
+
+/** Asks once for a new sign-in after a 401. The student can go back and keep studying. */
+function useSignInRedirect() {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { email } = useCurrentUser();
+  const needsSignIn = useSyncStatus(status => status.outcome === 'needsSignIn');
+  const { data: exam } = useActiveExam();
+  const hasRunningClock = exam === undefined || Boolean(exam?.deadlineMs);
+  const hasPrompted = useRef(false);
+
+  useEffect(() => {
+    if (isFocused && needsSignIn && email && !hasRunningClock && !hasPrompted.current) {
+      hasPrompted.current = true;
+      navigation.navigate('SignInEmail', { expiredEmail: email });
+    }
+  }, [email, hasRunningClock, isFocused, navigation, needsSignIn]);
+}
+
+/** Navigates from the tabs to whatever needs attention. It never interrupts another screen. */
+export function PendingWorkRedirects() {
+  useExpiredSectionRedirect();
+  useCardDraftRedirect();
+  useSignInRedirect();
+  return null;
+}

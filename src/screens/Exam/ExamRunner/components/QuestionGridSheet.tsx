@@ -1,0 +1,110 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import { AppText } from '../../../../components/atoms/AppText';
+import { Badge } from '../../../../components/atoms/Badge';
+import { Button } from '../../../../components/atoms/Button';
+import { Row } from '../../../../components/atoms/Flex';
+import { Icon } from '../../../../components/atoms/Icon';
+import type { OverlayControl } from '../../../../components/organisms/Overlay';
+import { Sheet } from '../../../../components/organisms/Sheet';
+import { SUBJECT_NAMES } from '../../../../config/subjects';
+import { useStore } from '../../../../hooks/useStore';
+import { LOW_TIME_SEC } from '../../../../modules/exam/sectionClock';
+import { SectionSession } from '../../../../modules/exam/SectionSession';
+import { countDrafts } from '../../../../modules/exam/submission';
+import { useBreakpoint } from '../../../../theme';
+import { formatClock } from '../../../../utils/format';
+import { useStyles } from '../styles';
+import { GridCell } from './GridCell';
+
+interface QuestionGridSheetProps extends OverlayControl {
+  session: SectionSession;
+  onSubmit: () => void;
+}
+
+function ClockBadge({ session }: { session: SectionSession }) {
+  const clockSec = useStore(session, state => state.clockSec);
+  return (
+    <Badge
+      label={`${formatClock(clockSec)} left`}
+      icon="timer"
+      tone={clockSec <= LOW_TIME_SEC ? 'warning' : 'neutral'}
+    />
+  );
+}
+
+function GridLegend() {
+  const styles = useStyles();
+  const entries = {
+    Answered: <View style={[styles.swatch, styles.answered]} />,
+    Flagged: <Icon name="flag" size={16} color="warning" fill="warningFill" />,
+    Blank: <View style={[styles.swatch, styles.blank]} />,
+    Current: <View style={[styles.swatch, styles.current]} />,
+  };
+  return (
+    <Row aria-hidden justify="space-between" wraps>
+      {Object.entries(entries).map(([label, swatch]) => (
+        <Row key={label} gap="xs">
+          {swatch}
+          <AppText variant="label">{label}</AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+function useColumnCount(): number {
+  const { isNarrow, isMedium } = useBreakpoint();
+  if (isMedium) {
+    return 10;
+  }
+  return isNarrow ? 5 : 6;
+}
+
+export function QuestionGridSheet({ session, isOpen, onClose, onSubmit }: QuestionGridSheetProps) {
+  const styles = useStyles();
+  const columnCount = useColumnCount();
+  const drafts = useStore(session, state => state.drafts);
+  const currentIndex = useStore(session, state => state.questionIndex);
+  const { answeredCount, blankCount, flaggedCount } = countDrafts(drafts);
+
+  function openQuestion(questionIndex: number) {
+    session.openQuestion(questionIndex);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      isTall
+      title={SUBJECT_NAMES[session.section.subject]}
+      titleAccessory={session.exam.attempt.timed && <ClockBadge session={session} />}
+      subtitle={`${answeredCount} answered · ${blankCount} blank · ${flaggedCount} flagged`}
+    >
+      {closeAndRun => (
+        <>
+          <GridLegend />
+          <View style={styles.grid}>
+            <FlashList
+              data={drafts}
+              numColumns={columnCount}
+              keyExtractor={draft => draft.questionId}
+              renderItem={({ item, index }) => (
+                <View style={styles.gridSlot}>
+                  <GridCell
+                    questionIndex={index}
+                    draft={item}
+                    isCurrent={index === currentIndex}
+                    onSelect={openQuestion}
+                  />
+                </View>
+              )}
+            />
+          </View>
+          <Button label="Submit section" onPress={() => closeAndRun(onSubmit)} />
+        </>
+      )}
+    </Sheet>
+  );
+}

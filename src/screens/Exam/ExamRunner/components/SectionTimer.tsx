@@ -1,0 +1,77 @@
+import { useEffect, useState } from 'react';
+import { AppText } from '../../../../components/atoms/AppText';
+import { Icon } from '../../../../components/atoms/Icon';
+import { Touchable } from '../../../../components/atoms/Touchable';
+import { useServices } from '../../../../context/ServicesContext';
+import { useShowToast } from '../../../../context/ToastContext';
+import { useStore } from '../../../../hooks/useStore';
+import { LOW_TIME_SEC } from '../../../../modules/exam/sectionClock';
+import { SectionSession } from '../../../../modules/exam/SectionSession';
+import { createStylesHook, radii, spacing } from '../../../../theme';
+import { formatClock, formatCount } from '../../../../utils/format';
+
+/** Shows, vibrates and announces once when the remaining time falls to five minutes. */
+function useLowTimeWarning(session: SectionSession, isLow: boolean) {
+  const { haptics } = useServices();
+  const showToast = useShowToast();
+  useEffect(() => {
+    const remainingMin = Math.ceil(session.getState().clockSec / 60);
+    if (isLow && remainingMin > 0) {
+      haptics.triggerHaptic('warning');
+      showToast({
+        message: `${formatCount(remainingMin, 'minute')} left in this section`,
+        tone: 'warning',
+        icon: 'timer',
+      });
+    }
+  }, [haptics, isLow, session, showToast]);
+}
+
+export function SectionTimer({ session }: { session: SectionSession }) {
+  const styles = useStyles();
+  const clockSec = useStore(session, state => state.clockSec);
+  const [prefersHidden, setPrefersHidden] = useState(false);
+  const { timed } = session.exam.attempt;
+  const isLow = timed && clockSec <= LOW_TIME_SEC;
+  const isHidden = prefersHidden && !isLow;
+  useLowTimeWarning(session, isLow);
+
+  return (
+    <Touchable
+      aria-label={
+        isHidden ? 'Show timer' : `Timer, ${formatClock(clockSec)} ${timed ? 'left' : 'elapsed'}`
+      }
+      accessibilityHint={isHidden || isLow ? undefined : 'Hides the timer'}
+      disabled={isLow}
+      onPress={() => setPrefersHidden(!prefersHidden)}
+      style={[styles.timer, isLow && styles.lowTimer]}
+    >
+      <Icon
+        name={isHidden ? 'timerHidden' : 'timer'}
+        size={18}
+        color={isLow ? 'warning' : 'accentLight'}
+      />
+      <AppText
+        variant={isHidden ? 'label' : 'heading'}
+        font="bold"
+        color={isLow ? 'warning' : 'onBrand'}
+        maxFontSizeMultiplier={1.4}
+        isTabular
+      >
+        {isHidden ? 'Hidden' : formatClock(clockSec)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  timer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.brandMuted,
+  },
+  lowTimer: { backgroundColor: colors.warningSubtle },
+}));

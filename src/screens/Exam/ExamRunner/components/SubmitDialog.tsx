@@ -1,0 +1,32 @@
+import { Dialog } from '../../../../components/organisms/Dialog';
+import type { OverlayControl } from '../../../../components/organisms/Overlay';
+import { SUBJECT_NAMES } from '../../../../config/subjects';
+import { useStore } from '../../../../hooks/useStore';
+import { SectionSession } from '../../../../modules/exam/SectionSession';
+import { countDrafts } from '../../../../modules/exam/submission';
+import { formatCount } from '../../../../utils/format';
+
+export function SubmitDialog({
+  session,
+  ...control
+}: OverlayControl & { session: SectionSession }) {
+  const { blankCount, flaggedCount } = countDrafts(useStore(session, state => state.drafts));
+  const sentences = [
+    blankCount > 0
+      ? `${formatCount(blankCount, 'question is', 'questions are')} blank, and a blank counts as wrong.`
+      : 'You answered every question.',
+    flaggedCount > 0 && `${formatCount(flaggedCount, 'is', 'are')} flagged.`,
+    'You can’t come back to this section.',
+  ];
+  return (
+    <Dialog
+      {...control}
+      icon={blankCount > 0 ? 'alert' : 'checkCircle'}
+      tone={blankCount > 0 ? 'warning' : 'success'}
+      title={`Submit ${SUBJECT_NAMES[session.section.subject]}?`}
+      message={sentences.filter(Boolean).join(' ')}
+      actions={[{ label: 'Submit', onPress: () => session.submitAnswers() }]}
+      cancelLabel="Keep working"
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { createStylesHook, radii, spacing } from '../../../theme';
+
+/** The cells of the question grid, which its legend and the footer's strip share. */
+export const useStyles = createStylesHook(colors => ({
+  cell: { borderRadius: radii.input },
+  swatch: { width: 16, height: 16, borderRadius: 5 },
+  blank: { borderWidth: 1, borderColor: colors.borderStrong, backgroundColor: colors.background },
+  answered: { borderColor: colors.selected, backgroundColor: colors.selected },
+  current: { borderWidth: 2, borderColor: colors.text, backgroundColor: colors.accent },
+  flagBadge: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    padding: 3,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.warning,
+    backgroundColor: colors.warningSubtle,
+  },
+  grid: { flex: 1, marginHorizontal: -spacing.xs },
+  gridSlot: { padding: spacing.xs },
+}));

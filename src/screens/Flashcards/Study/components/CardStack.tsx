@@ -1,0 +1,108 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { interpolate } from 'react-native-reanimated';
+import {
+  Carousel,
+  type CarouselItemAnimation,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
+import type { StudyRound } from '../../../../modules/study/studyRound';
+import { durationsMs, spacing } from '../../../../theme';
+import type { ReviewResult } from '../../../../types/records';
+import { FlipCard } from './FlipCard';
+import { SwipeCard } from './SwipeCard';
+
+interface CardStackProps {
+  round: StudyRound;
+  isFlipped: boolean;
+  onFlip: () => void;
+  onGrade: (result: ReviewResult) => void;
+}
+
+const VISIBLE_CARD_COUNT = 3;
+const CARD_PEEK = 12;
+const CARD_SCALE_STEP = 0.07;
+const MAX_CARD_HEIGHT = 560;
+const ADVANCE_ANIMATION = { type: 'timing', duration: durationsMs.sheet } as const;
+
+/** The carousel only draws the stack. Its own scrolling is off, and it follows the round. */
+export function CardStack({ round, isFlipped, onFlip, onGrade }: CardStackProps) {
+  const { width, height, onLayout } = useLayoutSize();
+  const carousel = useRef<CarouselRef>(null);
+  const position = round.grades.length;
+  const cardHeight = Math.min(height - (VISIBLE_CARD_COUNT - 1) * CARD_PEEK, MAX_CARD_HEIGHT);
+
+  useEffect(() => {
+    carousel.current?.scrollTo({ index: position, animated: true });
+  }, [position]);
+
+  const positionCard = useCallback<CarouselItemAnimation>(
+    relativeProgress => {
+      'worklet';
+      const depth = Math.max(0, relativeProgress);
+      return {
+        zIndex: Math.round(100 - relativeProgress * 10),
+        opacity: interpolate(
+          relativeProgress,
+          [-1, -0.4, VISIBLE_CARD_COUNT - 1, VISIBLE_CARD_COUNT],
+          [0, 1, 1, 0],
+          'clamp',
+        ),
+        transform: [
+          { translateY: depth * (CARD_PEEK + (cardHeight * CARD_SCALE_STEP) / 2) },
+          { scale: 1 - depth * CARD_SCALE_STEP },
+        ],
+        pointerEvents: relativeProgress < -0.05 ? 'none' : 'auto',
+      };
+    },
+    [cardHeight],
+  );
+
+  return (
+    <View onLayout={onLayout} style={styles.area}>
+      {width > 0 && (
+        <Carousel
+          ref={carousel}
+          data={round.queue}
+          keyExtractor={(cardId, index) => `${index}/${cardId}`}
+          defaultIndex={position}
+          scrollEnabled={false}
+          renderWindowSize={2 * VISIBLE_CARD_COUNT - 1}
+          animation={ADVANCE_ANIMATION}
+          itemAnimation={positionCard}
+          style={[styles.unclipped, { width, height: cardHeight }]}
+          contentContainerStyle={styles.unclipped}
+          renderItem={({ item, index }) => (
+            <SwipeCard
+              width={width}
+              isTop={index === position}
+              result={round.grades[index]?.review.result}
+              onFlip={onFlip}
+              onGrade={onGrade}
+            >
+              <FlipCard
+                cardId={item}
+                isTop={index === position}
+                isFlipped={index === position && isFlipped}
+                showsContent={index <= position + 1}
+                onFlip={onFlip}
+              />
+            </SwipeCard>
+          )}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {
+    flex: 1,
+    justifyContent: 'center',
+    marginTop: spacing.sm,
+    marginHorizontal: spacing.sm,
+    paddingBottom: (VISIBLE_CARD_COUNT - 1) * CARD_PEEK,
+  },
+  unclipped: { overflow: 'visible' },
+});

@@ -1,0 +1,115 @@
+import { memo, useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { AppText } from '../../../../components/atoms/AppText';
+import { Row } from '../../../../components/atoms/Flex';
+import { Icon } from '../../../../components/atoms/Icon';
+import { useDisplayCard } from '../../../../modules/decks/deckQueries';
+import { createStylesHook, durationsMs, radii, spacing } from '../../../../theme';
+import type { DisplaySide } from '../../../../types/cards';
+import { CardSideContent } from '../../components/CardSideContent';
+import { describeCardSide } from '../describeCardSide';
+
+interface FlipCardProps {
+  cardId: string;
+  isTop: boolean;
+  isFlipped: boolean;
+  /** False deeper in the stack, where only the card's edge is visible. */
+  showsContent: boolean;
+  onFlip: () => void;
+}
+
+interface CardFaceProps {
+  side?: DisplaySide;
+  isBack: boolean;
+  /** 0 while the front faces the student, and 1 while the back does. */
+  flipProgress: SharedValue<number>;
+}
+
+const CardFace = memo(function CardFace({ side, isBack, flipProgress }: CardFaceProps) {
+  const styles = useStyles();
+  const reducesMotion = useReducedMotion();
+  const flipStyle = useAnimatedStyle(() => {
+    const halfTurns = flipProgress.get() - Number(isBack);
+    const isFacing = Math.abs(halfTurns) < 0.5;
+    return {
+      zIndex: Number(isFacing),
+      opacity: reducesMotion ? 1 - Math.abs(halfTurns) : Number(isFacing),
+      transform: [{ perspective: 1200 }, { rotateY: `${reducesMotion ? 0 : halfTurns * 180}deg` }],
+    };
+  });
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.face, flipStyle]}>
+      <AppText variant="label" color="textSecondary" isCentered>
+        {isBack ? 'Answer' : 'Question'}
+      </AppText>
+      <ScrollView contentContainerStyle={styles.content}>
+        {side && <CardSideContent side={side} />}
+      </ScrollView>
+      <Row gap="xs" justify="center">
+        <Icon name="flip" size={16} color="textSecondary" />
+        <AppText variant="label" color="textSecondary">
+          Tap to flip
+        </AppText>
+      </Row>
+    </Animated.View>
+  );
+});
+
+/** Both faces of a card. A screen reader gets one button that names only the visible side. */
+export function FlipCard({ cardId, isTop, isFlipped, showsContent, onFlip }: FlipCardProps) {
+  const styles = useStyles();
+  const reducesMotion = useReducedMotion();
+  const { data: card } = useDisplayCard(cardId);
+  const flipProgress = useSharedValue(0);
+
+  useEffect(() => {
+    // A graded card leaves the stack with the side that it was showing.
+    if (isTop) {
+      const duration = reducesMotion ? durationsMs.fade : durationsMs.flip;
+      flipProgress.set(
+        withTiming(Number(isFlipped), { duration, reduceMotion: ReduceMotion.Never }),
+      );
+    }
+  }, [flipProgress, isFlipped, isTop, reducesMotion]);
+
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={card ? describeCardSide(card, isFlipped) : 'Loading'}
+      accessibilityHint="Flips the card"
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={onFlip}
+      style={styles.card}
+    >
+      <CardFace
+        side={showsContent ? card?.front : undefined}
+        isBack={false}
+        flipProgress={flipProgress}
+      />
+      {showsContent && <CardFace side={card?.back} isBack flipProgress={flipProgress} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: { flex: 1, zIndex: 0 },
+  face: {
+    gap: spacing.xs,
+    paddingVertical: spacing.lg,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: `0 6px 16px -6px ${colors.shadow}`,
+  },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../../../../context/ServicesContext';
+import { useUserScope } from '../../../../modules/account/UserContext';
+import { useDisplayCard } from '../../../../modules/decks/deckQueries';
+import { useSaveMutation } from '../../../../modules/runtime/useSaveMutation';
+import {
+  createCardReview,
+  saveCardReview,
+  undoCardReview,
+} from '../../../../modules/study/reviewRepository';
+import {
+  createRound,
+  getCurrentCardId,
+  gradeCurrentCard,
+  removeCurrentCard,
+  shuffleRemainingCards,
+  undoLastGrade,
+  type StudyRound,
+} from '../../../../modules/study/studyRound';
+import type { CardReview, ReviewResult } from '../../../../types/records';
+import { describeCardSide } from '../describeCardSide';
+
+export function useStudyRound(cardIds: string[]) {
+  const scope = useUserScope();
+  const { haptics } = useServices();
+  const [round, setRound] = useState(() => createRound(cardIds));
+  const [isFlipped, setIsFlipped] = useState(false);
+  const cardQuery = useDisplayCard(getCurrentCardId(round));
+  const card = cardQuery.data;
+
+  function showRound(nextRound: StudyRound) {
+    setRound(nextRound);
+    setIsFlipped(false);
+  }
+
+  // The stack advances only after the write, so what it shows is always what is stored.
+  const grading = useSaveMutation((review: CardReview) => saveCardReview(scope, review), {
+    onSuccess: (_, review) =>
+      review.cardId === card?.originalCardId && showRound(gradeCurrentCard(round, review)),
+  });
+  const undoing = useSaveMutation((review: CardReview) => undoCardReview(scope, review), {
+    onSuccess: (_, review) =>
+      review === round.grades.at(-1)?.review && showRound(undoLastGrade(round)),
+  });
+  const isSaving = grading.isSaving || undoing.isSaving;
+
+  if (card === null) {
+    showRound(removeCurrentCard(round));
+  }
+
+  function gradeCard(result: ReviewResult) {
+    if (card && !isSaving) {
+      haptics.triggerHaptic('light');
+      grading.save(createCardReview(card.originalCardId, result));
+    }
+  }
+
+  function undoGrade() {
+    const lastGrade = round.grades.at(-1);
+    if (lastGrade && !isSaving) {
+      undoing.save(lastGrade.review);
+    }
+  }
+
+  function flipCard() {
+    if (card) {
+      AccessibilityInfo.announceForAccessibility(describeCardSide(card, !isFlipped));
+      setIsFlipped(!isFlipped);
+    }
+  }
+
+  return {
+    round,
+    cardQuery,
+    isFlipped,
+    flipCard,
+    gradeCard,
+    undoGrade,
+    shuffleCards: () => showRound(shuffleRemainingCards(round)),
+  };
+}

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { AppText } from '../../../../components/atoms/AppText';
+import { Badge } from '../../../../components/atoms/Badge';
+import { Row } from '../../../../components/atoms/Flex';
+import { IconTile } from '../../../../components/atoms/IconTile';
+import { ListCard } from '../../../../components/molecules/ListCard';
+import { ListRow } from '../../../../components/molecules/ListRow';
+import { Notice } from '../../../../components/molecules/Notice';
+import { Section } from '../../../../components/molecules/Section';
+import { useCurrentUser } from '../../../../modules/account/UserContext';
+import type { UserGoals } from '../../../../modules/account/users';
+import { useStartExam } from '../../../../modules/exam/useStartExam';
+import { buildDailyPlan } from '../../../../modules/plan/dailyPlan';
+import type { PlanInput, PlanTask } from '../../../../modules/plan/planTypes';
+import { formatDuration, joinDetails } from '../../../../utils/format';
+import { describeTask } from '../describeTask';
+
+interface TodayPlanProps {
+  planInput: Omit<PlanInput, keyof UserGoals>;
+  streakDayCount: number;
+  hasActiveExam: boolean;
+}
+
+export function TodayPlan({ planInput, streakDayCount, hasActiveExam }: TodayPlanProps) {
+  const navigation = useNavigation();
+  const { targetScore, testDate } = useCurrentUser();
+  const { buildExamOptions, startExam, isStarting } = useStartExam(() =>
+    navigation.navigate('ExamRunner'),
+  );
+  const tasks = useMemo(
+    () => buildDailyPlan({ ...planInput, targetScore, testDate }),
+    [planInput, targetScore, testDate],
+  );
+  const completedCount = tasks.filter(task => task.isComplete).length;
+
+  function startTask(task: PlanTask) {
+    switch (task.kind) {
+      case 'exam':
+        return hasActiveExam
+          ? navigation.navigate('ExamRunner')
+          : startExam(buildExamOptions(task.form));
+      case 'mistakes':
+        return navigation.navigate('Drill', { conceptId: null });
+      case 'drill':
+        return navigation.navigate('Drill', { conceptId: task.mastery.concept.id });
+      case 'cards':
+        return navigation.navigate('Study', {
+          title: 'Due cards',
+          isDueOnly: true,
+          maxCardCount: task.cardCount,
+        });
+    }
+  }
+
+  const status = (
+    <Row>
+      {streakDayCount > 0 && (
+        <Badge label={`${streakDayCount}-day streak`} icon="flame" tone="warning" />
+      )}
+      <AppText
+        variant="label"
+        color="textSecondary"
+      >{`${completedCount} of ${tasks.length} done`}</AppText>
+    </Row>
+  );
+
+  return (
+    <Section title="Today" accessory={status}>
+      {completedCount === tasks.length && (
+        <Notice
+          tone="success"
+          icon="trophy"
+          message="That’s today’s plan done. Tomorrow brings a new one."
+        />
+      )}
+      <ListCard>
+        {tasks.map(task => {
+          const { title, reason, icon, tone } = describeTask(task);
+          const rowProps = { title, leading: <IconTile icon={icon} tone={tone} /> };
+          return task.isComplete ? (
+            <ListRow
+              key={task.kind}
+              {...rowProps}
+              subtitle="Done"
+              accessory={<IconTile icon="check" tone="correct" size={26} isRound />}
+            />
+          ) : (
+            <ListRow
+              key={task.kind}
+              {...rowProps}
+              subtitle={joinDetails(formatDuration(task.estimatedMin * 60), reason)}
+              disabled={isStarting}
+              onPress={() => startTask(task)}
+            />
+          );
+        })}
+      </ListCard>
+    </Section>
+  );
+}

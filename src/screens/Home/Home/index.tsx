@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { IconButton } from '../../../components/atoms/IconButton';
+import { Logo } from '../../../components/atoms/Logo';
+import { Notice } from '../../../components/molecules/Notice';
+import { QueryContent } from '../../../components/molecules/QueryContent';
+import { ScrollScreen } from '../../../components/templates/ScrollScreen';
+import { TwoColumns } from '../../../components/templates/TwoColumns';
+import { describeRestore } from '../../../modules/sync/syncMessages';
+import { useSyncStatus } from '../../../modules/sync/useSyncStatus';
+import { FirstSteps } from './components/FirstSteps';
+import { ResumeCard } from './components/ResumeCard';
+import { ScoreCard } from './components/ScoreCard';
+import { Shortcuts } from './components/Shortcuts';
+import { TodayPlan } from './components/TodayPlan';
+import { useHomeData } from './hooks/useHomeData';
+
+export function HomeScreen() {
+  const navigation = useNavigation();
+  const query = useHomeData();
+  const restoreMessage = useSyncStatus(describeRestore);
+  const header = {
+    title: 'Aim36',
+    leading: <Logo />,
+    actions: (
+      <IconButton
+        icon="settings"
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    ),
+  };
+  return (
+    <ScrollScreen isTab width="page" header={header}>
+      {restoreMessage && <Notice tone="math" icon="cloudUpload" message={restoreMessage} />}
+      <QueryContent query={query}>
+        {({ activeExam, lastExam, hasHistory, planInput, streakDayCount }) => (
+          <TwoColumns
+            first={
+              <>
+                <ScoreCard lastExam={lastExam} />
+                {activeExam && <ResumeCard exam={activeExam} />}
+              </>
+            }
+            second={
+              <>
+                {hasHistory ? (
+                  <TodayPlan
+                    planInput={planInput}
+                    streakDayCount={streakDayCount}
+                    hasActiveExam={activeExam !== null}
+                  />
+                ) : (
+                  <FirstSteps hasActiveExam={activeExam !== null} />
+                )}
+                <Shortcuts />
+              </>
+            }
+          />
+        )}
+      </QueryContent>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { FontName } from './fonts';
+
+export const typography = {
+  score: { fontSize: 48, lineHeight: 52, letterSpacing: -1.5, font: 'extraBold' },
+  display: { fontSize: 36, lineHeight: 40, letterSpacing: -1, font: 'extraBold' },
+  title1: { fontSize: 28, lineHeight: 34, letterSpacing: -0.6, font: 'extraBold' },
+  title2: { fontSize: 22, lineHeight: 28, letterSpacing: -0.3, font: 'bold' },
+  heading: { fontSize: 18, lineHeight: 24, letterSpacing: 0, font: 'bold' },
+  body: { fontSize: 16, lineHeight: 22, letterSpacing: 0, font: 'regular' },
+  label: { fontSize: 14, lineHeight: 18, letterSpacing: 0, font: 'regular' },
+  caption: { fontSize: 12, lineHeight: 16, letterSpacing: 0, font: 'medium' },
+} satisfies Record<
+  string,
+  { fontSize: number; lineHeight: number; letterSpacing: number; font: FontName }
+>;
+
+export type TextVariant = keyof typeof typography;
+
+/** Passages, questions and explanations, which are set in the serif. */
+export const contentTypography = {
+  fontSize: 17,
+  lineHeightRatio: 1.5,
+  /** The distance from the middle of a line to its baseline, in em, from the font's metrics. */
+  baselineOffsetEm: 0.35,
+  wordSpacingEm: 0.24,
+};
