@@ -82,7 +82,7 @@ questions:
         - { shape: label, at: [13.5, 0], text: 15 in, position: below }
     choices:
       - text: $75\pi$
-        rationale: This uses the blade's length, 15, as a radius. Both radii must be measured from $P$.
+        rationale: This treats the region as one sector of radius 15, as if the blade began at $P$.
       - text: $135\pi$
         correct: true
         rationale: The large sector's area is $147\pi$, and the small sector's is $12\pi$.
@@ -147,7 +147,7 @@ questions:
   - id: drill-math-circles-07
     conceptId: circles
     difficulty: 2
-    stem: Two segments from $P$ are tangent to a circle at $A$ and $B$, forming the $48^\circ$ angle shown. What is the degree measure of the arc from $A$ to $B$ that passes through $C$?
+    stem: Two segments from $P$ are tangent at $A$ and $B$ to the circle with center $O$, forming the $48^\circ$ angle shown. What is the degree measure of the arc from $A$ to $B$ that passes through $C$?
     figure:
       type: diagram
       description: Tangents PA and PB meet at a 48 degree angle at P, outside a circle with center O. Point C is on the side of the circle farthest from P.

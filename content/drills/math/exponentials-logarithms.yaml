@@ -40,7 +40,7 @@ questions:
   - id: drill-math-exponentials-logarithms-03
     conceptId: exponentials-logarithms
     difficulty: 1
-    stem: The area of a pond that is covered by duckweed grows exponentially, as shown in the table. If this growth continues, how many square feet will be covered at Week 4?
+    stem: Duckweed is spreading across a pond. The area that it covers grows exponentially, as shown in the table. If this growth continues, how many square feet will be covered at Week 4?
     figure:
       type: table
       rows:
@@ -182,7 +182,7 @@ questions:
         correct: true
         rationale: The only solution is $-3$, for which both sides equal 2.
       - text: $3$
-        rationale: This reads the factor $x+3$ as giving the solution 3 instead of $-3$.
+        rationale: This reverses the signs, factoring the quadratic as $(x+9)(x-3)$, and keeps the positive root without testing it.
       - text: $6$
         rationale: This adds both roots of the quadratic, but 9 makes the input of each logarithm negative.
       - text: $9$

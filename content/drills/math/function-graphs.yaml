@@ -25,11 +25,11 @@ questions:
     stem: The function $f$ is graphed over its whole domain, $-5\le x\le5$. For how many values of $x$ does $f(x)=2$?
     figure:
       type: diagram
-      description: Four connected segments join (−5, 1), (−3, −1), (1, 4), (2, 1), and (5, 5), in that order.
+      description: Four connected segments join (−5, 1), (−3, −2), (−1, 4), (2, 1), and (5, 5), in that order.
       xAxis: { min: -6, max: 6, step: 3, minorStep: 1 }
-      yAxis: { min: -2, max: 6, step: 2, minorStep: 1 }
+      yAxis: { min: -3, max: 6, step: 2, minorStep: 1 }
       elements:
-        - { shape: line, points: [[-5, 1], [-3, -1], [1, 4], [2, 1], [5, 5]], accent: true }
+        - { shape: line, points: [[-5, 1], [-3, -2], [-1, 4], [2, 1], [5, 5]], accent: true }
         - { shape: point, at: [-5, 1] }
         - { shape: point, at: [5, 5] }
     choices:
@@ -44,7 +44,7 @@ questions:
         rationale: This counts one solution for each segment, but the leftmost segment never rises above 1.
     explanation: |
       1. The equation $f(x)=2$ asks where the graph has a height of 2, so picture the horizontal line $y=2$.
-      2. Follow the graph from left to right. It crosses that line on the way up to $(1,4)$, on the way down to $(2,1)$, and on the way up to $(5,5)$. That makes 3 values.
+      2. Follow the graph from left to right. It crosses that line on the way up to $(-1,4)$, on the way down to $(2,1)$, and on the way up to $(5,5)$. That makes 3 values.
 
   - id: drill-math-function-graphs-03
     conceptId: function-graphs

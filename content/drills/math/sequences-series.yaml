@@ -177,7 +177,7 @@ questions:
   - id: drill-math-sequences-series-09
     conceptId: sequences-series
     difficulty: 3
-    stem: For every positive integer $n$, the *sum* of the first $n$ terms of a certain sequence is $2n^2+5n$. What is the value of the first term of the sequence that exceeds 100?
+    stem: For every positive integer $n$, the *sum* of the first $n$ terms of a certain sequence is $2n^2+5n$. Of the terms of the sequence that are greater than 100, which is the least?
     choices:
       - text: $101$
         rationale: This takes the terms to be $2n+5$. Dividing the sum by $n$ gives the average term, not the last one.

@@ -8,7 +8,7 @@ body: |
 
   - **Slope** is rise over run: $m=\frac{y_2-y_1}{x_2-x_1}$. Here it is $\frac48=\frac12$.
   - **Distance** is the hypotenuse. Here it is $\sqrt{8^2+4^2}=4\sqrt5$.
-  - The **midpoint** is the average of the $x$-values and the average of the $y$-values. For any other fraction of the way, take that fraction of both the run and the rise.
+  - The **midpoint** is the average of the $x$-values and the average of the $y$-values. For any other fraction of the way, add that fraction of both the run and the rise to the starting point.
 
   To read a line's slope, solve for $y$. In $y=mx+b$, the slope is $m$ and the $y$-intercept is $b$.
 

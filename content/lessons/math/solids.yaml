@@ -4,7 +4,7 @@ body: |
 
   You do not need a separate volume formula for every solid. Sort it into one of three families, where $B$ is the area of the base:
 
-  - **Same shape all the way up** (box, prism, cylinder): $V=Bh$. For a cylinder, that is $\pi r^2h$.
+  - **Same cross section all the way up** (box, prism, cylinder): $V=Bh$. For a cylinder, that is $\pi r^2h$.
   - **Narrows to a point** (pyramid, cone): $V=\frac13Bh$.
   - **Sphere:** $V=\frac43\pi r^3$.
 
