@@ -120,22 +120,22 @@ questions:
       2. That sentence lists two likenesses, each marked by "equally," and then a difference, marked by "although."
       3. The difference is distance. Large urchins "took only what lay within reach," but small ones "would cross the whole tank."
   - id: enhanced-1-reading-33
-    conceptId: sequence-cause
+    conceptId: inference
     difficulty: 2
     unscored: true
-    stem: 'The researchers ran a second series of tank trials mainly because, in the first series:'
+    stem: 'The student''s observation in paragraph 4 was important because it revealed that:'
     choices:
-      - text: the objects had differed in more than one way.
+      - text: some objects were heavier than others.
         correct: true
         rationale: The disks were meant to differ only in color, but they also differed in weight.
-      - text: the urchins had all come from a single pool.
-        rationale: The passage does not say which pools supplied the laboratory animals.
-      - text: the observations had been made only in bright light.
-        rationale: The lamp was not the problem. It was used again in the second series.
-      - text: the urchins had run out of objects to collect.
-        rationale: Some urchins collected a dozen disks, but the supply is never said to have run out.
+      - text: the urchins were sensitive to sound.
+        rationale: It was the student who heard the two sounds, after the trials were over.
+      - text: some objects blocked more light than others.
+        rationale: The team had planned this difference, so it was not a discovery.
+      - text: the urchins preferred a certain material.
+        rationale: The urchins collected more plastic disks because it took more of them to make a load, not because they preferred plastic.
     explanation: |
-      1. Paragraph 4 says that the "whole series had to be run again." The cause comes just before.
+      1. In paragraph 4, the student drops the two kinds of disks and hears "two different sounds." The next sentences explain why.
       2. The black disks were glass, and the clear ones were "plastic and far lighter."
       3. Either color or weight could therefore explain the first result. The second series separated them by using "heavy and light disks in both colors."
   - id: enhanced-1-reading-34
