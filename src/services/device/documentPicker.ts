@@ -5,9 +5,10 @@ import {
   keepLocalCopy,
   pick,
   saveDocuments,
+  type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import type { DocumentPicker } from '../types';
-import { convertUriToPath, deleteFileIfPresent } from './files';
+import { convertPathToUri, convertUriToPath, deleteFileIfPresent } from './files';
 
 /** The library reports a cancellation as a rejection. */
 function ignoreCancellation(error: unknown): [null] {
@@ -17,12 +18,16 @@ function ignoreCancellation(error: unknown): [null] {
   throw error;
 }
 
-async function readDocumentText(uri: string): Promise<string> {
+async function readDocumentText({ uri, size }: DocumentPickerResponse): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import.txt' }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
+    // Android reports the copy of an empty file as a failure.
+    if (size === 0) {
+      return '';
+    }
     throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   }
   const path = convertUriToPath(copy.localUri);
@@ -41,7 +46,7 @@ export const documentPicker: DocumentPicker = {
       file && {
         fileName: file.name ?? '',
         sizeBytes: file.size ?? 0,
-        readText: () => readDocumentText(file.uri),
+        readText: () => readDocumentText(file),
       }
     );
   },
@@ -51,7 +56,7 @@ export const documentPicker: DocumentPicker = {
     await writeFile(path, text, 'utf8');
     try {
       const [savedFile] = await saveDocuments({
-        sourceUris: [`file://${CachesDirectoryPath}/${encodeURIComponent(fileName)}`],
+        sourceUris: [convertPathToUri(path)],
         fileName,
         mimeType: 'text/csv',
         copy: true,

@@ -12,8 +12,10 @@ const KEEPS_METADATA = false;
 
 export const imageSource: ImageSource = {
   async pickImage(origin) {
-    const launchPicker = origin === 'camera' ? launchCamera : launchImageLibrary;
-    const result = await launchPicker({ mediaType: 'photo' });
+    // By default, iOS presents the camera in a page sheet.
+    const result = await (origin === 'camera'
+      ? launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' })
+      : launchImageLibrary({ mediaType: 'photo' }));
     if (result.didCancel) {
       return null;
     }

@@ -9,7 +9,7 @@ import {
 import { fromByteArray } from 'base64-js';
 import { getMediaMimeType } from '../../utils/mediaFiles';
 import type { MediaStore } from '../types';
-import { convertUriToPath, deleteFileIfPresent } from './files';
+import { convertPathToUri, convertUriToPath, deleteFileIfPresent } from './files';
 
 const MEDIA_DIRECTORY = `${DocumentDirectoryPath}/media`;
 
@@ -20,6 +20,8 @@ function getMediaPath(fileName: string): string {
 async function moveIntoMediaDirectory(sourcePath: string, fileName: string): Promise<void> {
   // The database is excluded from iCloud backups, so the files that it references are too.
   await mkdir(MEDIA_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
+  // `moveFile` overwrites on Android, but rejects on iOS.
+  await deleteFileIfPresent(getMediaPath(fileName));
   await moveFile(sourcePath, getMediaPath(fileName));
 }
 
@@ -36,13 +38,13 @@ export const mediaStore: MediaStore = {
 
   async getUri(fileName) {
     const path = getMediaPath(fileName);
-    return (await exists(path)) ? `file://${path}` : null;
+    return (await exists(path)) ? convertPathToUri(path) : null;
   },
 
   async createUploadBody(fileName) {
     const body = new FormData();
     body.append('file', {
-      uri: `file://${getMediaPath(fileName)}`,
+      uri: convertPathToUri(getMediaPath(fileName)),
       name: fileName,
       type: getMediaMimeType(fileName),
     });
