@@ -1,23 +1,34 @@
 import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
 import { ApiError } from './ApiError';
 import type { components } from './schema';
-import type { ApiClient } from './types';
+import type { ApiClient, ApiErrorCode } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+
+/** A media download has a binary body, so only its status identifies the error. */
+const DOWNLOAD_ERROR_CODES: Partial<Record<number, ApiErrorCode>> = {
+  401: 'unauthorized',
+  404: 'not_found',
+  410: 'account_deleted',
+};
 
 function throwApiError({
   response,
 }: AxiosError<Partial<components['schemas']['ErrorResponse']>>): never {
-  // A media download has a binary body, so only its status is readable.
-  const fallbackCode = response?.status === 404 ? 'not_found' : 'unreachable';
-  throw new ApiError(
-    response?.data?.code ?? fallbackCode,
-    Number(response?.headers['retry-after']) || null,
-  );
+  const code =
+    response?.config.responseType === 'arraybuffer'
+      ? DOWNLOAD_ERROR_CODES[response.status]
+      : response?.data?.code;
+  throw new ApiError(code ?? 'unreachable', Number(response?.headers['retry-after']) || null);
 }
 
 export function createApiClient(baseURL: string, timeoutMs = REQUEST_TIMEOUT_MS): ApiClient {
-  const httpClient = axios.create({ baseURL });
+  // By default, axios resolves with a body that is not JSON, such as a proxy's page, as a string.
+  const httpClient = axios.create({
+    baseURL,
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
+  });
   httpClient.interceptors.response.use(undefined, throwApiError);
 
   /** Times out after `timeoutMs` without progress, so that a large body survives a slow link. */
