@@ -4,7 +4,7 @@ passage:
   title: Whatever Happened?
   passageType: argumentative
   body: |
-    Local news is full of beginnings. A mayor promises that a warehouse will bring five hundred [jobs; a school district](#q16) unveils a plan to raise reading scores. Cameras record the announcement, and then the reporters move on to the next one. Readers seldom find out whether the jobs or the higher scores ever [materialize.](#q17)
+    Local news is full of beginnings. A mayor promises that a warehouse will bring five hundred [jobs; a school district](#q16) unveils a plan to raise reading scores. Cameras record each announcement, and then the reporters move on to the next one. Readers seldom find out whether the jobs or the higher scores ever [materialize.](#q17)
 
     Every newsroom should set aside space each week to revisit a story that it ran a few years earlier. Even for a small staff, the task would not be burdensome. [As a result,](#q18) the background research has already been done, and the sources' phone numbers are already on file. The practice might even change how promises are made. Officials will think twice about giving an inflated figure to a reporter [whom they know](#q19) will call back.
 

@@ -4,7 +4,7 @@ passage:
   title: The Other Name on the Book
   passageType: argumentative
   body: |
-    Pick up a novel that was first published in Korean or Portuguese, and you may have to hunt through the small print to learn who wrote the English. No record company would treat the pianist on an album that way. Publishers should put all [translator's names](#q46) on the front cover.
+    Pick up a novel that was first published in Korean or Portuguese, and you may have to hunt through the small print to learn who wrote the English. No record company would treat the pianist on a Chopin album that way. Publishers should put all [translator's names](#q46) on the front cover.
 
     Translation is not a mechanical exchange of one word for another. Jokes, rhythms, and shades of meaning seldom survive the trip, so the translator must often [re-create them anew.](#q47) Anthea Bell, who helped bring the French *Asterix* comics into English, faced a pun on nearly every page. A determined little dog named Idéfix, from the French for "fixed idea," [appears in most of the books and is a favorite of readers.](#q48)
 

@@ -84,7 +84,7 @@ questions:
     stem: Which choice makes the sentence most grammatically acceptable?
     choices:
       - text: No Change
-        rationale: The form *run* is not the simple past, and the standard past of *spring* is *sprang*.
+        rationale: The form *run* is not the simple past, and the usual past of *spring* is *sprang*.
       - text: spring from the van, run
         rationale: These present-tense verbs do not match *knocked*.
       - text: sprang from the van, ran

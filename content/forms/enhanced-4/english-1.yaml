@@ -42,8 +42,8 @@ questions:
       - text: No Change
         correct: true
         rationale: This second *that* introduces the result that the opening *So fine* promises.
-      - text: gardens, even kings
-        rationale: The earlier *that* only describes the fruit, so nothing is left to join the two clauses.
+      - text: gardens; that even kings
+        rationale: The word *that* makes the result a dependent clause, which cannot stand alone after a semicolon.
       - text: gardens, which even kings
         rationale: The word *which* cannot complete *So fine*, and it competes with *it* as the object of *for*.
       - text: gardens, so even kings
@@ -51,7 +51,7 @@ questions:
     explanation: |
       1. Put the sentence in normal order: *The fruit that came from its gardens was so fine that even kings sent for it.*
       2. The first *that* begins a description of the fruit. It does not complete the pattern *so fine that*.
-      3. A second *that*, with no comma, is needed to attach the result, even though the repetition may sound odd.
+      3. A second *that*, with no punctuation before it, is needed to attach the result, even though the repetition may sound odd.
   - id: enhanced-4-english-03
     conceptId: modifiers
     difficulty: 2
@@ -70,7 +70,7 @@ questions:
     explanation: |
       1. Decide what the phrase describes. Strips of cloth are useless for planting but good for tying, so it goes with *fastened*.
       2. A modifier belongs in the same part of the sentence as the word that it modifies.
-      3. Only the last position follows that verb: *fastened the branches flat against the surface with strips of cloth*.
+      3. The phrase follows that verb only at the end of the sentence: *fastened the branches flat against the surface with strips of cloth*.
   - id: enhanced-4-english-04
     conceptId: precise-wording
     difficulty: 1

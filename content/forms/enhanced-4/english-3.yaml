@@ -71,7 +71,7 @@ questions:
         rationale: The first word is right, but the phrase being continued is *a matter of* and not *a matter for*.
     explanation: |
       1. Look earlier in the sentence for the first half of a fixed pair: *not so much*.
-      2. That expression is always completed by *as*, as in *not so much angry as tired*. *Than* needs a comparative such as *more* or *less*.
+      2. That expression is completed by *as*, as in *not so much angry as tired*. *Than* needs a comparative such as *more* or *less*.
       3. Repeat the preposition to keep the halves matched: *of drawing letters as of dropping them*.
   - id: enhanced-4-english-19
     conceptId: stated-goal

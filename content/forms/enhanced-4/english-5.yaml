@@ -8,7 +8,7 @@ passage:
 
     In 1942, the navy acquired two [luxurious, passenger steamers,](#q32) stripped away their cabins and parlors, and laid flight decks on top. Renamed the *Wolverine* and the *Sable*, the ships kept their coal furnaces and their paddle wheels.
 
-    The converted steamers were far from ideal. They were so slow that on calm days they could not produce the headwind that heavy planes needed, and training had to be [postponed for lack of wind.](#q33) Their decks were also much shorter than those of the big combat carriers. [A pilot who could land on one of them would find a full-size deck roomy.](#q34)
+    The converted steamers were far from ideal. They were so slow that on calm days they could not produce the headwind that heavy planes needed, and training had to be [postponed for lack of wind.](#q33) Their decks were also much shorter than those of the big combat carriers. [A pilot who could land in so little space would find a full-size deck roomy.](#q34)
 
     By the end of the war, more than seventeen thousand pilots had qualified on two ships that never touched salt water.
 questions:

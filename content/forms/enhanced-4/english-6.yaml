@@ -99,7 +99,7 @@ questions:
     unscored: true
     stem: The writer is considering deleting the underlined sentence. Should the sentence be kept or deleted?
     choices:
-      - text: Kept, because it explains the narrator's silence by recalling the essay's opening idea.
+      - text: Kept, because it explains why the narrator had never mentioned the problem.
         correct: true
         rationale: A child who assumed that everyone saw the same way would have had nothing to report.
       - text: Kept, because it reveals that the narrator had been hiding the problem on purpose.
