@@ -48,8 +48,8 @@ questions:
         rationale: No one challenges his decision, and his reason for waiting is clear.
       - text: hand over a responsibility without seeming to.
         rationale: He gathers reports from nine people, but he keeps the decision for himself.
-      - text: keep a personal interest from swaying him.
-        rationale: He knows the birds individually, but he has no stake in which of them wins.
+      - text: avoid taking sides in a dispute between friends.
+        rationale: Several club members are mentioned, but they have no quarrel. Bettany reports that they all say the same thing.
     explanation: |
       1. Paragraph 2 gives the background. Last June, Casimir released the birds too casually, and "A third of the birds never got home."
       2. Nearly everything that he does now answers that mistake: the barometer, the nine calls, and the long wait.
