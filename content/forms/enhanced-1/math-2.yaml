@@ -4,7 +4,7 @@ questions:
     conceptId: function-graphs
     difficulty: 2
     unscored: true
-    stem: The graph of $y = f(x)$ is shown in the standard $(x, y)$ coordinate plane. What is the average rate of change of $f$ from $x = 1$ to $x = 5$?
+    stem: The graph of $y = f(x)$ is shown in the standard $(x, y)$ coordinate plane. What is the average rate of change of $f$ from $x = 3$ to $x = 5$?
     figure:
       type: diagram
       description: A parabola opens downward from its vertex at (1, 6). It passes through (−1, 4), (3, 4), and (5, −2).
@@ -12,22 +12,22 @@ questions:
       yAxis: { min: -4, max: 7, step: 2, minorStep: 1 }
       elements:
         - { shape: curve, expression: '6-(x-1)^2/2', from: -4, to: 6 }
-        - { shape: point, at: [1, 6] }
+        - { shape: point, at: [3, 4] }
         - { shape: point, at: [5, -2] }
     choices:
-      - text: $-2$
+      - text: $-3$
         correct: true
-        rationale: The output falls 8 units while the input rises 4 units.
-      - text: $-\frac{1}{2}$
+        rationale: The output falls 6 units while the input rises 2 units.
+      - text: $-2$
+        rationale: This is $f(5)$, the output at the end of the interval, not a rate of change.
+      - text: $-\frac{1}{3}$
         rationale: This divides the change in $x$ by the change in $y$.
-      - text: $-\frac{2}{5}$
-        rationale: This divides $f(5)$ by 5, using one point instead of the change between 2 points.
-      - text: $2$
+      - text: $3$
         rationale: This subtracts the outputs and the inputs in opposite orders, which loses the negative sign.
     explanation: |
-      1. Read the outputs at the ends of the interval from the graph: $f(1) = 6$ and $f(5) = -2$.
+      1. Read the outputs at the ends of the interval from the graph: $f(3) = 4$ and $f(5) = -2$.
       2. The average rate of change is the slope of the segment joining those points, whatever the curve does between them.
-      3. That slope is $\frac{-2 - 6}{5 - 1} = -2$.
+      3. That slope is $\frac{-2 - 4}{5 - 3} = -3$.
 
   - id: enhanced-1-math-17
     conceptId: compound-probability
@@ -323,18 +323,18 @@ questions:
   - id: enhanced-1-math-30
     conceptId: fractions-percentages
     difficulty: 2
-    stem: Of the 40 trees in a park, 30% are oaks. The city will plant more oaks and will neither plant nor remove any other trees. How many oaks must be planted so that 60% of the park's trees are oaks?
+    stem: Of the 60 trees in a park, 20% are oaks. The city will plant more oaks and will neither plant nor remove any other trees. How many oaks must be planted so that 70% of the park's trees are oaks?
     choices:
-      - text: $12$
-        rationale: This raises the number of oaks to 60% of 40, but planting also increases the total number of trees.
-      - text: $16$
-        rationale: This makes the oaks equal in number to the 28 other trees, which reaches only 50%.
-      - text: $24$
-        rationale: This is 60% of the original 40 trees, not a number of trees to add.
       - text: $30$
+        rationale: This raises the number of oaks to 70% of 60, but planting also increases the total number of trees.
+      - text: $36$
+        rationale: This makes the oaks equal in number to the 48 other trees, which reaches only 50%.
+      - text: $42$
+        rationale: This is 70% of the original 60 trees, not a number of trees to add.
+      - text: $100$
         correct: true
-        rationale: The park would then have 42 oaks among 70 trees, which is 60%.
+        rationale: The park would then have 112 oaks among 160 trees, which is 70%.
     explanation: |
-      1. The park has $0.3(40) = 12$ oaks and 28 other trees. The number of other trees will not change.
-      2. After the planting, those 28 trees must be 40% of the total, so the total must be $28 \div 0.4 = 70$.
-      3. The city must plant $70 - 40 = 30$ oaks.
+      1. The park has $0.2(60) = 12$ oaks and 48 other trees. The number of other trees will not change.
+      2. After the planting, those 48 trees must be 30% of the total, so the total must be $48 \div 0.3 = 160$.
+      3. The city must plant $160 - 60 = 100$ oaks.

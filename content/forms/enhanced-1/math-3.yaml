@@ -154,15 +154,15 @@ questions:
   - id: enhanced-1-math-38
     conceptId: triangle-trigonometry
     difficulty: 3
-    stem: A skylight is a pyramid with square base $ABCD$, as shown. Its vertex $V$ is directly above $O$, the center of the base, and $M$ is the midpoint of $\overline{AB}$. The measure of $\angle VBO$ is $40^\circ$. To the nearest degree, what is the measure of $\angle VMO$?
+    stem: A skylight is a pyramid with square base $ABCD$, as shown. Its vertex $V$ is directly above $O$, the center of the base, and $M$ is the midpoint of $\overline{AB}$. The measure of $\angle VBO$ is $38^\circ$. To the nearest degree, what is the measure of $\angle VMO$?
     figure:
       type: diagram
       description: A pyramid with square base ABCD and vertex V. Dashed segments join O, the center of the base, to V, to corner B, and to M, the midpoint of edge AB. A segment joins V to M.
       elements:
-        - { shape: line, points: [[0, 0], [10, 0], [15, 3], [7.5, 7.43], [0, 0]] }
-        - { shape: line, points: [[10, 0], [7.5, 7.43], [5, 0]] }
+        - { shape: line, points: [[0, 0], [10, 0], [15, 3], [7.5, 7.02], [0, 0]] }
+        - { shape: line, points: [[10, 0], [7.5, 7.02], [5, 0]] }
         - { shape: line, points: [[0, 0], [5, 3], [15, 3]], dashed: true }
-        - { shape: line, points: [[5, 3], [7.5, 7.43], [7.5, 1.5]], dashed: true }
+        - { shape: line, points: [[5, 3], [7.5, 7.02], [7.5, 1.5]], dashed: true }
         - { shape: line, points: [[5, 0], [7.5, 1.5], [10, 0]], dashed: true }
         - { shape: point, at: [7.5, 1.5], text: $O$, position: above-right }
         - { shape: point, at: [5, 0], text: $M$, position: below }
@@ -170,21 +170,21 @@ questions:
         - { shape: label, at: [10, 0], text: $B$, position: below }
         - { shape: label, at: [15, 3], text: $C$, position: right }
         - { shape: label, at: [5.1, 3.3], text: $D$, position: left }
-        - { shape: label, at: [7.5, 7.43], text: $V$, position: above }
+        - { shape: label, at: [7.5, 7.02], text: $V$, position: above }
     choices:
-      - text: $31^\circ$
-        rationale: This divides $\tan 40^\circ$ by $\sqrt{2}$, as though $M$ were farther from the center than $B$ is.
-      - text: $40^\circ$
+      - text: $29^\circ$
+        rationale: This divides $\tan 38^\circ$ by $\sqrt{2}$, as though $M$ were farther from the center than $B$ is.
+      - text: $38^\circ$
         rationale: This assumes that a face and an edge are equally steep, but $\overline{OM}$ is shorter than $\overline{OB}$.
-      - text: $50^\circ$
+      - text: $48^\circ$
         correct: true
-        rationale: The tangent of the angle is $\sqrt{2}\tan 40^\circ$, or about 1.187.
-      - text: $57^\circ$
+        rationale: The tangent of the angle is $\sqrt{2}\tan 38^\circ$, or about 1.105.
+      - text: $54^\circ$
         rationale: This multiplies the angle itself by $\sqrt{2}$, but that factor applies to the angle's tangent.
     explanation: |
       1. The size of the pyramid does not affect its angles, so let $OM = 1$. In the base, $\triangle OMB$ is an isosceles right triangle, so $OB = \sqrt{2}$.
-      2. In right triangle $\triangle VOB$, the height is $VO = \sqrt{2}\tan 40^\circ \approx 1.187$.
-      3. In right triangle $\triangle VOM$, the tangent of $\angle VMO$ is $\frac{VO}{OM} \approx 1.187$. The inverse tangent gives about $50^\circ$.
+      2. In right triangle $\triangle VOB$, the height is $VO = \sqrt{2}\tan 38^\circ \approx 1.105$.
+      3. In right triangle $\triangle VOM$, the tangent of $\angle VMO$ is $\frac{VO}{OM} \approx 1.105$. The inverse tangent gives about $48^\circ$.
 
   - id: enhanced-1-math-39
     conceptId: trigonometric-functions

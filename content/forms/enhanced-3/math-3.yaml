@@ -11,23 +11,23 @@ questions:
         - [Pen 1, 70]
         - [Pen 2, 80]
         - [Pen 3, 95]
-        - [Pens 1 and 2, 74]
+        - [Pens 1 and 2, 72]
         - [Pens 2 and 3, 85]
     choices:
-      - text: $77.5$
+      - text: $74.1$
         correct: true
-        rationale: The numbers of lambs in the pens are in the ratio $3:2:1$, which weights the 3 means.
-      - text: $79.5$
-        rationale: This averages 74 and 85, which counts Pen 2 twice and ignores the sizes of the groups.
+        rationale: The numbers of lambs in the pens are in the ratio $8:2:1$, which weights the 3 means.
+      - text: $78.5$
+        rationale: This averages 72 and 85, which counts Pen 2 twice and ignores the sizes of the groups.
       - text: $81.7$
         rationale: This averages 70, 80, and 95 as though the pens held equal numbers of lambs.
-      - text: $86.4$
-        rationale: This reverses both ratios and uses $2:3:6$. A combined mean is closer to the mean of the larger group.
+      - text: $88.5$
+        rationale: This reverses both ratios and uses $1:4:8$. A combined mean is closer to the mean of the larger group.
     explanation: |
-      1. Let the pens hold $a$, $b$, and $c$ lambs. Pens 1 and 2 give $70a + 80b = 74(a + b)$, so $2a = 3b$.
+      1. Let the pens hold $a$, $b$, and $c$ lambs. Pens 1 and 2 give $70a + 80b = 72(a + b)$, so $a = 4b$.
       2. Pens 2 and 3 give $80b + 95c = 85(b + c)$, so $b = 2c$.
-      3. Only the ratio matters, so suppose that the pens hold 3, 2, and 1 lambs.
-      4. Their total weight is $210 + 160 + 95 = 465$ pounds, and $465 \div 6 = 77.5$.
+      3. Only the ratio matters, so suppose that the pens hold 8, 2, and 1 lambs.
+      4. Their total weight is $560 + 160 + 95 = 815$ pounds, and $815 \div 11 \approx 74.1$.
 
   - id: enhanced-3-math-32
     conceptId: function-graphs
