@@ -117,21 +117,21 @@ questions:
   - id: enhanced-1-science-09
     conceptId: judging-conclusions
     difficulty: 2
-    stem: The jars in Experiment 1 were identical and began at the same gas pressure. Which of the following lists the 3 salts in order from the lowest to the highest gas pressure in their jars at 8 hr?
+    stem: The jars in Experiment 1 were identical and began at the same gas pressure. Which of the following had the highest gas pressure?
     choices:
-      - text: Salt K, Salt L, Salt J
+      - text: The Salt J jar at 8 hr
         correct: true
-        rationale: The less gas remains in a rigid jar, the lower its pressure, and this is the order from least O₂ to most.
-      - text: Salt J, Salt L, Salt K
+        rationale: This jar still held about 110 mg of O₂, the most of the 4, and more gas means a higher pressure.
+      - text: The Salt K jar at 4 hr
+        rationale: This assumes that the earliest time has the most gas. This jar was already down to 80 mg of O₂.
+      - text: The Salt K jar at 8 hr
         rationale: This assumes that more rusting raises the pressure. The product is a solid, so rusting only removes gas.
-      - text: Salt L, Salt K, Salt J
-        rationale: This confuses the 2 lowest lines. At 8 hr, the line for Salt K is below the line for Salt L.
-      - text: Salt J, Salt K, Salt L
-        rationale: This is the order of the legend, not the order of the lines at 8 hr.
+      - text: The Salt L jar at 8 hr
+        rationale: This confuses the lines for Salts J and L. At 8 hr, the Salt L jar held only about 80 mg of O₂.
     explanation: |
-      1. Recall from chemistry that, at a fixed volume and temperature, fewer gas molecules exert a lower pressure.
-      2. Rusting turns O₂ into part of a solid, so the jar with the least O₂ left has the lowest pressure.
-      3. At 8 hr, Figure 1 shows about 30 mg for Salt K, 80 mg for Salt L and 110 mg for Salt J.
+      1. Recall from chemistry that, at a fixed volume and temperature, more gas molecules exert a higher pressure.
+      2. Rusting turns O₂ into part of a solid, so the pressure is highest where the most O₂ is left.
+      3. At 8 hr, Figure 1 shows about 110 mg for Salt J, 30 mg for Salt K and 80 mg for Salt L. At 4 hr, it shows 80 mg for Salt K.
 
   - id: enhanced-1-science-10
     conceptId: combining-data
@@ -145,8 +145,8 @@ questions:
         rationale: The packet's 2.0 g of iron removed 180 mg of O₂ in 3 hr.
       - text: 35 mg
         rationale: This assumes that all 210 mg was removed, but 30 mg remains at the clearing time.
-      - text: 90 mg
-        rationale: This is the total removed by each gram of iron. It has not been divided by the 3 hr.
+      - text: 70 mg
+        rationale: This divides the starting 210 mg by 3 hr, ignoring both the O₂ that remained and the mass of the iron.
     explanation: |
       1. The shortest clearing time in Table 2 is 3 hr.
       2. The introduction says that O₂ falls from 210 mg to 30 mg during the clearing time, so 180 mg is removed. That is 60 mg per hour.

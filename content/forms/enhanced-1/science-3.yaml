@@ -31,15 +31,15 @@ questions:
     difficulty: 1
     stem: Which of the students claimed that water is removed from the aquifer during the day?
     choices:
-      - text: Student 2 only
-        rationale: Student 2 says that water leaves the well during the day, but that water enters the aquifer.
+      - text: Student 1 only
+        rationale: This counts only pumping. Student 3 says that trees also draw water from the aquifer.
       - text: Students 1 and 2 only
         rationale: This confuses leaving the well with leaving the aquifer, and it overlooks the trees of Student 3.
       - text: Students 1 and 3 only
         correct: true
         rationale: Student 1 says that a pump removes the water, and Student 3 says that trees do.
-      - text: Students 2 and 3 only
-        rationale: These students agree about cloudy days, but Student 2 does not say that the aquifer loses water by day.
+      - text: Students 1, 2, and 3
+        rationale: Student 2 says that water leaves the well during the day, but that water enters the aquifer.
     explanation: |
       1. Check where each student says that the water goes during the day.
       2. Student 1 has a farm pumping it out of the aquifer, and Student 3 has trees drawing it from the aquifer.
@@ -104,20 +104,20 @@ questions:
   - id: enhanced-1-science-16
     conceptId: comparing-viewpoints
     difficulty: 1
-    stem: 'According to Student 2, the water level in the well rises at night because:'
+    stem: 'According to Student 2, the daily drop in the water level is caused by a daytime increase in:'
     choices:
-      - text: water seeps in from the hills.
-        rationale: This is how Students 1 and 3 explain the overnight rise.
-      - text: a nearby pump is switched off.
-        rationale: Only Student 1 mentions a pump.
-      - text: the air pressure decreases.
+      - text: pumping at a nearby farm.
+        rationale: This is the cause proposed by Student 1.
+      - text: water use by nearby trees.
+        rationale: This is the cause proposed by Student 3.
+      - text: air pressure over the well.
         correct: true
-        rationale: Student 2 says that the pressure falls at night and the water returns to the well.
-      - text: the air pressure increases.
-        rationale: Student 2 says that the pressure increases during the day, when the level drops.
+        rationale: Student 2 says that higher air pressure pushes water out of the well during the day.
+      - text: evaporation from the open well.
+        rationale: Student 2 mentions daytime heating, but says that the water moves into the aquifer, not into the air.
     explanation: |
-      1. Go to the first paragraph for Student 2, which describes the day and then the night.
-      2. By day, higher air pressure pushes water out of the well. At night, the pressure falls and the same water returns, so the level in the well rises.
+      1. Go to the first paragraph for Student 2, and follow its chain of causes.
+      2. Heating of the valley's slopes sets up winds, and the winds raise the air pressure over the well. That air pushes water out of the well and into the aquifer, so the level drops.
 
   - id: enhanced-1-science-17
     conceptId: new-evidence

@@ -81,13 +81,13 @@ questions:
     unscored: true
     stem: Consider the light in Table 1 that has the highest frequency. What percent of this light was *lost* when Fiber H had 2 loops?
     choices:
+      - text: 10%
+        rationale: This is the loss of 1,310 nm light with only 1 loop.
+      - text: 16%
+        rationale: This is the percent transmitted, not lost, and it is for the longest wavelength, which has the lowest frequency.
       - text: 19%
         correct: true
         rationale: The shortest wavelength, 1,310 nm, has the highest frequency, and 81% of that light was transmitted.
-      - text: 27%
-        rationale: This is the loss of 1,310 nm light with 3 loops.
-      - text: 60%
-        rationale: This takes the longest wavelength to have the highest frequency and also reads the column for 1 loop.
       - text: 84%
         rationale: This is the loss of 1,625 nm light, which has the longest wavelength and so the lowest frequency.
     explanation: |
@@ -120,15 +120,15 @@ questions:
     unscored: true
     stem: Suppose that Fiber F has 2 loops, one with a radius of 6 mm and one with a radius of 8 mm. If the effects of its loops combine in the same way as those in Table 1, its transmission of 1,550 nm light will be closest to which of the following?
     choices:
-      - text: 10%
-        rationale: This combines the values for Fiber H, 20% and 50%, instead of those for Fiber F.
       - text: 40%
         rationale: This adds the losses of 40% and 20%, but the second loop loses 20% of only the light that reaches it.
       - text: 48%
         correct: true
         rationale: One loop passes 60% of the light, and the other passes 80% of that.
-      - text: 60%
-        rationale: This assumes that only the tighter loop matters. Table 1 shows that every loop lowers the transmission.
+      - text: 64%
+        rationale: This gives both loops the 8 mm radius used in Table 1. The 6 mm loop passes only 60% of the light.
+      - text: 86%
+        rationale: This combines the values for Fiber G, 90% and 96%, instead of those for Fiber F.
     explanation: |
       1. Work out the rule from Table 1. One loop at 90% becomes 81% with 2 loops, and 50% becomes 25%. The transmissions of the loops multiply.
       2. In Figure 1, Fiber F transmits 60% through a 6 mm loop and 80% through an 8 mm loop.

@@ -33,8 +33,8 @@ passage:
         - [Group, Rim, Wax, Ants that fell (%)]
         - [1, dry, removed, 6]
         - [2, wet, intact, 84]
-        - [3, dry, intact, 22]
-        - [4, wet, removed, 60]
+        - [3, dry, intact, 58]
+        - [4, wet, removed, 40]
     figure-1:
       type: line-graph
       label: Figure 1
@@ -47,11 +47,11 @@ passage:
     figure-2:
       type: bar-graph
       label: Figure 2
-      description: Bar graph of egg white digested by pH. At pH 2, 3, 4, 5 and 6, the masses are 30, 45, 35, 15 and 5 mg.
+      description: Bar graph of egg white digested by pH. At pH 2, 3, 4, 5 and 6, the masses are 15, 35, 45, 30 and 20 mg.
       xAxis: { label: pH, categories: [2, 3, 4, 5, 6] }
       yAxis: { label: Mass digested (mg), min: 0, max: 50, step: 10, minorStep: 5 }
       series:
-        - { values: [30, 45, 35, 15, 5] }
+        - { values: [15, 35, 45, 30, 20] }
 questions:
   - id: enhanced-1-science-24
     conceptId: tables-graphs
@@ -94,18 +94,18 @@ questions:
     difficulty: 2
     stem: In Study 3, what mass of egg white was digested in the sample that had the highest concentration of hydrogen ions?
     choices:
-      - text: 5 mg
-        rationale: This is the result at the highest pH, where the concentration of hydrogen ions is lowest.
       - text: 15 mg
-        rationale: This is the mass left undigested in the sample with the tallest bar.
-      - text: 30 mg
         correct: true
-        rationale: The sample at pH 2 was the most acidic, and its bar reaches 30 mg.
+        rationale: The sample at pH 2 was the most acidic, and its bar reaches 15 mg.
+      - text: 20 mg
+        rationale: This is the result at the highest pH, where the concentration of hydrogen ions is lowest.
+      - text: 35 mg
+        rationale: This reads one bar too far to the right, at pH 3.
       - text: 45 mg
-        rationale: This assumes that the tallest bar belongs to the most acidic sample, but that bar is at pH 3.
+        rationale: This assumes that the tallest bar belongs to the most acidic sample, but that bar is at pH 4.
     explanation: |
       1. Recall from chemistry that the lower the pH of a solution, the higher its concentration of hydrogen ions.
-      2. The lowest pH in Figure 2 is 2. Read the top of that bar against the vertical axis: 30 mg of egg white was digested.
+      2. The lowest pH in Figure 2 is 2. Read the top of that bar against the vertical axis: 15 mg of egg white was digested.
 
   - id: enhanced-1-science-27
     conceptId: procedures
@@ -119,8 +119,8 @@ questions:
         rationale: This reports the percent of water as a volume, as if each liquid measured 100 mL.
       - text: 30 mL
         rationale: This is the volume of pitcher fluid in that liquid, not the volume of water.
-      - text: 40 mL
-        rationale: This is the total volume of the liquid. All the flies escaped from the liquid that was entirely water.
+      - text: 35 mL
+        rationale: This looks up 10% in Figure 1, which gives a concentration near 12.5%. The graph shows the flies that were retained, not those that escaped.
     explanation: |
       1. Each liquid was tested with 20 flies. If 2 escaped, then 18 were retained, which is 90%.
       2. In Figure 1, 90% of the flies were retained at a concentration of 75%.
@@ -131,35 +131,35 @@ questions:
     difficulty: 2
     stem: A biologist predicted that, for a pitcher with a wet rim and intact wax, removing the wax would lower the percent of ants that fall by more than drying the rim would. Do the results of Study 1 support this prediction?
     choices:
-      - text: Yes; removing the wax lowered it by 62 points, and drying the rim lowered it by 24 points.
-        rationale: This swaps the 2 treatments. The decrease from 84% to 22% came from drying the rim.
-      - text: Yes; removing the wax lowered it by 60 points, and drying the rim lowered it by 22 points.
-        rationale: These are the percents that still fell after each treatment, not the sizes of the decreases.
-      - text: No; removing the wax lowered it by 16 points, and drying the rim lowered it by 54 points.
-        rationale: These are the effects of each treatment on pitchers that had already received the other one.
-      - text: No; removing the wax lowered it by 24 points, and drying the rim lowered it by 62 points.
+      - text: Yes; removing the wax lowered it by 44 points, and drying the rim lowered it by 26 points.
         correct: true
-        rationale: Starting from 84%, removing the wax gave 60% and drying the rim gave 22%.
+        rationale: Starting from 84%, removing the wax gave 40% and drying the rim gave 58%.
+      - text: Yes; removing the wax lowered it by 52 points, and drying the rim lowered it by 34 points.
+        rationale: These are the effects of each treatment on pitchers that had already received the other one.
+      - text: No; removing the wax lowered it by 26 points, and drying the rim lowered it by 44 points.
+        rationale: This swaps the 2 treatments. The decrease from 84% to 40% came from removing the wax.
+      - text: No; removing the wax lowered it by 34 points, and drying the rim lowered it by 52 points.
+        rationale: This compares Groups 4 and 3 with Group 1. The pitchers with a wet rim and intact wax were in Group 2.
     explanation: |
       1. Start with the wet rim and intact wax of Group 2, where 84% of the ants fell.
-      2. Removing only the wax gives Group 4, at 60%. That is a decrease of 24 points.
-      3. Drying only the rim gives Group 3, at 22%. That decrease, 62 points, is the greater one, so the prediction is not supported.
+      2. Removing only the wax gives Group 4, at 40%. That is a decrease of 44 points.
+      3. Drying only the rim gives Group 3, at 58%. That decrease, 26 points, is the smaller one, so the prediction is supported.
 
   - id: enhanced-1-science-29
     conceptId: extending-experiments
     difficulty: 3
     stem: In a new study, 200 ants will be placed, one at a time, on pitchers treated like those in Group 4. Each pitcher will hold 3 parts pitcher fluid to 1 part water. Based on Studies 1 and 2, about how many of the ants will both fall in and be retained?
     choices:
-      - text: '36'
+      - text: '24'
         rationale: This is the number expected to fall in and then escape.
-      - text: '60'
+      - text: '40'
         rationale: This reverses the mixture and uses the result for a concentration of 25%.
-      - text: '84'
+      - text: '56'
         correct: true
-        rationale: About 120 ants will fall, and 70% of them will be retained.
-      - text: '108'
+        rationale: About 80 ants will fall, and 70% of them will be retained.
+      - text: '72'
         rationale: This uses the 90% retention of flies instead of the value for ants.
     explanation: |
-      1. In Table 1, 60% of the ants fell in Group 4. Of 200 ants, that is 120.
+      1. In Table 1, 40% of the ants fell in Group 4. Of 200 ants, that is 80.
       2. A mixture of 3 parts fluid to 1 part water has a concentration of 75%. In Figure 1, that liquid retained 70% of the ants.
-      3. Only ants that fall can be retained, so the number is $0.70 \times 120 = 84$.
+      3. Only ants that fall can be retained, so the number is $0.70 \times 80 = 56$.

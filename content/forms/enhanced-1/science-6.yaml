@@ -101,8 +101,6 @@ questions:
     difficulty: 2
     stem: In the trial with glass beads in Experiment 2, the final balance reading was most likely which of the following?
     choices:
-      - text: 100 g
-        rationale: This subtracts the cup's mass from the beads' mass. The balance supported both.
       - text: 200 g
         rationale: This adds the cup to only 1 s of flow. The hole was open for 5 s.
       - text: 250 g
@@ -110,6 +108,8 @@ questions:
       - text: 400 g
         correct: true
         rationale: The reading included 250 g of beads and the 150 g cup.
+      - text: 550 g
+        rationale: This uses the 80 g/s measured for glass beads in Experiment 3, which had larger beads and a larger hole.
     explanation: |
       1. Table 1 gives a flow rate of 50 g/s for glass. In 5 s, 250 g of beads fell into the cup.
       2. Check the order of the procedure. The balance was set to zero *before* the 150 g cup was added, so the cup counts toward the reading.
@@ -155,21 +155,21 @@ questions:
   - id: enhanced-1-science-34
     conceptId: extending-experiments
     difficulty: 3
-    stem: The students want the dispenser, with no rod, to release 2 mm ceramic beads at 160 g/s. Assume that the relationship between density and flow rate in Experiment 2 holds for any hole. Which hole diameter should they test?
+    stem: The students want the dispenser, with no rod, to release 2 mm ceramic beads at 120 g/s. Assume that the relationship between density and flow rate in Experiment 2 holds for any hole. Which hole diameter should they test?
     choices:
-      - text: 15 mm
-        rationale: This divides 160 g/s by 4.0, as if Figure 2 showed plastic beads. It shows glass beads.
+      - text: 13 mm
+        rationale: This divides 120 g/s by 4.0, as if Figure 2 showed plastic beads. It shows glass beads.
       - text: 16 mm
-        rationale: This hole gives nearly 160 g/s with steel beads, but only 80 g/s with ceramic beads.
-      - text: 20 mm
+        rationale: This converts the target correctly but reads the line for 1 mm beads. Table 1 shows only 80 g/s for ceramic beads with this hole.
+      - text: 18 mm
         correct: true
-        rationale: Glass beads flow through this hole at 100 g/s, and ceramic beads flow at 1.6 times that rate.
-      - text: 23 mm
-        rationale: This is where 2 mm glass beads reach about 160 g/s. The denser ceramic beads would exceed the target.
+        rationale: Glass beads would flow through this hole at about 75 g/s, and ceramic beads flow at 1.6 times that rate.
+      - text: 21 mm
+        rationale: This is where 2 mm glass beads reach about 120 g/s. The denser ceramic beads would exceed the target.
     explanation: |
       1. In Table 1, flow rate is proportional to density. Ceramic beads flow at $80 \div 50 = 1.6$ times the rate of glass beads.
-      2. Figure 2 is for glass, so convert the target: $160 \div 1.6 = 100$ g/s of glass beads.
-      3. The line for 2 mm beads reaches 100 g/s at a hole diameter of 20 mm.
+      2. Figure 2 is for glass, so convert the target: $120 \div 1.6 = 75$ g/s of glass beads.
+      3. The line for 2 mm beads reads 50 g/s at 16 mm and 100 g/s at 20 mm, so it reaches 75 g/s at about 18 mm.
 
   - id: enhanced-1-science-35
     conceptId: judging-conclusions

@@ -75,36 +75,36 @@ questions:
   - id: enhanced-1-science-38
     conceptId: judging-conclusions
     difficulty: 3
-    stem: What was the main source of the visible light that came from the asteroid? And based on Figure 1, what was the brightness of the star alone?
+    stem: Of the 2 objects that formed the point of light, one produced its own visible light and the other only reflected light. Figure 1 supports which ratio of the brightness of the light-producing object to that of the reflecting object?
     choices:
-      - text: The asteroid's own heat; 40 units
-        rationale: The brightness is right, but an asteroid is far too cold to glow with visible light.
-      - text: The asteroid's own heat; 60 units
-        rationale: An asteroid does not glow visibly, and 60 units is what remained while the star was hidden.
-      - text: Reflected sunlight; 40 units
+      - text: '3:5'
+        rationale: This compares the brightness during the dip with the brightness before it, which is the asteroid compared with both objects together.
+      - text: '2:3'
         correct: true
-        rationale: Asteroids shine by reflecting sunlight, and hiding the star removed 40 of the 100 units.
-      - text: Reflected sunlight; 60 units
-        rationale: The source is right, but 60 units is the brightness of the asteroid alone.
+        rationale: The star, which produces its own light, supplied 40 units, and the asteroid supplied 60 units.
+      - text: '3:2'
+        rationale: This assigns the 60 units to the star, but the star was hidden when that brightness was recorded.
+      - text: '5:3'
+        rationale: This assigns all 100 units to the star, but that brightness includes the light from the asteroid.
     explanation: |
-      1. Recall that asteroids, like planets and moons, are visible because they reflect sunlight.
+      1. Recall that stars produce their own light, while asteroids are visible because they reflect sunlight.
       2. Before the dip, the 100 units came from the star and the asteroid together. During the dip, all of the star's light was blocked, so the remaining 60 units came from the asteroid.
-      3. The star alone supplied $100 - 60 = 40$ units.
+      3. The star alone supplied $100 - 60 = 40$ units. The ratio is 40:60, or 2:3.
 
   - id: enhanced-1-science-39
     conceptId: judging-conclusions
     difficulty: 3
     stem: 'Assume that the shadow was a single, unbroken shape. The data in Table 1 establish that its north-to-south width must have been between:'
     choices:
-      - text: 40 km and 60 km.
+      - text: 20 km and 60 km.
         rationale: This treats the 60 km from Site 2 to Site 5 as the greatest possible width. It is the least possible width.
+      - text: 40 km and 80 km.
+        rationale: This assumes that the shadow ended at Site 5. It could have reached almost to Site 6 and been 90 km wide.
       - text: 60 km and 100 km.
         correct: true
         rationale: The shadow covered sites 60 km apart and passed between sites 100 km apart.
-      - text: 80 km and 100 km.
+      - text: 80 km and 120 km.
         rationale: This measures the least width from Site 1 to Site 5, but the shadow missed Site 1. It could have been 70 km wide.
-      - text: 100 km and 120 km.
-        rationale: This uses the 108 km found from the time at Site 4, which is a west-to-east length.
     explanation: |
       1. The star was hidden at Sites 2 through 5, so the shadow reached at least from 20 km to 80 km north. Its width was at least 60 km.
       2. The star was not hidden at Site 1 or Site 6, so the shadow fit between 0 km and 100 km.
@@ -113,17 +113,17 @@ questions:
   - id: enhanced-1-science-40
     conceptId: interpolation
     difficulty: 1
-    stem: 'Suppose that another observer, on the same line and 15 km north of Site 1, had also seen the star disappear. For that observer, the star would most likely have been hidden for:'
+    stem: 'Suppose that another observer had been on the same line, 50 km north of Site 1. For that observer, the star would most likely have been hidden for:'
     choices:
       - text: less than 4.0 s.
-        correct: true
-        rationale: This observer would be closer to the shadow's southern edge than Site 2, where the time was 4.0 s.
+        rationale: Times this short would be expected only near an edge of the shadow. This observer would be near its middle.
       - text: between 4.0 s and 6.0 s.
-        rationale: This puts the observer 5 km north of Site 2 instead of 5 km south of it.
+        rationale: This uses the times at Sites 2 and 5, which are each 30 km away, instead of those at the 2 nearest sites.
       - text: between 6.0 s and 7.5 s.
-        rationale: This measures the 15 km from Site 2 instead of from Site 1.
+        rationale: This puts the observer just south of Site 3. North of that site, the time increases toward 9.0 s.
       - text: more than 7.5 s.
-        rationale: Times this long occurred only near the middle of the shadow, more than 40 km north of Site 1.
+        correct: true
+        rationale: This observer would be between Site 3, where the time was 7.5 s, and Site 4, where it was 9.0 s.
     explanation: |
-      1. A position 15 km north of Site 1 lies between Site 1, at 0 km, and Site 2, at 20 km.
-      2. The star was not hidden at Site 1 and was hidden for 4.0 s at Site 2. Between them, the time would most likely be less than 4.0 s.
+      1. A position 50 km north of Site 1 lies between Site 3, at 40 km, and Site 4, at 60 km.
+      2. The star was hidden for 7.5 s at Site 3 and for 9.0 s at Site 4. Between them, the time would most likely be a little over 8 s.

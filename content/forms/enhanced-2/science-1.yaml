@@ -153,6 +153,8 @@ questions:
     difficulty: 2
     stem: What was the total number of woodlice tested in Experiment 3?
     choices:
+      - text: '80'
+        rationale: This uses 1 group of each species for all the scents, but each woodlouse was tested only once.
       - text: '240'
         rationale: This counts the 6 groups exposed to a predator's scent and omits the 2 groups given no scent.
       - text: '320'
@@ -160,8 +162,6 @@ questions:
         rationale: Two species under 4 conditions required 8 groups of 40.
       - text: '400'
         rationale: This is the total for Experiment 1, which had 10 groups.
-      - text: '640'
-        rationale: This counts 40 woodlice for each version of the maze, but each group was split between the versions.
     explanation: |
       1. The introduction says that a new group of 40 woodlice of one species was used for each set of conditions.
       2. Each bar in Figure 3 therefore stands for one group. There are 8 bars, so $8 \times 40 = 320$ woodlice were tested.
@@ -171,8 +171,6 @@ questions:
     difficulty: 3
     stem: Consider the Species N group that was tested with the longest run in Experiment 1. If the percent that alternated was the same in both versions of the maze, how many woodlice in this group made 2 left turns in a row?
     choices:
-      - text: '4'
-        rationale: This uses the 80% that alternated with the shortest run.
       - text: '8'
         correct: true
         rationale: Twenty woodlice were forced to turn left, and 40% of them did not alternate.
@@ -180,6 +178,8 @@ questions:
         rationale: This is the number that turned left and then alternated by turning right.
       - text: '16'
         rationale: This counts every woodlouse that did not alternate, including those that made 2 right turns.
+      - text: '24'
+        rationale: This is 60% of the whole group, which is the number that alternated.
     explanation: |
       1. In Figure 2, 60% of Species N alternated with the 20 cm run, so 40% turned the same way twice.
       2. Only half of the 40 woodlice walked the version of the maze with a forced left turn. That is 20 woodlice.

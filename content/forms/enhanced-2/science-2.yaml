@@ -79,40 +79,40 @@ questions:
   - id: enhanced-2-science-09
     conceptId: judging-conclusions
     difficulty: 2
-    stem: Dry samples of all 4 salts are left uncovered in a room that is kept at 40 °C and an RH of 60%. Which of the samples will absorb water and dissolve?
+    stem: Dry samples of all 4 salts are left uncovered in a room that is kept at 20 °C and an RH of 50%. Which of the samples will absorb water and dissolve?
     choices:
-      - text: Salt T only
-        rationale: This would be true at 10 °C. At 40 °C, the equilibrium RH of Salt S is also below 60%.
-      - text: Salt Q only
-        rationale: This takes the highest line to mean the most absorbent salt. Salt Q needs an RH above 75% here.
-      - text: Salts Q and R only
+      - text: Salts Q, R, and S only
         rationale: This reverses the rule. The room's RH is below the equilibrium RH of these salts, so they stay dry.
       - text: Salts S and T only
+        rationale: This reads Figure 1 at 50 °C. At 20 °C, Salt S needs an RH above about 57%.
+      - text: Salt S only
+        rationale: This picks the line nearest to the room's RH, but that line is above 50% at 20 °C.
+      - text: Salt T only
         correct: true
-        rationale: The room's RH is above their equilibrium values of about 44% and 28%.
+        rationale: Its equilibrium RH, about 32%, is the only one below the room's RH.
     explanation: |
       1. The passage says that a dry salt dissolves only when the air's RH is above the salt's equilibrium RH.
-      2. In Figure 1, locate 40 °C and 60%, and look for the lines that pass below that point.
-      3. Salt S, at about 44%, and Salt T, at about 28%, are below it. Salts Q and R, at 75%, are not.
+      2. In Figure 1, locate 20 °C and 50%, and look for the lines that pass below that point.
+      3. Only Salt T, at about 32%, is below it. Salts S, R and Q are at about 57%, 75% and 90%.
 
   - id: enhanced-2-science-10
     conceptId: combining-data
     difficulty: 3
-    stem: A dry 50 g sample of Material 3 is stored for a long time at 30 °C in a chamber whose RH is controlled with Salt S. The final mass of the sample will be closest to which of the following?
+    stem: A dry sample of Material 3 gained 6.0 g during long storage at 30 °C in a chamber whose RH was controlled with Salt S. The mass of the sample when it was dry was closest to which of the following?
     choices:
-      - text: 53.5 g
-        rationale: This uses the column for Material 2, which absorbs 7 g per 100 g.
-      - text: 54.5 g
-        rationale: This mistakes the temperature, 30 °C, for the RH and uses the wrong row of Table 1.
-      - text: 56.5 g
+      - text: 21 g
+        rationale: This uses the column for Material 1, which absorbs 28 g per 100 g.
+      - text: 46 g
         correct: true
-        rationale: At an RH of 50%, a 50 g sample absorbs half of 13 g.
-      - text: 63.0 g
-        rationale: This adds the full 13 g, which is the mass absorbed by a 100 g sample.
+        rationale: At an RH of 50%, Material 3 gains 13% of its dry mass, and 6.0 g is 13% of about 46 g.
+      - text: 67 g
+        rationale: This mistakes the temperature, 30 °C, for the RH and uses the wrong row of Table 1.
+      - text: 86 g
+        rationale: This uses the column for Material 2, which absorbs 7 g per 100 g.
     explanation: |
       1. Figure 1 shows that Salt S holds a chamber at an RH of 50% when the temperature is 30 °C.
-      2. Table 1 shows that 100 g of Material 3 absorbs 13 g of water at that RH. A 50 g sample absorbs half as much, 6.5 g.
-      3. The final mass is $50 + 6.5 = 56.5$ g.
+      2. Table 1 shows that 100 g of Material 3 absorbs 13 g of water at that RH, or 0.13 g per gram of dry material.
+      3. To absorb 6.0 g, the sample must have had a dry mass of $6.0 \div 0.13 \approx 46$ g.
 
   - id: enhanced-2-science-11
     conceptId: judging-conclusions

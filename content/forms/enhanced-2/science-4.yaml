@@ -20,11 +20,11 @@ passage:
 
     ## Student 3
 
-    Student 1 is correct about the source of the tone and the effect of bubbles, but grains carry in no air. Instead, they provide surfaces on which gas that was already dissolved in the water forms bubbles. The first spoonful releases nearly all of this gas, so later spoonfuls produce almost no bubbles.
+    Student 2 is correct about the source of the tone and the speed of sound, but the powder plays no part. Each stirring makes the liquid swirl, and swirling liquid presses outward on the wall, slowing its vibration. The frequency recovers as friction brings the liquid to rest.
 
     ## Student 4
 
-    Student 2 is correct about the source of the tone and the speed of sound, but the powder plays no part. Each stirring makes the liquid swirl, and swirling liquid presses outward on the wall, slowing its vibration. The frequency recovers as friction brings the liquid to rest.
+    Student 1 is correct about the source of the tone and the effect of bubbles, but grains carry in no air. Instead, they provide surfaces on which gas that was already dissolved in the water forms bubbles. The first spoonful releases nearly all of this gas, so later spoonfuls produce almost no bubbles.
   figures:
     figure-1:
       type: line-graph
@@ -43,71 +43,71 @@ questions:
       - text: Student 1 only
         rationale: Student 1 mentions solid grains but says that the tone comes from the liquid.
       - text: Student 2 only
-        rationale: This overlooks Student 4, who accepts what Student 2 says about the source of the tone.
-      - text: Students 1 and 3 only
+        rationale: This overlooks Student 3, who accepts what Student 2 says about the source of the tone.
+      - text: Students 1 and 4 only
         rationale: These are the students who say that the tone comes from the vibration of the liquid.
-      - text: Students 2 and 4 only
+      - text: Students 2 and 3 only
         correct: true
-        rationale: Student 2 says that the mug's wall vibrates, and Student 4 agrees.
+        rationale: Student 2 says that the mug's wall vibrates, and Student 3 agrees.
     explanation: |
       1. Student 1 says that the tone comes from the liquid. Student 2 says that it comes from the mug's wall, which is a solid.
-      2. The other students each begin by agreeing with someone about the source of the tone. Student 3 sides with Student 1, and Student 4 sides with Student 2.
+      2. The other students each begin by agreeing with someone about the source of the tone. Student 3 sides with Student 2, and Student 4 sides with Student 1.
 
   - id: enhanced-2-science-19
     conceptId: comparing-viewpoints
     difficulty: 1
-    stem: Suppose that the demonstration is repeated with hot water from which all dissolved gas has been removed. Which student would predict that stirring in the powder will NOT lower the frequency?
+    stem: 'According to Student 4, the frequency of the tone fell because:'
     choices:
-      - text: Student 1
-        rationale: Student 1 also relies on bubbles but says that the powder itself brings in the air.
-      - text: Student 2
-        rationale: Student 2 needs only grains that cling to the wall, and the grains would still be there.
-      - text: Student 3
+      - text: the grains carried air into the liquid.
+        rationale: This is the view of Student 1. Student 4 says that grains carry in no air.
+      - text: the grains added mass to the mug's wall.
+        rationale: This is the view of Student 2. Student 4 agrees with Student 1 that the tone comes from the liquid.
+      - text: gas in the water came out of solution.
         correct: true
-        rationale: Student 3 says that the bubbles form from gas that was dissolved in the water.
-      - text: Student 4
-        rationale: Student 4 says that the powder is unimportant, but the stirring would still lower the frequency.
+        rationale: Student 4 says that gas already dissolved in the water formed bubbles on the grains.
+      - text: moving liquid pushed on the mug's wall.
+        rationale: This is the view of Student 3.
     explanation: |
-      1. Ask whose explanation needs dissolved gas. Student 3 says that the bubbles that lower the frequency form from gas already dissolved in the water. With no such gas, there would be no bubbles.
-      2. The other causes (air carried by grains, clinging grains and swirling) would all still be present.
+      1. Student 4 accepts what Student 1 says about bubbles: they lower the speed of sound, and so the frequency.
+      2. The 2 students differ about where the bubbles come from. Student 4 says that they form from gas that was already dissolved in the water.
 
   - id: enhanced-2-science-20
     conceptId: new-evidence
     difficulty: 2
-    stem: Suppose that, after the frequency had recovered, the teacher stirred a second spoonful of powder into the same mug and the frequency again fell to 1,000 Hz. This result would be consistent with the explanations of which students?
+    stem: Suppose that, after the frequency had recovered, the teacher stirred a second spoonful of powder into the same mug and the frequency barely changed. This result would be consistent with the explanation(s) of which of the students?
     choices:
-      - text: Students 1 and 2 only
-        rationale: This omits Student 4 because the powder is unimportant in that explanation, but the teacher also stirred again.
-      - text: Students 3 and 4 only
-        rationale: Student 3 expects almost no effect from a second spoonful, while Students 1 and 2 expect the full effect.
-      - text: Students 1, 2, and 3 only
-        rationale: These students all consider the powder important, but Student 3 says that only the first spoonful works.
-      - text: Students 1, 2, and 4 only
+      - text: Student 3 only
+        rationale: Student 3 says that the powder plays no part, but the second stirring should have lowered the frequency again.
+      - text: Student 4 only
         correct: true
-        rationale: The second spoonful would bring new air, new grains and a new swirl.
+        rationale: Student 4 says that the first spoonful releases nearly all the gas, leaving almost none for a second.
+      - text: Students 1 and 4 only
+        rationale: Both students rely on bubbles, but Student 1 says that each spoonful brings in as much air as the first.
+      - text: Students 2 and 3 only
+        rationale: These students say that the speed of sound does not change, but both expect the frequency to fall again.
     explanation: |
       1. Students 1 and 2 each say that a new spoonful acts just as the first did, so both expect another full drop.
-      2. Student 4 says that each stirring lowers the frequency, and the teacher stirred again.
-      3. Student 3 says that later spoonfuls produce almost no bubbles, so only that student expects little or no drop.
+      2. Student 3 says that each stirring lowers the frequency, and the teacher stirred again.
+      3. Student 4 says that later spoonfuls produce almost no bubbles, so only that student expects little or no drop.
 
   - id: enhanced-2-science-21
     conceptId: combining-data
     difficulty: 3
-    stem: Assume that the speed of sound in the water was 1,500 m/s before the powder was added. If Student 1 is correct, the speed of sound in the liquid 40 s after stirring was closest to which of the following?
+    stem: Assume that the speed of sound in the water was 1,500 m/s before the powder was added. If Student 1 is correct, the speed of sound in the liquid 20 s after stirring was closest to which of the following?
     choices:
       - text: 375 m/s
         rationale: This is the speed at 0 s, when the frequency was one-fourth of its original value.
       - text: 563 m/s
-        rationale: This uses the frequency at 20 s, 1,500 Hz.
-      - text: 1,125 m/s
         correct: true
-        rationale: At a fixed wavelength, three-fourths of the original frequency means three-fourths of the original speed.
-      - text: 2,000 m/s
-        rationale: This inverts the ratio of the frequencies. Student 1 says that bubbles lower the speed.
+        rationale: At a fixed wavelength, three-eighths of the original frequency means three-eighths of the original speed.
+      - text: 938 m/s
+        rationale: This is the amount by which the speed had decreased, not the speed itself.
+      - text: 1,125 m/s
+        rationale: This uses the frequency at 40 s, 3,000 Hz.
     explanation: |
       1. Recall from physics that a wave's speed equals its frequency times its wavelength. Student 1 says that the wavelength is fixed, so speed is proportional to frequency.
-      2. At 40 s, Figure 1 shows 3,000 Hz, which is three-fourths of the original 4,000 Hz.
-      3. The speed was three-fourths of 1,500 m/s, or 1,125 m/s.
+      2. At 20 s, Figure 1 shows 1,500 Hz, which is three-eighths of the original 4,000 Hz.
+      3. The speed was three-eighths of 1,500 m/s, or about 563 m/s.
 
   - id: enhanced-2-science-22
     conceptId: comparing-viewpoints
@@ -131,37 +131,36 @@ questions:
   - id: enhanced-2-science-23
     conceptId: new-evidence
     difficulty: 2
-    stem: Suppose that powder was added to a fresh mug of hot water without causing any swirling. The frequency fell sharply, but the speed of sound in the liquid stayed constant. These 2 findings together would best support which student's explanation?
+    stem: Which of the following findings, if true, would weaken the explanation given by Student 4 but NOT the explanation given by Student 3?
     choices:
-      - text: Student 1
-        rationale: Student 1 expects the frequency to fall, but only because the speed of sound falls.
-      - text: Student 2
+      - text: Stirring powder into gas-free water leaves the frequency unchanged.
+        rationale: Student 4 would predict this. It weakens Student 3, who says that any stirring lowers the frequency.
+      - text: Stirring in the powder leaves the speed of sound unchanged.
         correct: true
-        rationale: Student 2 says that grains lower the frequency without changing the speed of sound.
-      - text: Student 3
-        rationale: Student 3 accepts that bubbles act by lowering the speed of sound, which did not happen.
-      - text: Student 4
-        rationale: Student 4 expects a constant speed of sound but no drop in frequency without swirling.
+        rationale: Student 4 accepts that bubbles lower the speed of sound, while Student 3 accepts that the speed does not change.
+      - text: Stirring in an insoluble powder lowers the frequency permanently.
+        rationale: This would weaken Student 3, who expects the frequency to recover once the liquid stops swirling.
+      - text: Adding powder without any swirling lowers the frequency.
+        rationale: This reverses the students. Student 3 requires swirling, and Student 4 does not.
     explanation: |
-      1. Test the findings one at a time. A drop in frequency with no swirling contradicts Student 4.
-      2. A constant speed of sound contradicts Students 1 and 3, who say that bubbles slow the sound.
-      3. Student 2, who attributes the drop to grains on the wall, is consistent with both findings.
+      1. Student 4 agrees with Student 1 about the effect of bubbles, which is to lower the speed of sound in the liquid.
+      2. Student 3 agrees with Student 2 that the speed of sound does not change.
+      3. An unchanged speed of sound therefore contradicts Student 4 and is just what Student 3 expects.
 
   - id: enhanced-2-science-24
     conceptId: comparing-viewpoints
     difficulty: 2
-    stem: Which student attributed the trend in Figure 1 from 0 s to 80 s to a process that converts the liquid's kinetic energy into thermal energy?
+    stem: Student 3 would attribute the trend in Figure 1 from 0 s to 80 s to a decrease in which of the following?
     choices:
-      - text: Student 1
-        rationale: Student 1 discusses the speed of sound, not the speed of the liquid, and attributes the trend to escaping air.
-      - text: Student 2
-        rationale: Student 2 attributes the trend to the wall's losing mass as grains dissolve.
-      - text: Student 3
-        rationale: Student 3 attributes the trend to the escape of bubbles, not to any slowing of the liquid.
-      - text: Student 4
+      - text: The temperature of the liquid
+        rationale: The hot water would slowly cool, but no student links the frequency to temperature.
+      - text: The volume of gas in the liquid
+        rationale: 'This is how Student 1 explains the recovery: the bubbles rise and escape.'
+      - text: The mass of undissolved powder
+        rationale: This is how Student 2 explains the recovery. Student 3 says that the powder plays no part.
+      - text: The kinetic energy of the liquid
         correct: true
-        rationale: Student 4 says that the frequency recovers as friction stops the swirling liquid.
+        rationale: Student 3 says that the frequency recovers as friction stops the swirling liquid.
     explanation: |
-      1. The trend from 0 s to 80 s is the recovery of the frequency, so find each student's reason for the recovery.
-      2. Recall from physics that kinetic energy is the energy of motion and that friction converts it into thermal energy.
-      3. Only Student 4 says that the frequency recovers as friction brings the liquid to rest.
+      1. The trend from 0 s to 80 s is the recovery of the frequency. Student 3 says that this happens as friction brings the liquid to rest.
+      2. Recall from physics that kinetic energy is the energy of motion. As the liquid slows, its kinetic energy decreases.

@@ -100,8 +100,8 @@ questions:
         rationale: This is the capacity that would be lost, not the capacity that would remain.
       - text: 18 mL/hr
         rationale: This uses the September tension, at which the flow loss is 70%.
-      - text: 40 mL/hr
-        rationale: This subtracts 20 mL/hr instead of 20% of the capacity.
+      - text: 42 mL/hr
+        rationale: This is the capacity that would be lost at the September tension.
       - text: 48 mL/hr
         correct: true
         rationale: At 3.0 MPa, the stem loses 20% of its capacity and keeps 80%.
@@ -113,18 +113,18 @@ questions:
   - id: enhanced-2-science-29
     conceptId: judging-conclusions
     difficulty: 2
-    stem: Which species had the smallest increase in midday tension from May to September, and which response to dry weather could help explain that small increase?
+    stem: As a dry season goes on, some shrubs nearly close their stomata, while others keep them wide open. Assume that the roots of all 3 species had the same supply of water. Table 1 best supports the conclusion that which of the species nearly closed their stomata?
     choices:
-      - text: Species 1; narrowing its stomata
+      - text: Species 1 only
         correct: true
-        rationale: Its tension rose by only 0.6 MPa, and narrower stomata slow the water loss that raises tension.
-      - text: Species 1; widening its stomata
-        rationale: The species is right, but wider stomata release more water vapor, which would raise the tension.
-      - text: Species 2; narrowing its stomata
-        rationale: Species 2 has the lowest line in Figure 1, but its tension rose by 4.0 MPa.
-      - text: Species 2; widening its stomata
-        rationale: This confuses low flow loss with low tension and treats stomata as openings that take water in.
+        rationale: Its tension rose by only 0.6 MPa, as expected if narrowed stomata slowed its loss of water.
+      - text: Species 2 only
+        rationale: Species 2 has the lowest line in Figure 1, but that shows resistance to blockage. Its tension rose by 4.0 MPa.
+      - text: Species 1 and 3 only
+        rationale: These species had the lowest tensions in May, but the tension in Species 3 then rose by 4.0 MPa.
+      - text: Species 2 and 3 only
+        rationale: This treats stomata as openings that take water in. They let water out, so closing them limits the tension.
     explanation: |
-      1. Subtract May from September in Table 1. The tension rose by 0.6 MPa in Species 1 and by 4.0 MPa in each of the others.
-      2. The passage says that tension rises when leaves lose water too quickly.
-      3. Recall from biology that leaves lose water through pores called stomata. Narrowing them slows the loss and so limits the tension.
+      1. Recall from biology that leaves lose water through pores called stomata. Nearly closing them slows the loss.
+      2. The passage says that tension rises when leaves lose water too quickly, so nearly closed stomata should keep the tension from rising much.
+      3. From May to September, the tension rose by 0.6 MPa in Species 1 and by 4.0 MPa in each of the others.

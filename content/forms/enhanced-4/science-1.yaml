@@ -12,20 +12,20 @@ passage:
 
     ![](figure-1)
 
-    Table 1 shows the power loss of each tire at 3 speeds on Surface 1 at a pressure of 500 kPa.
+    Table 1 shows the power loss of each tire at 3 speeds on Surface 2 at a pressure of 500 kPa.
 
     ![](table-1)
   figures:
     figure-1:
       type: line-graph
       label: Figure 1
-      description: Line graph of power loss by pressure. At 300, 400, 500, 600 and 700 kPa, Surface 1 reads 18, 15, 12, 11 and 10 W; Surface 2 reads 25, 22, 20, 25 and 30 W; and Surface 3 reads 35, 30, 40, 45 and 50 W.
+      description: Line graph of power loss by pressure. At 300, 400, 500, 600 and 700 kPa, Surface 1 reads 35, 30, 40, 45 and 50 W; Surface 2 reads 18, 15, 12, 11 and 10 W; and Surface 3 reads 25, 22, 20, 25 and 30 W.
       xAxis: { label: Pressure (kPa), min: 200, max: 800, step: 100 }
       yAxis: { label: Power loss (W), min: 0, max: 50, step: 10, minorStep: 5 }
       series:
-        - { name: Surface 1, points: [[300, 18], [400, 15], [500, 12], [600, 11], [700, 10]] }
-        - { name: Surface 2, points: [[300, 25], [400, 22], [500, 20], [600, 25], [700, 30]] }
-        - { name: Surface 3, points: [[300, 35], [400, 30], [500, 40], [600, 45], [700, 50]] }
+        - { name: Surface 1, points: [[300, 35], [400, 30], [500, 40], [600, 45], [700, 50]] }
+        - { name: Surface 2, points: [[300, 18], [400, 15], [500, 12], [600, 11], [700, 10]] }
+        - { name: Surface 3, points: [[300, 25], [400, 22], [500, 20], [600, 25], [700, 30]] }
     table-1:
       type: table
       label: Table 1
@@ -40,19 +40,19 @@ questions:
   - id: enhanced-4-science-01
     conceptId: tables-graphs
     difficulty: 1
-    stem: According to Figure 1, the power loss on Surface 2 was least at which of the following pressures?
+    stem: According to Figure 1, the power loss on Surface 3 was least at which of the following pressures?
     choices:
       - text: 400 kPa
-        rationale: This is where the power loss was least on Surface 3.
+        rationale: This is where the power loss was least on Surface 1.
       - text: 500 kPa
         correct: true
-        rationale: The line for Surface 2 reaches its lowest point, 20 W, at this pressure.
+        rationale: The line for Surface 3 reaches its lowest point, 20 W, at this pressure.
       - text: 600 kPa
         rationale: This is one point past the minimum, where the loss has risen to 25 W.
       - text: 700 kPa
-        rationale: This is where the power loss was least on Surface 1.
+        rationale: This is where the power loss was least on Surface 2.
     explanation: |
-      1. Use the legend of Figure 1 to find Surface 2, the middle line. Each line has its lowest point at a different pressure.
+      1. Use the legend of Figure 1 to find Surface 3, the middle line. Each line has its lowest point at a different pressure.
       2. The middle line dips to 20 W and then rises again. Reading down from that dip gives a pressure of 500 kPa.
 
   - id: enhanced-4-science-02
@@ -76,20 +76,20 @@ questions:
   - id: enhanced-4-science-03
     conceptId: trends
     difficulty: 1
-    stem: According to Figure 1, raising the pressure from 600 kPa to 700 kPa increased the power loss on which of the surfaces?
+    stem: According to Figure 1, raising the pressure from 400 kPa to 500 kPa increased the power loss on which of the surfaces?
     choices:
-      - text: Surfaces 1 and 2 only
-        rationale: This numbers the lines from the top down. Surface 1 is the lowest line, and it slopes downward.
+      - text: Surfaces 1 and 3 only
+        rationale: This describes the next interval, from 500 kPa to 600 kPa.
       - text: Surfaces 2 and 3 only
-        correct: true
-        rationale: The loss rose by 5 W on each of these surfaces.
+        rationale: These are the surfaces on which the loss decreased.
       - text: Surface 1 only
-        rationale: This is the only surface on which the loss decreased.
-      - text: Surface 3 only
-        rationale: Surface 3 had the greatest loss, but the loss on Surface 2 also rose.
+        correct: true
+        rationale: The loss rose from 30 W to 40 W on this surface and fell on the other 2.
+      - text: Surface 2 only
+        rationale: This reads a falling line as a growing loss. The vertical axis shows the loss itself, and on Surface 2 it fell.
     explanation: |
-      1. Look only at the last segment of each line in Figure 1, and note whether it slopes up or down.
-      2. The loss rises from 25 W to 30 W on Surface 2 and from 45 W to 50 W on Surface 3. On Surface 1, it falls slightly.
+      1. Look only at the segment of each line between 400 kPa and 500 kPa, and note whether it slopes up or down.
+      2. The highest line, for Surface 1, rises from 30 W to 40 W. The lines for Surfaces 2 and 3 both fall slightly.
 
   - id: enhanced-4-science-04
     conceptId: judging-conclusions
@@ -100,9 +100,9 @@ questions:
         correct: true
         rationale: The 3 losses add to about 67 W, the lowest total.
       - text: 500 kPa
-        rationale: This beats 400 kPa on 2 surfaces, but the 5 W saved there is outweighed by 10 W more on Surface 3.
+        rationale: This beats 400 kPa on 2 surfaces, but the 5 W saved there is outweighed by 10 W more on Surface 1.
       - text: 600 kPa
-        rationale: This splits the difference between the best pressures for Surfaces 1 and 2 and ignores Surface 3.
+        rationale: This splits the difference between the best pressures for Surfaces 2 and 3 and ignores Surface 1.
       - text: 700 kPa
         rationale: This gives the lowest single point in the graph but the highest total, 90 W.
     explanation: |
@@ -115,15 +115,15 @@ questions:
     difficulty: 3
     stem: Under the conditions in Table 1, how much energy, in joules (J), does Tire M convert into heat while rolling 240 m at the lowest speed tested?
     choices:
-      - text: 32 J
-        rationale: This multiplies the power by the speed instead of by the time.
-      - text: 160 J
-        rationale: This pairs the power at 4 m/s with the 20 s that the trip would take at 12 m/s.
-      - text: 360 J
-        rationale: This uses the 6.0 W listed for Tire L.
       - text: 480 J
         correct: true
         rationale: The tire loses 8.0 J each second for 60 s.
+      - text: 960 J
+        rationale: This pairs the correct time, 60 s, with the 16.0 W listed for 8 m/s.
+      - text: 1,440 J
+        rationale: This pairs the correct time, 60 s, with the 24.0 W listed for the highest speed.
+      - text: 1,920 J
+        rationale: This multiplies the power by the distance instead of by the time.
     explanation: |
       1. The lowest speed in Table 1 is 4 m/s, at which Tire M loses 8.0 W.
       2. Recall from physics that 1 watt is 1 joule per second, so energy is power times time.

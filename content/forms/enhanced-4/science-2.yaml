@@ -18,7 +18,7 @@ passage:
 
     ## Study 2
 
-    Each flower in 2 groups of 10 was given 4 buzzes at 300 Hz and an amplitude of 0.3 mm. The buzzes were 1 min apart for Group 1 and 60 min apart for Group 2. Table 1 shows the average results.
+    Each flower in 2 groups of 10 was given 4 buzzes at 300 Hz and an amplitude of 0.3 mm. The buzzes were 60 min apart for Group 1 and 1 min apart for Group 2. Table 1 shows the average results.
 
     ![](table-1)
 
@@ -46,9 +46,9 @@ passage:
       rows:
         - [Buzz, Group 1, Group 2]
         - [first, '20,000', '20,000']
-        - [second, '8,000', '15,000']
-        - [third, '3,000', '12,000']
-        - [fourth, '1,000', '9,000']
+        - [second, '15,000', '8,000']
+        - [third, '12,000', '3,000']
+        - [fourth, '9,000', '1,000']
     table-2:
       type: table
       label: Table 2
@@ -80,28 +80,28 @@ questions:
   - id: enhanced-4-science-07
     conceptId: variables-controls
     difficulty: 1
-    stem: The 2 groups in Study 2 were set up to test the effect of which of the following on the release of pollen?
+    stem: 'In Study 2, compared with the buzzes given to Group 1, the buzzes given to Group 2 were:'
     choices:
-      - text: The time between buzzes
+      - text: longer in duration.
+        rationale: The introduction says that every artificial buzz lasted 0.5 s.
+      - text: shorter in duration.
+        rationale: This takes 60 min and 1 min as the durations of the buzzes. They were the waits between buzzes.
+      - text: farther apart in time.
+        rationale: This reverses the groups. The 60 min waits were used for Group 1.
+      - text: closer together in time.
         correct: true
-        rationale: The buzzes were 1 min apart for one group and 60 min apart for the other.
-      - text: The duration of each buzz
-        rationale: Every artificial buzz lasted 0.5 s. The times of 1 min and 60 min were the waits between buzzes.
-      - text: The amplitude of each buzz
-        rationale: Amplitude was varied in Study 1, but it was 0.3 mm for both groups in Study 2.
-      - text: The total number of buzzes
-        rationale: Every flower in both groups was given 4 buzzes.
+        rationale: The buzzes were 1 min apart for Group 2 and 60 min apart for Group 1.
     explanation: |
-      1. The factor that 2 groups test is the one thing that differs between them.
-      2. Both groups received 4 buzzes of the same duration, frequency and amplitude. Only the time between the buzzes differed: 1 min for Group 1 and 60 min for Group 2.
+      1. The treatment of each group is given in the description of the study, not in its table of results.
+      2. Both groups received 4 buzzes of the same duration, frequency and amplitude. Only the time between the buzzes differed: 60 min for Group 1 and 1 min for Group 2.
 
   - id: enhanced-4-science-08
     conceptId: combining-data
     difficulty: 2
-    stem: At the end of Study 2, approximately what percent of its original pollen remained in an average Group 1 flower?
+    stem: At the end of Study 2, approximately what percent of its original pollen remained in an average Group 2 flower?
     choices:
       - text: 30%
-        rationale: This is the percent that remained in a Group 2 flower.
+        rationale: This is the percent that remained in a Group 1 flower.
       - text: 40%
         rationale: This is the percent that was released, not the percent that remained.
       - text: 60%
@@ -110,7 +110,7 @@ questions:
       - text: 75%
         rationale: This subtracts only the grains released by the first buzz.
     explanation: |
-      1. Table 1 lists each buzz separately, so add the Group 1 column. The 4 buzzes released 32,000 grains.
+      1. Table 1 lists each buzz separately, so add the Group 2 column. The 4 buzzes released 32,000 grains.
       2. The introduction says that a new flower holds about 80,000 grains, so 48,000 remained.
       3. That is $48 \div 80 = 0.60$ of the original pollen, or 60%.
 
@@ -136,21 +136,21 @@ questions:
   - id: enhanced-4-science-10
     conceptId: extending-experiments
     difficulty: 3
-    stem: The researchers plan to repeat Study 2 with only 1 change, so that the first buzz releases about 10% of a flower's pollen. Based on Study 1, which amplitude should they use?
+    stem: The researchers plan to repeat Study 2 with only 1 change, so that the first buzz releases about one-eighth of a flower's pollen. Based on Study 1, which amplitude should they use?
     choices:
-      - text: 0.12 mm
-        rationale: This releases 8,000 grains at 400 Hz, but the frequency in Study 2 must stay at 300 Hz.
-      - text: 0.15 mm
-        correct: true
-        rationale: At 300 Hz, 8,000 grains is halfway between the results for 0.1 mm and 0.2 mm.
+      - text: 0.04 mm
+        rationale: This is one-eighth of the amplitude used in Study 2. The target is one-eighth of the pollen.
+      - text: 0.14 mm
+        rationale: This releases 10,000 grains at 400 Hz, but the frequency in Study 2 must stay at 300 Hz.
       - text: 0.18 mm
-        rationale: This aims for 10 on the vertical axis, which means 10,000 grains rather than 10%.
-      - text: 0.23 mm
-        rationale: This releases 8,000 grains at 200 Hz, the first frequency in Figure 1, rather than at 300 Hz.
+        correct: true
+        rationale: At 300 Hz, 10,000 grains is three-fourths of the way from the result for 0.1 mm to the result for 0.2 mm.
+      - text: 0.27 mm
+        rationale: This releases 10,000 grains at 200 Hz, the first frequency in Figure 1, rather than at 300 Hz.
     explanation: |
-      1. A new flower holds about 80,000 grains, so 10% is 8,000 grains.
+      1. A new flower holds about 80,000 grains, so one-eighth is 10,000 grains.
       2. The frequency stays at the 300 Hz used in Study 2. There, Figure 1 shows 4,000 grains for 0.1 mm and 12,000 grains for 0.2 mm.
-      3. The target is halfway between those results, so the amplitude should be about 0.15 mm.
+      3. The target is three-fourths of the way from the first result to the second, so the amplitude should be about 0.18 mm.
 
   - id: enhanced-4-science-11
     conceptId: judging-conclusions

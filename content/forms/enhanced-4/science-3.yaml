@@ -39,13 +39,13 @@ passage:
     figure-1:
       type: line-graph
       label: Figure 1
-      description: Line graph of relative mass by cycles completed. Every line starts at 100 percent. After 5, 10, 15 and 20 cycles, limestone reads 105, 90, 75 and 60 percent; sandstone reads 102.5, 105, 90 and 80 percent; and marble reads 100, 98, 95 and 90 percent.
+      description: Line graph of relative mass by cycles completed. Every line starts at 100 percent. After 5, 10, 15 and 20 cycles, limestone reads 105, 90, 75 and 60 percent; sandstone reads 102.5, 105, 90 and 80 percent; and marble reads 100, 95, 85 and 70 percent.
       xAxis: { label: Cycles completed, min: 0, max: 20, step: 5 }
       yAxis: { label: Relative mass (%), min: 50, max: 110, step: 10, minorStep: 5 }
       series:
         - { name: Limestone, points: [[0, 100], [5, 105], [10, 90], [15, 75], [20, 60]] }
         - { name: Sandstone, points: [[0, 100], [5, 102.5], [10, 105], [15, 90], [20, 80]] }
-        - { name: Marble, points: [[0, 100], [5, 100], [10, 98], [15, 95], [20, 90]] }
+        - { name: Marble, points: [[0, 100], [5, 100], [10, 95], [15, 85], [20, 70]] }
     table-1:
       type: table
       label: Table 1
@@ -87,20 +87,20 @@ questions:
   - id: enhanced-4-science-13
     conceptId: tables-graphs
     difficulty: 2
-    stem: In Study 1, the relative mass of the cube of metamorphic rock after 10 cycles was closest to which of the following?
+    stem: In Study 1, the relative mass of the cube of metamorphic rock after 20 cycles was closest to which of the following?
     choices:
-      - text: 80%
-        rationale: This is the final value for sandstone, which is a sedimentary rock.
-      - text: 90%
+      - text: 60%
         rationale: This is the value for limestone, the sedimentary rock from which marble forms.
-      - text: 98%
+      - text: 70%
         correct: true
-        rationale: Marble is metamorphic, and its line is just below 100% after 10 cycles.
-      - text: 105%
+        rationale: Marble is metamorphic, and its line ends at 70%.
+      - text: 80%
         rationale: This is the value for sandstone, which forms from cemented sediment.
+      - text: 85%
+        rationale: This reads the line for marble one point too early, at 15 cycles.
     explanation: |
       1. Recall from Earth science that limestone and sandstone are sedimentary rocks. Marble is the metamorphic rock that forms when heat and pressure alter limestone.
-      2. In Figure 1, the point for marble at 10 cycles is slightly below the 100% gridline, at about 98%.
+      2. In Figure 1, follow the line for marble to its last point, at 20 cycles. That point lies on the 70% gridline.
 
   - id: enhanced-4-science-14
     conceptId: procedures
@@ -125,15 +125,15 @@ questions:
     difficulty: 3
     stem: Suppose that the limestone cube in Study 1 had a mass of 120 g after 15 cycles. Its mass after 5 cycles was closest to which of the following?
     choices:
-      - text: 126 g
-        rationale: This takes 105% of 120 g, treating the mass after 15 cycles as the initial mass.
-      - text: 160 g
-        rationale: This is the initial mass. After 5 cycles, the cube was 5% heavier than that.
+      - text: 137 g
+        rationale: This uses the line for sandstone, which reads 90% after 15 cycles and about 103% after 5.
+      - text: 144 g
+        rationale: This finds the initial mass correctly but then uses 90%, the value after 10 cycles.
+      - text: 156 g
+        rationale: This adds 30% of 120 g. The difference between 75% and 105% is 30% of the initial mass, not of 120 g.
       - text: 168 g
         correct: true
         rationale: The initial mass was 160 g, and 105% of that is 168 g.
-      - text: 210 g
-        rationale: This takes 120 g to be 60% of the initial mass, which is the value after 20 cycles.
     explanation: |
       1. In Figure 1, the limestone cube had 75% of its initial mass after 15 cycles. Its initial mass was $120 \div 0.75 = 160$ g.
       2. After 5 cycles, its relative mass was 105%.
@@ -161,19 +161,18 @@ questions:
   - id: enhanced-4-science-17
     conceptId: variables-controls
     difficulty: 3
-    stem: In a new trial, an uncoated marble cube will be put through 20 cycles with a 10% solution of Salt Z. Which of the studies included a trial whose setup differs from that of the new trial in exactly 1 factor?
+    stem: 'In a new trial, an uncoated marble cube will be put through 20 cycles with a 15% solution of Salt Y. Which of the studies included a trial that differs from the new trial in exactly 1 of these 4 factors: stone, coating, salt, and concentration?'
     choices:
       - text: Study 1 only
-        rationale: Only Study 1 used marble, but one trial in Study 2 matches in everything except the stone.
-      - text: Studies 1 and 2 only
+        rationale: Only Study 1 used marble, but that trial differs in both the salt and its concentration.
+      - text: Study 2 only
         correct: true
-        rationale: One trial in Study 1 differs only in the salt, and one in Study 2 differs only in the stone.
+        rationale: The trial with a 15% solution of Salt Y differs only in the kind of stone.
+      - text: Studies 1 and 2 only
+        rationale: This counts the solution as a single factor. The marble trial in Study 1 differs in both the salt and its concentration.
       - text: Studies 2 and 3 only
-        rationale: This overlooks the marble trial in Study 1 and counts the uncoated cube in Study 3, which differs in 2 factors.
-      - text: Studies 1, 2, and 3
-        rationale: Every study had an uncoated cube in a 10% solution, but the one in Study 3 differs in both stone and salt.
+        rationale: The uncoated cube in Study 3 matches the new trial in exactly 1 factor. It differs in the other 3.
     explanation: |
-      1. List the new trial's factors: marble, no coating, Salt Z and 10%.
-      2. Study 1 tested uncoated marble with 10% Salt X. Only the salt differs.
-      3. Study 2 tested uncoated limestone with 10% Salt Z. Only the stone differs.
-      4. Every trial in Study 3 used sandstone and Salt X, so each differs in at least 2 factors.
+      1. List the new trial's factors: marble, no coating, Salt Y and 15%.
+      2. Every trial in Studies 1 and 3 used a 10% solution of Salt X, so each differs in at least 2 factors, the salt and the concentration.
+      3. Study 2 tested uncoated limestone with a 15% solution of Salt Y. Only the stone differs.

@@ -72,15 +72,15 @@ questions:
     difficulty: 2
     stem: Which of the following equations gives the Sr:Ca, $R$, in Table 1 in terms of the salinity, $S$, in ppt?
     choices:
-      - text: $R = 2S + 1$
-        rationale: This uses the increase from one row to the next as the slope, but the rows are 10 ppt apart.
-      - text: $R = 0.3S$
-        rationale: This fits only the row for 10 ppt. It gives 0 instead of 1.0 in the first row.
+      - text: $R = 0.1S + 2$
+        rationale: This checks only the row for 10 ppt. At 30 ppt, the equation gives 5.0 instead of 7.0.
+      - text: $R = 0.2S + 2$
+        rationale: The slope is right, but this uses the increase from row to row, 2.0, as the value at 0 ppt.
       - text: $R = 0.2S + 1$
         correct: true
         rationale: The ratio starts at 1.0 and rises by 0.2 for each 1 ppt.
-      - text: $R = 0.25S$
-        rationale: This fits only the row for 20 ppt. The ratio is not proportional to the salinity.
+      - text: $R = 0.3S + 1$
+        rationale: This finds the slope by dividing 3.0 by 10 ppt without first subtracting the starting value of 1.0.
     explanation: |
       1. At a salinity of 0 ppt, the ratio is 1.0, so the equation must have a constant term of 1.
       2. The ratio rises by 2.0 for every 10 ppt, which is 0.2 per ppt.

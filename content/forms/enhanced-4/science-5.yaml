@@ -112,8 +112,6 @@ questions:
     unscored: true
     stem: Suppose that the students had collected all the water that left the waste valve during the trial in Experiment 1 with a fall of 1.0 m and a lift of 4 m. What volume would they have collected?
     choices:
-      - text: 3 L
-        rationale: This is the volume that left through the delivery pipe.
       - text: 13 L
         rationale: This is the wasted volume with a 2.0 m fall.
       - text: 15 L
@@ -121,6 +119,8 @@ questions:
       - text: 17 L
         correct: true
         rationale: Of the 20 L that entered the pump, only 3 L left through the delivery pipe.
+      - text: 19 L
+        rationale: This reads the correct line at a lift of 8 m, where the output was 1 L.
     explanation: |
       1. The procedure says that 20 L entered the pump in each trial and that all of it left by one of 2 routes.
       2. Figure 2 shows an output of 3 L for this trial. The other $20 - 3 = 17$ L left through the waste valve.
@@ -148,21 +148,21 @@ questions:
     conceptId: combining-data
     difficulty: 3
     unscored: true
-    stem: A ram pump's *efficiency* is the product of its output and lift, divided by the product of the volume supplied and the fall. In the trial in Experiment 2 that had the greatest output, the efficiency was closest to which of the following?
+    stem: A ram pump's *efficiency* is the product of its output and lift, divided by the product of the volume supplied and the fall. In the trial in Experiment 2 that had the fewest valve closings per minute, the efficiency was closest to which of the following?
     choices:
-      - text: 15%
-        rationale: This divides the output by the volume supplied but leaves out the lift and the fall.
-      - text: 45%
+      - text: 30%
         rationale: This uses a fall of 2.0 m. Experiment 2 used a fall of 1.5 m.
-      - text: 60%
+      - text: 40%
         correct: true
-        rationale: The pump raised 3.0 L by 6 m, using 20 L that fell 1.5 m.
-      - text: 70%
-        rationale: This is the efficiency of the trial with the greatest output in Experiment 1.
+        rationale: The pump raised 2.0 L by 6 m, using 20 L that fell 1.5 m.
+      - text: 50%
+        rationale: This is the efficiency with the lightest valve, which had the most closings per minute.
+      - text: 60%
+        rationale: This takes the output of 3.0 L from Figure 2, which shows results only for the 100 g valve.
     explanation: |
-      1. The greatest output in Table 1 is 3.0 L. The lift in Experiment 2 was 6 m, and $3.0 \times 6 = 18$.
+      1. The trial with the fewest closings per minute, 36, had an output of 2.0 L. The lift in Experiment 2 was 6 m, and $2.0 \times 6 = 12$.
       2. Every trial was supplied with 20 L, and the fall was 1.5 m: $20 \times 1.5 = 30$.
-      3. The efficiency was $18 \div 30 = 0.60$, or 60%.
+      3. The efficiency was $12 \div 30 = 0.40$, or 40%.
 
   - id: enhanced-4-science-28
     conceptId: extending-experiments
@@ -170,15 +170,15 @@ questions:
     unscored: true
     stem: To learn whether the length of the drive pipe affects the output, the students will do 1 more trial, using the 150 g valve, and compare it with a trial already done. Which drive pipe and fall should they use?
     choices:
-      - text: A 3 m pipe and a 1.0 m fall
-        rationale: This keeps the original pipe, so it would test the fall instead.
-      - text: A 3 m pipe and a 1.5 m fall
-        rationale: This repeats the earlier trial without changing the length of the pipe.
-      - text: A 5 m pipe and a 1.0 m fall
-        rationale: The 150 g valve was never tested with this fall, so 2 factors would change at once.
-      - text: A 5 m pipe and a 1.5 m fall
+      - text: A 2 m pipe and a 1.5 m fall
         correct: true
         rationale: This changes the pipe's length while keeping the fall that was used with the 150 g valve.
+      - text: A 2 m pipe and a 2.0 m fall
+        rationale: The 150 g valve was never tested with this fall, so 2 factors would change at once.
+      - text: A 3 m pipe and a 1.5 m fall
+        rationale: This repeats the earlier trial without changing the length of the pipe.
+      - text: A 3 m pipe and a 2.0 m fall
+        rationale: This keeps the original pipe, so it would test the fall instead.
     explanation: |
       1. The only earlier trial with the 150 g valve was in Experiment 2. It used a 3 m drive pipe and a 1.5 m fall.
       2. The new trial must change the factor being tested and nothing else. It needs a pipe of a different length and the same 1.5 m fall.

@@ -52,46 +52,46 @@ passage:
       caption: Activity in air (Bq) on Day 20
       rows:
         - [Grain size (mm), 0% water, 5% water, 10% water, 15% water]
-        - [0.5, 12.0, 16.1, 18.3, 15.4]
-        - [1, 9.9, 13.4, 15.2, 12.9]
-        - [2, 7.8, 10.5, 12.0, 10.1]
-        - [4, 5.8, 7.7, 8.9, 7.4]
+        - [0.5, 12.0, 18.3, 16.1, 15.4]
+        - [1, 9.9, 15.2, 13.4, 12.9]
+        - [2, 7.8, 12.0, 10.5, 10.1]
+        - [4, 5.8, 8.9, 7.7, 7.4]
 questions:
   - id: enhanced-4-science-29
     conceptId: interpolation
     difficulty: 1
-    stem: In Study 1, the activity in the air of the Rock 1 chamber most likely reached 10 Bq on approximately which day?
+    stem: In Study 1, the activity in the air of the Rock 2 chamber most likely reached 5 Bq on approximately which day?
     choices:
       - text: Day 6
         correct: true
-        rationale: The activity was about 8 Bq on Day 4 and about 12 Bq on Day 8.
-      - text: Day 10
-        rationale: This finds 10 on the horizontal axis instead of the vertical axis. The activity was about 13 Bq by then.
+        rationale: The activity was about 4 Bq on Day 4 and about 6 Bq on Day 8.
+      - text: Day 8
+        rationale: This takes the unlabeled gridline above 4 Bq to be 5 Bq. It is 6 Bq.
       - text: Day 12
-        rationale: This reads the unlabeled gridline above 12 Bq, which is 14 Bq, instead of the one below it.
+        rationale: This reads halfway between 6 Bq and 8 Bq instead of halfway between 4 Bq and 6 Bq.
       - text: Day 20
-        rationale: This is when the activity was greatest, at nearly 16 Bq.
+        rationale: This is when the activity was greatest, at nearly 8 Bq.
     explanation: |
-      1. In Figure 1, 10 Bq is the gridline halfway between 8 Bq and 12 Bq.
-      2. The line for Rock 1 crosses that gridline about midway between its points for Day 4 and Day 8, which is close to Day 6.
+      1. In Figure 1, the gridlines are 2 Bq apart, so 5 Bq lies halfway between the gridlines for 4 Bq and 6 Bq.
+      2. The line for Rock 2 reaches that height about midway between its points for Day 4 and Day 8, which is close to Day 6.
 
   - id: enhanced-4-science-30
     conceptId: tables-graphs
     difficulty: 1
     stem: In Study 2, which grain size and amount of water gave the same result as the dry sample with the smallest grain size?
     choices:
-      - text: 1 mm and 10% water
+      - text: 1 mm and 5% water
         rationale: This is the correct column but one row too high. Its entry is 15.2 Bq.
       - text: 1 mm and 15% water
         rationale: This entry, 12.9 Bq, is close to 12.0 Bq but not the same.
-      - text: 2 mm and 10% water
+      - text: 2 mm and 5% water
         correct: true
         rationale: This sample and the dry 0.5 mm sample both gave 12.0 Bq.
       - text: 2 mm and 15% water
         rationale: This entry, 10.1 Bq, is close to the result for the dry 1 mm sample, which was not the smallest.
     explanation: |
       1. In Table 2, the dry samples are in the column for 0% water. The smallest grain size, 0.5 mm, gave 12.0 Bq.
-      2. Scan the rest of the table for 12.0. It appears in the row for 2 mm and the column for 10% water.
+      2. Scan the rest of the table for 12.0. It appears in the row for 2 mm and the column for 5% water.
 
   - id: enhanced-4-science-31
     conceptId: judging-conclusions
@@ -105,8 +105,8 @@ questions:
         rationale: The fractions in the air on Day 20 were about 20%, 10% and 5%.
       - text: Rock 1, Rock 3, Rock 2
         rationale: This ranks the total activities, which include the radon that did not escape.
-      - text: Rock 3, Rock 1, Rock 2
-        rationale: This divides the total activity by the activity in the air, which reverses the order.
+      - text: Rock 2, Rock 3, Rock 1
+        rationale: This assumes that a smaller total always means a greater fraction. Rock 3 released only about 5% of its radon.
     explanation: |
       1. The fraction that escaped is the activity in the air divided by the total activity, both on Day 20.
       2. Figure 1 and Table 1 give about 16 out of 160 for Rock 1, 8 out of 40 for Rock 2, and 4 out of 80 for Rock 3.
@@ -115,21 +115,21 @@ questions:
   - id: enhanced-4-science-32
     conceptId: combining-data
     difficulty: 2
-    stem: Suppose that, at the end of Study 1, all the air in the Rock 1 chamber had been moved to a sealed container with no rock. After 12 more days, the activity of the radon in that air would have been closest to which of the following?
+    stem: Suppose that, at the end of Study 1, all the air in the Rock 1 chamber had been moved to a sealed container with no rock. After 8 more days, the activity of the radon in that air would have been closest to which of the following?
     choices:
+      - text: 1 Bq
+        rationale: This halves the activity 4 times. The 4 is the length of a half-life in days, not the number of half-lives.
       - text: 2 Bq
-        correct: true
-        rationale: Three half-lives reduce about 16 Bq to 8, then 4, then 2 Bq.
+        rationale: This divides the activity by the 8 days instead of halving it once for every 4 days.
       - text: 4 Bq
-        rationale: This halves the activity only twice, which accounts for 8 days.
-      - text: 5 Bq
-        rationale: This divides the activity by 3 instead of halving it 3 times.
-      - text: 14 Bq
-        rationale: This is the value on Day 12 in Figure 1, when the rock was still supplying new radon.
+        correct: true
+        rationale: Two half-lives reduce about 16 Bq to 8 Bq and then to 4 Bq.
+      - text: 8 Bq
+        rationale: This halves the activity only once, which accounts for 4 days.
     explanation: |
       1. On Day 20, the air in the Rock 1 chamber had an activity of about 16 Bq. Away from the rock, no new radon is added.
-      2. Recall that half of a radioactive sample decays during each half-life. The passage gives a half-life of about 4 days, so 12 days is 3 half-lives.
-      3. Halving 16 Bq 3 times leaves 2 Bq.
+      2. Recall that half of a radioactive sample decays during each half-life. The passage gives a half-life of about 4 days, so 8 days is 2 half-lives.
+      3. Halving 16 Bq twice leaves 4 Bq.
 
   - id: enhanced-4-science-33
     conceptId: procedures
@@ -154,16 +154,16 @@ questions:
     difficulty: 3
     stem: Assume that, as water is added to Rock 2, the activity in the air rises to a single peak and then falls. The geologists will run more trials to locate that peak. Based on Study 2, which range of water amounts is *certain* to include it?
     choices:
+      - text: 0% to 5%
+        rationale: This assumes that the peak cannot lie beyond the highest measured value, but it could be at 6% or 7%.
       - text: 0% to 10%
-        rationale: This assumes that the peak cannot lie beyond the highest measured value, but it could be at 11% or 12%.
-      - text: 5% to 10%
-        rationale: The activity was higher at 5% than at 15%, but that does not rule out a peak just above 10%.
-      - text: 5% to 15%
         correct: true
-        rationale: The activity at 10% exceeded the activities at both 5% and 15%, so the peak lies between those amounts.
+        rationale: The activity at 5% exceeded the activities at both 0% and 10%, so the peak lies between those amounts.
+      - text: 5% to 15%
+        rationale: This assumes that the activity was still rising at 5%, but it could have peaked at 3% or 4%.
       - text: 10% to 20%
-        rationale: This assumes that the activity was still rising at 10%, but it could have peaked at 8% or 9%.
+        rationale: This compares the wettest samples only with the dry ones. The activity was already falling by 10%.
     explanation: |
-      1. In every row of Table 2, the activity is higher at 10% than at 5%, so the peak comes after 5%.
-      2. The activity is lower at 15% than at 10%, so the peak comes before 15%.
-      3. No nearby amounts were tested, so the peak could be on either side of 10%. Only the range from 5% to 15% is certain.
+      1. In every row of Table 2, the activity is higher at 5% than at 0%, so the peak comes after 0%.
+      2. The activity is lower at 10% than at 5%, so the peak comes before 10%.
+      3. No nearby amounts were tested, so the peak could be on either side of 5%. Only the range from 0% to 10% is certain.

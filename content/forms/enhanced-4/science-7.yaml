@@ -18,7 +18,7 @@ passage:
 
     The foil, the pan, and the sauce acted as a battery. Aluminum atoms became ions by giving up electrons. The electrons traveled through the foil, crossed into the steel at the rim, and were taken up by O₂ dissolved in the sauce. No gas was produced.
 
-    Holes will form only if the foil touches steel directly and both metals touch a liquid that contains O₂ and conducts electricity. Either salt or acid alone makes a liquid conduct well enough.
+    Holes will form if, and only if, the foil touches steel directly and both metals touch a liquid that contains O₂ and conducts electricity. Either salt or acid alone makes a liquid conduct well enough.
 
     ## Student 3
 
@@ -47,20 +47,20 @@ questions:
   - id: enhanced-4-science-36
     conceptId: comparing-viewpoints
     difficulty: 2
-    stem: Based on the explanation given by Student 2, which of the following was chemically *reduced* as the holes formed?
+    stem: Based on the explanation given by Student 3, which of the following was chemically *reduced* as the holes formed?
     choices:
+      - text: Aluminum atoms
+        rationale: The amount of aluminum metal decreased, but its atoms lost electrons, which is oxidation.
       - text: Dissolved oxygen
-        correct: true
-        rationale: Student 2 says that dissolved O₂ took up the electrons, and gaining electrons is reduction.
+        rationale: Dissolved O₂ gains the electrons in the explanation given by Student 2.
       - text: Hydrogen ions
         rationale: Hydrogen ions gain the electrons in the explanation given by Student 1.
       - text: Water molecules
-        rationale: Water molecules gain the electrons in the explanation given by Student 3.
-      - text: Aluminum atoms
-        rationale: The amount of aluminum metal decreased, but its atoms lost electrons, which is oxidation.
+        correct: true
+        rationale: Student 3 says that water molecules took the electrons, and gaining electrons is reduction.
     explanation: |
       1. Recall from chemistry that a substance is reduced when it gains electrons and oxidized when it loses them.
-      2. Follow the electrons in the explanation given by Student 2. They leave aluminum atoms, pass through the steel, and are taken up by dissolved O₂, so the oxygen is reduced.
+      2. Follow the electrons in the explanation given by Student 3. Once the coating is broken, water molecules take electrons from aluminum atoms, so the water is reduced.
 
   - id: enhanced-4-science-37
     conceptId: new-evidence
@@ -103,27 +103,28 @@ questions:
   - id: enhanced-4-science-39
     conceptId: new-evidence
     difficulty: 3
-    stem: The demonstration was repeated twice in steel pans with sauces that had a pH of 4, as shown in the table. Taken together, these results contradict the explanation(s) of which of the students?
+    stem: The demonstration was repeated in steel pans with 3 sauces. The table shows the pH of each sauce, whether it contained salt and O₂, and whether holes formed. Taken together, these results contradict the explanation(s) of which of the students?
     figure:
       type: table
       rows:
-        - [Trial, Salt, O₂, Result]
-        - [1, absent, present, holes]
-        - [2, present, absent, holes]
+        - [Trial, pH, Salt, O₂, Holes]
+        - [1, 3, 'yes', 'no', 'yes']
+        - [2, 6, 'no', 'no', 'no']
+        - [3, 6, 'yes', 'yes', 'yes']
     choices:
       - text: Student 2 only
-        rationale: Trial 2 does contradict Student 2, but Trial 1, with holes and no salt, contradicts Student 3.
-      - text: Student 3 only
-        rationale: This checks only that the sauce in Trial 2 could conduct. Student 2 also requires O₂.
-      - text: Students 1 and 3 only
-        rationale: Student 1 says that salt and O₂ play no part, so holes without either one fit that explanation.
-      - text: Students 2 and 3 only
+        rationale: This assumes that any acidic sauce satisfies Student 1. That student predicts no holes at pH 6, yet they formed in Trial 3.
+      - text: Students 1 and 2 only
         correct: true
-        rationale: Holes formed without the salt that Student 3 requires and without the O₂ that Student 2 requires.
+        rationale: Holes formed at a pH that Student 1 rules out and without the O₂ that Student 2 requires.
+      - text: Students 1 and 3 only
+        rationale: This assigns the need for O₂ to the wrong student. Student 3 says that O₂ plays no part.
+      - text: Students 2 and 3 only
+        rationale: This assigns the need for a low pH to the wrong student. Student 3 expects holes in a salty sauce at any pH.
     explanation: |
-      1. In Trial 1, holes formed without salt. That contradicts Student 3, who says that food acids cannot act alone.
-      2. In Trial 2, holes formed without O₂. That contradicts Student 2, who says that the liquid must contain O₂.
-      3. Both sauces had a pH below 5, so Student 1 predicts holes in both trials.
+      1. In Trial 1, holes formed without O₂. That contradicts Student 2, who says that the liquid must contain O₂.
+      2. In Trial 3, holes formed at pH 6. That contradicts Student 1, who says that none form at a pH from 5 to 8.
+      3. Holes formed with both salty sauces and not with the salt-free sauce, just as Student 3 predicts.
 
   - id: enhanced-4-science-40
     conceptId: comparing-viewpoints
