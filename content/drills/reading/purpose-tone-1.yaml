@@ -35,7 +35,7 @@ questions:
     explanation: |
       1. Identify the audience. The first sentence shows that *you* is the person who has just been hired to wear the costume.
       2. Look for a stated purpose. Paragraph 1 ends with one: "I am writing down what you will need to know."
-      3. Confirm that it covers the whole passage. Every later paragraph gives advice about some part of the job.
+      3. Confirm that it covers the whole passage. Nearly every later paragraph gives advice about some part of the job.
   - id: drill-reading-purpose-tone-1-02
     conceptId: purpose-tone
     difficulty: 1
