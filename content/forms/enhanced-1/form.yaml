@@ -1,7 +1,6 @@
 id: enhanced-1
 title: Enhanced Test 1
 format: enhanced
-draft: true
 compositeSubjects: [english, math, reading]
 optionalSubjects: [science]
 sections:

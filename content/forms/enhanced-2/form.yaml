@@ -1,7 +1,6 @@
 id: enhanced-2
 title: Enhanced Test 2
 format: enhanced
-draft: true
 compositeSubjects: [english, math, reading]
 optionalSubjects: [science]
 sections:

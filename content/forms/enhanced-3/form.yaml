@@ -1,7 +1,6 @@
 id: enhanced-3
 title: Enhanced Test 3
 format: enhanced
-draft: true
 compositeSubjects: [english, math, reading]
 optionalSubjects: [science]
 sections:

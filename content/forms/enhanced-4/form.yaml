@@ -1,7 +1,6 @@
 id: enhanced-4
 title: Enhanced Test 4
 format: enhanced
-draft: true
 compositeSubjects: [english, math, reading]
 optionalSubjects: [science]
 sections:
