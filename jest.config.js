@@ -18,14 +18,17 @@ module.exports = {
       preset: '@react-native/jest-preset',
       roots: ['<rootDir>/src', '<rootDir>/test'],
       resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.ts'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
       transform: { '^.+\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     },
     {
       displayName: 'content',
       roots: ['<rootDir>/content/tools'],
-      transformIgnorePatterns: ['node_modules/(?!d3-|fontkit)'],
+      transformIgnorePatterns: [
+        'node_modules/(?!d3-|dfa|fontkit|restructure|tiny-inflate|unicode-)',
+      ],
     },
   ],
 };

@@ -7,5 +7,7 @@ function buildDirectoryPattern(directoryName) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines the address, so a new one must not reuse cached modules.
+  cacheVersion: process.env.AIM36_API_URL ?? 'debug',
   resolver: { blockList: ['build', 'server'].map(buildDirectoryPattern) },
 });

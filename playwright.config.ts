@@ -1,12 +1,13 @@
 import fs from 'node:fs';
+import { register } from 'node:module';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { defineConfig } from '@playwright/test';
-import { register } from 'tsx/esm/api';
 import { getInboxCommand } from './dev/backend/inbox';
 import { BACKEND_URLS, PREVIEW_URL, SMTP_URL } from './e2e/support/urls';
 
-// Tests load pack chunks, whose JSON imports lack the attribute that plain Node requires.
-register();
+// Tests read answer keys through the app's own content module.
+register('./e2e/support/jsonImportHook.mjs', pathToFileURL(__filename));
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);

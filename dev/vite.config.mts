@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { transformAsync } from '@babel/core';
-import { defineConfig, type Plugin } from 'vite';
+import { defaultClientConditions, defineConfig, type Plugin } from 'vite';
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
@@ -34,7 +34,7 @@ const workletsPlugin: Plugin = {
       configFile: false,
       babelrc: false,
       sourceMaps: true,
-      parserOpts: { plugins: ['jsx'] },
+      parserOpts: { plugins: id.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
       plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
     });
     return { code: result?.code ?? code, map: result?.map };
@@ -53,6 +53,8 @@ export default defineConfig(({ mode }) => {
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      // As in Metro. The carousel's other entry has worklets that were compiled for an older Reanimated.
+      conditions: ['react-native', ...defaultClientConditions],
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
@@ -69,6 +71,9 @@ export default defineConfig(({ mode }) => {
       emptyOutDir: true,
       chunkSizeWarningLimit: 5000,
       rolldownOptions: {
+        input: ['index.html', 'gallery/index.html'].map(page =>
+          path.join(import.meta.dirname, page),
+        ),
         moduleTypes,
         checks: { moduleLevelDirective: false, bundlerTimings: false },
       },

@@ -42,6 +42,9 @@ function buildBundle(platform: string): void {
   console.log(`${bytecodePath}: ${sizeMb.toFixed(1)} MB (budget ${MAX_BYTECODE_SIZE_MB} MB)`);
 }
 
+// These bundles are checked and measured, never shipped, so any HTTPS address serves.
+process.env.AIM36_API_URL ??= 'https://api.example.com';
+
 fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 buildBundle('android');
 buildBundle('ios');

@@ -1,16 +1,49 @@
+import { registerAacEncoder } from '@mediabunny/aac-encoder';
+import {
+  ALL_FORMATS,
+  BlobSource,
+  BufferTarget,
+  Conversion,
+  Input,
+  Mp4OutputFormat,
+  Output,
+  Quality,
+} from 'mediabunny';
 import type { AudioPlayer, AudioRecorder } from '../../src/services/types';
 import { clampNumber } from '../../src/utils/numbers';
 
 const PROGRESS_INTERVAL_MS = 100;
+// At its default of 192 kbit/s, the encoder can hang on mono input with a sound after silence.
+const AAC_BITS_PER_SEC = 64_000;
+
+/** The server accepts only AAC, which MediaRecorder cannot encode in Debian's Chromium. */
+async function convertToAac(recording: Blob): Promise<Blob> {
+  const target = new BufferTarget();
+  const conversion = await Conversion.init({
+    input: new Input({ source: new BlobSource(recording), formats: ALL_FORMATS }),
+    output: new Output({ format: new Mp4OutputFormat(), target }),
+    audio: { codec: 'aac', quality: new Quality({ bitrate: AAC_BITS_PER_SEC }) },
+  });
+  await conversion.execute();
+  return new Blob([target.buffer as ArrayBuffer], { type: 'audio/mp4' });
+}
+
+function stopMediaRecorder(recorder: MediaRecorder): Promise<Blob> {
+  return new Promise(resolve => {
+    recorder.ondataavailable = event => resolve(event.data);
+    recorder.stop();
+  });
+}
 
 export function createBrowserAudioRecorder(): AudioRecorder {
+  registerAacEncoder();
   let finishRecording = (): Promise<string> =>
     Promise.reject(new Error('no recording is in progress'));
 
   return {
     async startRecording(onProgress) {
       const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
-      const recorder = new MediaRecorder(stream, { mimeType: 'audio/mp4' });
+      const recorder = new MediaRecorder(stream);
       const audioContext = new AudioContext();
       const analyser = audioContext.createAnalyser();
       const samples = new Float32Array(analyser.fftSize);
@@ -26,14 +59,13 @@ export function createBrowserAudioRecorder(): AudioRecorder {
         });
       }, PROGRESS_INTERVAL_MS);
 
-      finishRecording = () =>
-        new Promise(resolve => {
-          clearInterval(interval);
-          recorder.ondataavailable = event => resolve(URL.createObjectURL(event.data));
-          recorder.stop();
-          stream.getTracks().forEach(track => track.stop());
-          audioContext.close();
-        });
+      finishRecording = async () => {
+        clearInterval(interval);
+        const recording = await stopMediaRecorder(recorder);
+        stream.getTracks().forEach(track => track.stop());
+        audioContext.close();
+        return URL.createObjectURL(await convertToAac(recording));
+      };
     },
 
     stopRecording: () => finishRecording(),

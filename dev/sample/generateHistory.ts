@@ -156,7 +156,7 @@ class HistoryGenerator {
       this.history.cardReviews.push({
         id: randomUUID(),
         cardId: pickItem(this.random, cardIds),
-        result: this.random() < 0.85 ? 'knew' : 'learning',
+        result: this.random() < 0.9 ? 'knew' : 'learning',
         reviewedAt: this.getTime(progress).toISOString(),
       });
     }

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { NoticeProps } from '../components/molecules/Notice';
 import { Toast } from '../components/organisms/Toast';
 import { createRequiredContext } from './createRequiredContext';
@@ -8,7 +7,7 @@ const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 10_000;
 
 const [ToastContext, useShowToast] =
-  createRequiredContext<(toast: NoticeProps) => void>('ToastContext');
+  createRequiredContext<(toast: NoticeProps | null) => void>('ToastContext');
 export { useShowToast };
 
 export function ToastProvider({ children }: { children: ReactNode }) {
@@ -16,7 +15,6 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.message);
       const timeout = setTimeout(
         () => setToast(null),
         toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,

@@ -4,31 +4,9 @@ import { useServices } from '../context/ServicesContext';
 import { useCurrentUser } from '../modules/account/UserContext';
 import { readCardDraft } from '../modules/decks/cardDraft';
 import { useActiveExam } from '../modules/exam/examQueries';
+import { useSectionExpiry } from '../modules/exam/useSectionExpiry';
 import { useSnapshotQuery } from '../modules/runtime/queries';
 import { useSyncStatus } from '../modules/sync/useSyncStatus';
-
-/** Opens the runner, which submits the section, once its deadline has passed. */
-function useExpiredSectionRedirect() {
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const { data: exam, isStale } = useActiveExam();
-  const deadlineMs = isStale ? null : (exam?.deadlineMs ?? null);
-  // If the submission fails and the student leaves, the same deadline must not send them back.
-  const handledDeadlineMs = useRef<number | null>(null);
-
-  useEffect(() => {
-    if (isFocused && deadlineMs !== null && deadlineMs !== handledDeadlineMs.current) {
-      const timeout = setTimeout(
-        () => {
-          handledDeadlineMs.current = deadlineMs;
-          navigation.navigate('ExamRunner');
-        },
-        Math.max(0, deadlineMs - Date.now()),
-      );
-      return () => clearTimeout(timeout);
-    }
-  }, [deadlineMs, isFocused, navigation]);
-}
 
 /** Reopens the card that was being edited when the process ended. */
 function useCardDraftRedirect() {
@@ -63,7 +41,8 @@ function useSignInRedirect() {
 
 /** Navigates from the tabs to whatever needs attention. It never interrupts another screen. */
 export function PendingWorkRedirects() {
-  useExpiredSectionRedirect();
+  const navigation = useNavigation();
+  useSectionExpiry(() => navigation.navigate('ExamRunner'));
   useCardDraftRedirect();
   useSignInRedirect();
   return null;

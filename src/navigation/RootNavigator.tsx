@@ -34,7 +34,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 // Metro inlines requires, so `getComponent` defers a screen's modules until it is first opened.
-const ScreenStack = memo(function ScreenStack({ hasUser }: { hasUser: boolean }) {
+const ScreenStack = memo(({ hasUser }: { hasUser: boolean }) => {
   const { background } = useColors();
   const animation = useReducedMotion() ? 'fade' : 'default';
   const theme = useMemo(

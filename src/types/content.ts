@@ -100,8 +100,8 @@ export interface ConceptSummary {
   name: string;
   order: number;
   reportingCategory: string;
-  /** The expected fraction of the subject's questions that test this concept. */
-  sectionShare: number;
+  /** The fraction of all exam forms' questions that test this concept. */
+  testShare: number;
   drillQuestionCount: number;
 }
 

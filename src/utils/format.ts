@@ -30,7 +30,7 @@ export function formatDuration(totalSec: number): string {
 
 /** Returns, for example, "Jan 2", with the year when the date is more than ten months away. */
 export function formatDate(time: string | number): string {
-  const isNear = Math.abs(dayjs().diff(time, 'month')) < 10;
+  const isNear = Math.abs(dayjs(time).diff(Date.now(), 'month')) < 10;
   return dayjs(time).format(isNear ? 'MMM D' : 'MMM D, YYYY');
 }
 

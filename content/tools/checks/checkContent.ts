@@ -95,8 +95,18 @@ export function checkCompleteness(sources: ContentSources): CheckGroup {
       subject => `${form.id} ${subject}`,
     ),
   );
+  const conceptIds = sources.categories.flatMap(category => Object.keys(category.concepts));
+  const drillQuestions = getActiveQuestions(
+    sources.questionSets.filter(set => set.bankId === DRILL_BANK_ID),
+  );
+  const listMissingIds = (items: { conceptId: string }[]) =>
+    conceptIds.filter(id => !items.some(item => item.conceptId === id));
   return {
     title: 'completeness',
-    measurements: [countViolations('empty sections', emptySections)],
+    measurements: [
+      countViolations('empty sections', emptySections),
+      countViolations('concepts without a lesson', listMissingIds(sources.lessons)),
+      countViolations('concepts without a drill', listMissingIds(drillQuestions)),
+    ],
   };
 }

@@ -1,15 +1,14 @@
 import type { Concept } from '../../../src/types/content';
-import { BLUEPRINTS } from '../checks/blueprints';
 import { findQuestionSets, getActiveQuestions } from '../sources/sourceQueries';
-import { DRILL_BANK_ID, type CategorySource, type ContentSources } from '../sources/sourceSchemas';
+import { DRILL_BANK_ID, type ContentSources } from '../sources/sourceSchemas';
 import { ItemCompiler, type CompileContext } from './ItemCompiler';
 
-/** Divides the midpoint of the category's share of the current test equally among its concepts. */
-function computeSectionShare(category: CategorySource): number {
-  const { categoryPercents } = BLUEPRINTS.enhanced[category.subject];
-  const [minPercent, maxPercent] = categoryPercents[category.reportingCategory];
-  const categoryShare = (minPercent + maxPercent) / 2 / 100;
-  return Number((categoryShare / Object.keys(category.concepts).length).toFixed(4));
+function computeTestShare(conceptId: string, sources: ContentSources): number {
+  const formQuestions = getActiveQuestions(
+    sources.questionSets.filter(set => set.bankId !== DRILL_BANK_ID),
+  );
+  const conceptQuestions = formQuestions.filter(question => question.conceptId === conceptId);
+  return Number((conceptQuestions.length / formQuestions.length).toFixed(4));
 }
 
 export function compileConcepts(sources: ContentSources, context: CompileContext): Concept[] {
@@ -31,7 +30,7 @@ export function compileConcepts(sources: ContentSources, context: CompileContext
         name,
         order,
         reportingCategory: category.reportingCategory,
-        sectionShare: computeSectionShare(category),
+        testShare: computeTestShare(id, sources),
         drillQuestionCount: drillQuestionIds.length,
         drillQuestionIds,
         lessonMarkdown: lesson ? compiler.compileBlocks('body', lesson.body, lesson.figures) : '',

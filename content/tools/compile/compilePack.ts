@@ -77,8 +77,8 @@ function compileQuestionChunks(sources: ContentSources, context: CompileContext)
 }
 
 function summarizeConcept(concept: Concept): ConceptSummary {
-  const { id, subject, name, order, reportingCategory, sectionShare, drillQuestionCount } = concept;
-  return { id, subject, name, order, reportingCategory, sectionShare, drillQuestionCount };
+  const { id, subject, name, order, reportingCategory, testShare, drillQuestionCount } = concept;
+  return { id, subject, name, order, reportingCategory, testShare, drillQuestionCount };
 }
 
 /**

@@ -33,7 +33,7 @@ function FigureBody({ figure, assets, opensFullScreen = true }: FigureViewProps)
   );
 }
 
-export const FigureView = memo(function FigureView(props: FigureViewProps) {
+export const FigureView = memo((props: FigureViewProps) => {
   const { label, caption } = props.figure;
   return (
     <Column gap="xs">

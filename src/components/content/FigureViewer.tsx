@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { PixelRatio, ScrollView, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { createStylesHook, spacing } from '../../theme';
 import type { DrawingFigure } from '../../types/content';
@@ -7,6 +7,9 @@ import { SegmentedControl } from '../molecules/SegmentedControl';
 import { Overlay, type OverlayControl } from '../organisms/Overlay';
 import { ScreenFrame } from '../templates/ScreenFrame';
 import { DrawingView } from './DrawingView';
+
+/** Android draws an SVG into one bitmap, and crashes on a very large one. */
+const MAX_EDGE_PX = 4096;
 
 const ZOOM_OPTIONS = [
   { value: 1, label: 'Fit' },
@@ -18,7 +21,10 @@ function ZoomableDrawing({ drawing, onClose }: { drawing: DrawingFigure; onClose
   const styles = useStyles();
   const [zoom, setZoom] = useState(1);
   const { width, height, onLayout } = useLayoutSize();
-  const scale = zoom * Math.min(width / drawing.viewBox.width, height / drawing.viewBox.height);
+  const fitScale = Math.min(width / drawing.viewBox.width, height / drawing.viewBox.height);
+  const maxScale =
+    MAX_EDGE_PX / PixelRatio.get() / Math.max(drawing.viewBox.width, drawing.viewBox.height);
+  const scale = Math.min(zoom * fitScale, maxScale);
   return (
     <ScreenFrame
       header={{

@@ -18,12 +18,7 @@ const OVERHANG = 40;
 const STRIKE_LINE = { y: -290, height: 80 };
 
 /** Draws a formula, padded so that centering it in a row puts it on the text's baseline. */
-export const FormulaView = memo(function FormulaView({
-  formula,
-  fontSize,
-  color,
-  isStruck,
-}: FormulaViewProps) {
+export const FormulaView = memo(({ formula, fontSize, color, isStruck }: FormulaViewProps) => {
   const colors = useColors();
   const scaledFontSize = fontSize * useWindowDimensions().fontScale;
   const box = {

@@ -1,7 +1,6 @@
 import { Fragment } from 'react';
-import { StyleSheet, Text, View, type TextStyle } from 'react-native';
-import { contentTypography, fonts, useColors, type Colors } from '../../theme';
-import { TextTile } from '../atoms/TextTile';
+import { StyleSheet, Text, useWindowDimensions, View, type TextStyle } from 'react-native';
+import { contentTypography, fonts, spacing, TONES, useColors, type Colors } from '../../theme';
 import { FormulaView } from './FormulaView';
 import type { Span } from './parseMarkdown';
 import { getSpanSpeech } from './speech';
@@ -14,6 +13,7 @@ interface ParagraphProps {
 
 const EMPHASIS_FONTS = { none: fonts.serif, italic: fonts.serifItalic, bold: fonts.serifBold };
 const NO_BREAK_SPACE = '\u00A0';
+const MARKER_PADDING = NO_BREAK_SPACE.repeat(2);
 
 function getSpanStyle(
   { emphasis, anchorId }: Span,
@@ -30,6 +30,19 @@ function getSpanStyle(
     ...(isUnderlined && { textDecorationLine: 'underline' }),
     ...(options.isStruck && { textDecorationLine: 'line-through' }),
     ...(isHighlighted && { backgroundColor: colors.highlight }),
+  };
+}
+
+/** A question number is nested text, because Android applies the font scale twice to an inline view. */
+function getMarkerStyle({ anchorId }: Span, options: TextOptions, colors: Colors): TextStyle {
+  const { fill, content } =
+    TONES[anchorId === options.anchors.activeAnchorId ? 'selected' : 'neutral'];
+  return {
+    fontFamily: fonts.bold,
+    fontSize: options.fontSize * 0.8,
+    color: colors[content],
+    backgroundColor: colors[fill],
+    borderRadius: spacing.xs,
   };
 }
 
@@ -94,14 +107,9 @@ function Spans({ spans, options }: ParagraphProps) {
     return (
       questionNumber !== undefined && (
         <Fragment key={index}>
-          <View style={styles.marker}>
-            <TextTile
-              text={questionNumber}
-              size={19}
-              variant="caption"
-              tone={span.anchorId === options.anchors.activeAnchorId ? 'selected' : 'neutral'}
-            />
-          </View>
+          <Text
+            style={getMarkerStyle(span, options, colors)}
+          >{`${MARKER_PADDING}${questionNumber}${MARKER_PADDING}`}</Text>
           {NO_BREAK_SPACE}
         </Fragment>
       )
@@ -110,6 +118,7 @@ function Spans({ spans, options }: ParagraphProps) {
 }
 
 export function Paragraph({ spans, options }: ParagraphProps) {
+  const { fontScale } = useWindowDimensions();
   const speech = getSpanSpeech(spans, options.assets, anchorId =>
     getAnchorName(anchorId, options.anchors),
   );
@@ -133,8 +142,8 @@ export function Paragraph({ spans, options }: ParagraphProps) {
   const lineStyle = [
     styles.line,
     {
-      columnGap: options.fontSize * contentTypography.wordSpacingEm,
-      minHeight: getLineHeight(options.fontSize),
+      columnGap: options.fontSize * fontScale * contentTypography.wordSpacingEm,
+      minHeight: getLineHeight(options.fontSize * fontScale),
     },
     options.isCentered && styles.centeredLine,
   ];
@@ -159,5 +168,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
   centeredLine: { justifyContent: 'center' },
   word: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
-  marker: { transform: [{ translateY: -1 }] },
 });

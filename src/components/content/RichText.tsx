@@ -6,7 +6,7 @@ import { DEFAULT_TEXT_OPTIONS, type TextOptions } from './textOptions';
 type RichTextProps = { markdown: string } & Pick<TextOptions, 'assets'> & Partial<TextOptions>;
 
 /** Draws Markdown from the content pack. Text that a student typed never goes through it. */
-export const RichText = memo(function RichText({ markdown, ...options }: RichTextProps) {
+export const RichText = memo(({ markdown, ...options }: RichTextProps) => {
   const blocks = useMemo(() => parseMarkdown(markdown), [markdown]);
   return <BlockList blocks={blocks} options={{ ...DEFAULT_TEXT_OPTIONS, ...options }} />;
 });

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, sizes, spacing, TONES, useColors, type Tone } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Row } from '../atoms/Flex';
@@ -16,12 +17,13 @@ export interface NoticeProps {
 export function Notice({ message, tone = 'warning', icon = 'alert', action }: NoticeProps) {
   const colors = useColors();
   const { fill, content } = TONES[tone];
+  useAnnouncement(tone === 'neutral' ? undefined : message);
   return (
     <Row style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} size={18} color={content} />
       <AppText
         role="alert"
-        aria-live="polite"
+
         variant="label"
         font="semiBold"
         color={content}

@@ -17,6 +17,9 @@ export interface ScreenHeaderProps {
   isOnBrand?: boolean;
 }
 
+/** The header does not scroll, so at full scale it would leave little room for the screen. */
+const MAX_FONT_SCALE = 1.4;
+
 export function ScreenHeader({
   title,
   subtitle,
@@ -41,6 +44,7 @@ export function ScreenHeader({
       <Column grows>
         <AppText
           role="heading"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           variant={onBack ? 'heading' : 'title1'}
           color={isOnBrand ? 'onBrand' : 'text'}
           numberOfLines={2}
@@ -50,6 +54,7 @@ export function ScreenHeader({
         {subtitle ? (
           <AppText
             variant="label"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             color={isOnBrand ? 'onBrandSecondary' : 'textSecondary'}
             numberOfLines={2}
           >

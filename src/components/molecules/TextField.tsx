@@ -1,5 +1,6 @@
 import { useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   createStylesHook,
   fonts,
@@ -32,6 +33,7 @@ export function TextField({
   const styles = useStyles();
   const isDark = useIsDark();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage);
   return (
     <Column gap="xs">
       {!hidesLabel && (
@@ -55,7 +57,7 @@ export function TextField({
         ]}
       />
       {errorMessage !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="label" font="semiBold" color="danger">
+        <AppText role="alert" variant="label" font="semiBold" color="danger">
           {errorMessage}
         </AppText>
       )}

@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { durationsMs, useColors } from '../../theme';
@@ -17,7 +17,10 @@ interface OverlayProps extends OverlayControl {
   children: (closeAndRun: CloseAndRun) => ReactNode;
 }
 
-/** The modal behind dialogs and sheets. iOS cannot present another view while one is closing. */
+/**
+ * The modal behind dialogs and sheets. iOS cannot present another view until this one is natively
+ * dismissed, which is later than `onModalHide`.
+ */
 export function Overlay({ isOpen, onClose, position, children }: OverlayProps) {
   const colors = useColors();
   const { width, height } = useWindowDimensions();
@@ -40,16 +43,26 @@ export function Overlay({ isOpen, onClose, position, children }: OverlayProps) {
   return (
     <Modal
       isVisible={isOpen}
-      onBackdropPress={onClose}
+
       onBackButtonPress={onClose}
-      onModalHide={runPendingAction}
+      {...(Platform.OS === 'ios'
+        ? { onDismiss: runPendingAction }
+        : { onModalHide: runPendingAction })}
+      onAccessibilityEscape={onClose}
       animationIn={slides ? 'slideInUp' : 'fadeIn'}
       animationOut={slides ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.scrim}
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.backdrop, { backgroundColor: colors.scrim }]}
+        />
+      }
       backdropOpacity={0.62}
       deviceWidth={width}
       deviceHeight={height}
@@ -64,5 +77,6 @@ export function Overlay({ isOpen, onClose, position, children }: OverlayProps) {
 
 const styles = StyleSheet.create({
   modal: { margin: 0, alignItems: 'center' },
+  backdrop: { flex: 1 },
   bottom: { justifyContent: 'flex-end' },
 });

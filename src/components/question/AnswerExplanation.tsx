@@ -8,7 +8,7 @@ import { TextTile } from '../atoms/TextTile';
 import { RichText } from '../content/RichText';
 import type { AnswerProps } from './AnswerComparison';
 
-function ChoiceRationales({ question, questionNumber }: AnswerProps) {
+export function ChoiceRationales({ question, questionNumber }: AnswerProps) {
   return question.choices.map((choice, choiceIndex) => (
     <Row key={choiceIndex} gap="md" align="flex-start">
       <TextTile

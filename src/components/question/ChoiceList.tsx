@@ -111,5 +111,5 @@ const useStyles = createStylesHook(colors => ({
     paddingLeft: 10,
     paddingVertical: spacing.sm,
   },
-  eliminator: { minWidth: 48, alignItems: 'center', paddingHorizontal: spacing.xs },
+  eliminator: { minWidth: 48, alignItems: 'center', paddingHorizontal: 10 },
 }));

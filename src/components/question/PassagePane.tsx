@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createStylesHook, sizes, spacing, useBreakpoint } from '../../theme';
@@ -23,98 +23,106 @@ interface PassagePaneProps {
 }
 
 /** The text before the highlighted portion that stays in view, as context. */
-const SCROLL_MARGIN = 64;
+const SCROLL_MARGIN = 84;
 
 /** A scrolling passage that keeps the active anchor in view. Key it by the passage's id. */
-export const PassagePane = memo(function PassagePane({
-  passage,
-  overline,
-  activeAnchorId,
-  questionNumbers,
-  fontScale = 1,
-  accessory,
-  hasGutter = true,
-}: PassagePaneProps) {
-  const styles = useStyles();
-  const { gutter, isWide } = useBreakpoint();
-  const reducesMotion = useReducedMotion();
-  const scrollView = useRef<ScrollView>(null);
-  const blockLayouts = useRef<LayoutRectangle[]>([]);
+export const PassagePane = memo(
+  ({
+    passage,
+    overline,
+    activeAnchorId,
+    questionNumbers,
+    fontScale = 1,
+    accessory,
+    hasGutter = true,
+  }: PassagePaneProps) => {
+    const styles = useStyles();
+    const { gutter, isWide } = useBreakpoint();
+    const reducesMotion = useReducedMotion();
+    const scrollView = useRef<ScrollView>(null);
+    const blockLayouts = useRef<LayoutRectangle[]>([]);
 
-  const blocks = useMemo(() => parseMarkdown(passage.body), [passage]);
-  const anchorLocation = locateAnchor(blocks, activeAnchorId);
-  const paragraphNumbers = ['english', 'reading'].includes(passage.subject)
-    ? numberParagraphs(blocks)
-    : [];
-  const options = getPassageTextOptions(passage, activeAnchorId, questionNumbers, fontScale);
+    const blocks = useMemo(() => parseMarkdown(passage.body), [passage]);
+    const anchorLocation = useMemo(
+      () => locateAnchor(blocks, activeAnchorId),
+      [blocks, activeAnchorId],
+    );
+    const paragraphNumbers = ['english', 'reading'].includes(passage.subject)
+      ? numberParagraphs(blocks)
+      : [];
+    const options = getPassageTextOptions(passage, activeAnchorId, questionNumbers, fontScale);
 
-  // Nested `Text` reports no layout, so the anchor's position is estimated within its paragraph.
-  function scrollToAnchor(animated: boolean) {
-    const layout = anchorLocation && blockLayouts.current[anchorLocation.blockIndex];
-    if (layout) {
-      scrollView.current?.scrollTo({
-        y: Math.max(0, layout.y + layout.height * anchorLocation.fraction - SCROLL_MARGIN),
-        animated,
-      });
+    // Nested `Text` reports no layout, so the anchor's position is estimated within its paragraph.
+    const scrollToAnchor = useCallback(
+      (animated: boolean) => {
+        const layout = anchorLocation && blockLayouts.current[anchorLocation.blockIndex];
+        if (layout) {
+          const anchorY = layout.y + layout.height * anchorLocation.fraction;
+          scrollView.current?.scrollTo({
+            y: anchorY < 2 * SCROLL_MARGIN ? 0 : anchorY - SCROLL_MARGIN,
+            animated,
+          });
+        }
+      },
+      [anchorLocation],
+    );
+
+    function recordLayout(blockIndex: number, layout: LayoutRectangle) {
+      blockLayouts.current[blockIndex] = layout;
+      if (blockIndex === anchorLocation?.blockIndex) {
+        scrollToAnchor(false);
+      }
     }
-  }
 
-  function recordLayout(blockIndex: number, layout: LayoutRectangle) {
-    blockLayouts.current[blockIndex] = layout;
-    if (blockIndex === anchorLocation?.blockIndex) {
-      scrollToAnchor(false);
-    }
-  }
+    useEffect(() => scrollToAnchor(!reducesMotion), [reducesMotion, scrollToAnchor]);
 
-  const handleAnchorChange = useEffectEvent(() => scrollToAnchor(!reducesMotion));
-  useEffect(() => handleAnchorChange(), [activeAnchorId]);
-
-  return (
-    <ScrollView
-      ref={scrollView}
-      testID="passage"
-      style={styles.pane}
-      contentContainerStyle={[styles.content, hasGutter && { paddingHorizontal: gutter }]}
-    >
-      <Row>
-        <Column grows>
-          {overline !== undefined && (
-            <AppText variant="caption" font="semiBold" color={passage.subject}>
-              {overline}
-            </AppText>
-          )}
-          <AppText role="heading" variant={isWide ? 'title1' : 'heading'}>
-            {passage.title}
-          </AppText>
-        </Column>
-        {accessory}
-      </Row>
-      {blocks.map((block, index) => (
-        <Row
-          key={index}
-          gap="xs"
-          align="flex-start"
-          onLayout={event => recordLayout(index, event.nativeEvent.layout)}
-        >
-          {paragraphNumbers[index] !== undefined && (
-            <AppText
-              variant="caption"
-              font="semiBold"
-              color="textSecondary"
-              aria-label={`Paragraph ${paragraphNumbers[index]}`}
-              style={[styles.paragraphNumber, { lineHeight: getLineHeight(options.fontSize) }]}
-            >
-              {paragraphNumbers[index]}
-            </AppText>
-          )}
+    return (
+      <ScrollView
+        ref={scrollView}
+        testID="passage"
+        style={styles.pane}
+        contentContainerStyle={[styles.content, hasGutter && { paddingHorizontal: gutter }]}
+      >
+        <Row>
           <Column grows>
-            <BlockView block={block} options={options} />
+            {overline !== undefined && (
+              <AppText variant="caption" font="semiBold" color={passage.subject}>
+                {overline}
+              </AppText>
+            )}
+            <AppText role="heading" variant={isWide ? 'title1' : 'heading'}>
+              {passage.title}
+            </AppText>
           </Column>
+          {accessory}
         </Row>
-      ))}
-    </ScrollView>
-  );
-});
+        {blocks.map((block, index) => (
+          <Row
+            key={index}
+            gap="xs"
+            align="flex-start"
+            onLayout={event => recordLayout(index, event.nativeEvent.layout)}
+          >
+            {paragraphNumbers[index] !== undefined && (
+              <AppText
+                variant="caption"
+                font="semiBold"
+                color="textSecondary"
+                aria-label={`Paragraph ${paragraphNumbers[index]}`}
+                style={[styles.paragraphNumber, { lineHeight: getLineHeight(options.fontSize) }]}
+              >
+                {paragraphNumbers[index]}
+              </AppText>
+            )}
+            <Column grows>
+              <BlockView block={block} options={options} />
+            </Column>
+          </Row>
+        ))}
+      </ScrollView>
+    );
+  },
+);
 
 const useStyles = createStylesHook(colors => ({
   pane: { flex: 1, backgroundColor: colors.surface },

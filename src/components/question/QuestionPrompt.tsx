@@ -14,27 +14,25 @@ interface QuestionPromptProps {
   isInsideCard?: boolean;
 }
 
-export const QuestionPrompt = memo(function QuestionPrompt({
-  question,
-  questionNumber,
-  isInsideCard,
-}: QuestionPromptProps) {
-  const { stem, imageAsset, assets } = question;
-  const figure = imageAsset ? assets.figures[imageAsset] : null;
-  const FigureContainer = isInsideCard || figure?.kind === 'table' ? Column : SurfaceCard;
-  return (
-    <Column gap="md">
-      <Row gap="md" align="flex-start">
-        {questionNumber !== undefined && <TextTile text={questionNumber} tone="selected" />}
-        <Column grows>
-          <RichText markdown={stem} assets={assets} />
-        </Column>
-      </Row>
-      {figure && (
-        <FigureContainer>
-          <FigureView figure={figure} assets={assets} />
-        </FigureContainer>
-      )}
-    </Column>
-  );
-});
+export const QuestionPrompt = memo(
+  ({ question, questionNumber, isInsideCard }: QuestionPromptProps) => {
+    const { stem, imageAsset, assets } = question;
+    const figure = imageAsset ? assets.figures[imageAsset] : null;
+    const FigureContainer = isInsideCard || figure?.kind === 'table' ? Column : SurfaceCard;
+    return (
+      <Column gap="md">
+        <Row gap="md" align="flex-start">
+          {questionNumber !== undefined && <TextTile text={questionNumber} tone="selected" />}
+          <Column grows>
+            <RichText markdown={stem} assets={assets} />
+          </Column>
+        </Row>
+        {figure && (
+          <FigureContainer>
+            <FigureView figure={figure} assets={assets} />
+          </FigureContainer>
+        )}
+      </Column>
+    );
+  },
+);

@@ -52,7 +52,7 @@ export function SplitPane({ passage, children }: SplitPaneProps) {
           <GestureDetector gesture={panGesture}>
             <View
               accessible
-              role="slider"
+              accessibilityRole="adjustable"
               aria-label="Passage size"
               accessibilityActions={ADJUSTMENT_ACTIONS}
               onAccessibilityAction={event =>

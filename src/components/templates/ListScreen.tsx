@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { PageColumn } from './PageColumn';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
@@ -58,8 +59,8 @@ export function ListScreen<Item>({
         onEndReached={onEndReached}
         initialScrollIndex={initialScrollIndex}
         maintainVisibleContentPosition={STATIC_CONTENT_POSITION}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        renderScrollComponent={KeyboardScrollView}
         contentContainerStyle={{ paddingBottom }}
       />
     </ScreenFrame>

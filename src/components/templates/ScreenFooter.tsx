@@ -1,18 +1,22 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, spacing } from '../../theme';
 import { PageColumn, type PageWidth } from './PageColumn';
 
+/** A screen's main actions. It rides on the keyboard, so that they are never covered. */
 export function ScreenFooter({ width, children }: { width?: PageWidth; children: ReactNode }) {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   return (
-    <View style={[styles.footer, { paddingBottom }]}>
+    <KeyboardStickyView
+      offset={{ opened: paddingBottom - spacing.md }}
+      style={[styles.footer, { paddingBottom }]}
+    >
       <PageColumn width={width} gap="sm">
         {children}
       </PageColumn>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

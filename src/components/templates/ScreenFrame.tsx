@@ -1,6 +1,6 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { StatusBar, View, type StatusBarProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, radii, useIsDark } from '../../theme';
 import { ScreenHeader, type ScreenHeaderProps } from '../molecules/ScreenHeader';
@@ -19,8 +19,8 @@ export interface ScreenFrameProps {
 }
 
 /** Screens below the top of the stack stay mounted, so only the focused one styles the status bar. */
-function FocusedStatusBar({ isLight }: { isLight: boolean }) {
-  return useIsFocused() && <StatusBar barStyle={isLight ? 'light-content' : 'dark-content'} />;
+function FocusedStatusBar(props: StatusBarProps) {
+  return useIsFocused() && <StatusBar {...props} />;
 }
 
 /** The background, safe areas, header and footer of a screen. It does not scroll. */
@@ -35,10 +35,10 @@ export function ScreenFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isDark = useIsDark();
-  const isInNavigator = useContext(NavigationContext) !== undefined;
+  const ScreenStatusBar = useContext(NavigationContext) ? FocusedStatusBar : StatusBar;
   return (
     <View style={[styles.screen, hasSheetBody && styles.brand]}>
-      {isInNavigator && <FocusedStatusBar isLight={isDark || isOnBrand} />}
+      <ScreenStatusBar barStyle={isDark || isOnBrand ? 'light-content' : 'dark-content'} />
       <View style={[{ paddingTop: insets.top }, isOnBrand && styles.brand]}>
         {header && (
           <PageColumn width={width}>

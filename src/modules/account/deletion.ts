@@ -5,20 +5,38 @@ import { readJson } from '../../services/PersistedStore';
 import { readCardDraft, removeCardDraft } from '../decks/cardDraft';
 import { listUserMediaFileNames } from '../media/mediaRepository';
 import type { Runtime } from '../runtime/createRuntime';
+import { DEFAULT_EXAM_SETTINGS } from '../settings/settings';
 import { removeSyncState } from '../sync/syncState';
 import { readToken, removeToken } from './tokens';
-import { removeUser } from './users';
+import { removeUser, type User } from './users';
 
 interface PendingDeletion {
   userId: string;
-  token: string;
+  accountId: string;
+  /** Null once the server has refused it. The next sign-in to the account supplies another. */
+  token: string | null;
 }
 
-const PENDING_DELETION_KEY = 'pendingDeletion';
+const PENDING_DELETIONS_KEY = 'pendingDeletions';
 
-/** At most one exists, because a sign-in waits for it. It holds a token, so it is encrypted. */
-export function readPendingDeletion({ services }: Runtime): Promise<PendingDeletion | null> {
-  return readJson<PendingDeletion>(services.tokenStore, PENDING_DELETION_KEY);
+/** They hold tokens, so they are in encrypted storage. */
+export async function readPendingDeletions({ services }: Runtime): Promise<PendingDeletion[]> {
+  return (await readJson<PendingDeletion[]>(services.tokenStore, PENDING_DELETIONS_KEY)) ?? [];
+}
+
+/** Replaces the pending deletion of `accountId` with `deletion`, or removes it. */
+async function setPendingDeletion(
+  runtime: Runtime,
+  accountId: string,
+  deletion: PendingDeletion | null,
+): Promise<void> {
+  const otherDeletions = (await readPendingDeletions(runtime)).filter(
+    other => other.accountId !== accountId,
+  );
+  await runtime.services.tokenStore.setItem(
+    PENDING_DELETIONS_KEY,
+    JSON.stringify(deletion ? [...otherDeletions, deletion] : otherDeletions),
+  );
 }
 
 /** Erases everything that this device holds for `userId`. Each step can safely run again. */
@@ -45,38 +63,68 @@ export async function wipeLocalUser(
   await removeUser(userStore, userId);
 }
 
-/** Completes a pending account deletion. Returns false if it is still pending afterwards. */
-export async function retryPendingDeletion(runtime: Runtime): Promise<boolean> {
-  const { apiClient, tokenStore, reporter } = runtime.services;
-  const deletion = await readPendingDeletion(runtime);
-  if (!deletion) {
+/** Returns false if the server was not reached. */
+async function executeDeletion(runtime: Runtime, deletion: PendingDeletion): Promise<boolean> {
+  await wipeLocalUser(runtime, deletion.userId);
+  if (deletion.token === null) {
     return true;
   }
-  await wipeLocalUser(runtime, deletion.userId);
   try {
-    await apiClient.deleteAccount(deletion.token);
+    await runtime.services.apiClient.deleteAccount(deletion.token);
+    await setPendingDeletion(runtime, deletion.accountId, null);
   } catch (error) {
-    // The server accepts expired tokens here, so a refused token can never succeed.
     if (!hasErrorCode(error, 'unauthorized')) {
       return false;
     }
-    reporter.recordError(error);
+    await setPendingDeletion(runtime, deletion.accountId, { ...deletion, token: null });
   }
-  await tokenStore.removeItem(PENDING_DELETION_KEY);
   return true;
 }
 
-/** Wipes the user locally, then on the server. The request is stored first, so it is never lost. */
-export async function deleteUserData(runtime: Runtime, userId: string): Promise<void> {
-  const { tokenStore } = runtime.services;
-  const token = await readToken(tokenStore, userId);
-  if (token === null) {
-    await wipeLocalUser(runtime, userId);
-    return;
+/** The request is stored first, so that it survives a failure or the end of the process. */
+async function startDeletion(runtime: Runtime, deletion: PendingDeletion): Promise<void> {
+  await setPendingDeletion(runtime, deletion.accountId, deletion);
+  await executeDeletion(runtime, deletion);
+}
+
+/** Returns false if a deletion is still waiting for a connection. */
+export async function retryPendingDeletions(runtime: Runtime): Promise<boolean> {
+  for (const deletion of await readPendingDeletions(runtime)) {
+    if (!(await executeDeletion(runtime, deletion))) {
+      return false;
+    }
   }
-  await tokenStore.setItem(
-    PENDING_DELETION_KEY,
-    JSON.stringify({ userId, token } satisfies PendingDeletion),
+  return true;
+}
+
+/** Uses a new token for the pending deletion of `accountId`. Returns false if there is none. */
+export async function resumeDeletion(
+  runtime: Runtime,
+  accountId: string,
+  token: string,
+): Promise<boolean> {
+  const deletion = (await readPendingDeletions(runtime)).find(
+    pending => pending.accountId === accountId,
   );
-  await retryPendingDeletion(runtime);
+  if (deletion) {
+    await startDeletion(runtime, { ...deletion, token });
+  }
+  return deletion !== undefined;
+}
+
+/** Wipes `user` from this device, and then from the server. */
+export async function deleteUserData(
+  runtime: Runtime,
+  { id: userId, authId: accountId }: User,
+): Promise<void> {
+  await runtime.settingsStore.updateState(() => DEFAULT_EXAM_SETTINGS);
+  if (accountId === null) {
+    await wipeLocalUser(runtime, userId);
+  } else {
+    await startDeletion(runtime, {
+      userId,
+      accountId,
+      token: await readToken(runtime.services.tokenStore, userId),
+    });
+  }
 }

@@ -7,12 +7,13 @@ import { USER_TABLE_NAMES } from '../../services/database/tables';
 import type { Attempt } from '../../types/records';
 import { buildAbandonment, findActiveAttempt } from '../exam/attemptRepository';
 import type { Runtime } from '../runtime/createRuntime';
+import { DEFAULT_EXAM_SETTINGS } from '../settings/settings';
 import { buildMergedSchedules } from '../study/scheduleRepository';
 import { buildFullUpload } from '../sync/outbox';
 import { removeSyncState } from '../sync/syncState';
-import { retryPendingDeletion, wipeLocalUser } from './deletion';
+import { resumeDeletion, retryPendingDeletions, wipeLocalUser } from './deletion';
 import { removeToken, saveToken } from './tokens';
-import { activateUser, createGuestUser, findCurrentUser, removeUser, type User } from './users';
+import { activateUser, createGuestUser, findCurrentUser, type ExamOwner, type User } from './users';
 
 /** An accepted code. `completeSignIn` applies it to the device. */
 export interface Verification extends VerifyResponse {
@@ -20,8 +21,6 @@ export interface Verification extends VerifyResponse {
   /** Set if the guest and the account each have an exam in progress on this device. */
   examConflict: { guestAttempt: Attempt; accountAttempt: Attempt } | null;
 }
-
-export type ExamOwner = 'guest' | 'account';
 
 function getScope({ database }: Runtime, user: User): UserScope {
   return { database, userId: user.id, isGuest: user.isGuest };
@@ -45,23 +44,27 @@ export function continueAsGuest({ userStore }: Runtime): Promise<void> {
 /** Emails a code and returns the number of seconds before another may be requested. */
 export async function requestSignInCode(runtime: Runtime, email: string): Promise<number> {
   // A deletion that reached the server after this sign-in would erase the new backup.
-  if (!(await retryPendingDeletion(runtime))) {
+  if (!(await retryPendingDeletions(runtime))) {
     throw new ApiError('unreachable');
   }
   return (await runtime.services.apiClient.requestCode(email)).resendAfterSec;
 }
 
+/** Returns null if the account was waiting to be deleted, which the code has now authorized. */
 export async function verifySignInCode(
   runtime: Runtime,
   email: string,
   code: string,
-): Promise<Verification> {
+): Promise<Verification | null> {
   const { guest, account } = findLocalUsers(runtime, email);
   const response = await runtime.services.apiClient.verifyCode({
     email,
     code,
     previousAccountId: account?.authId ?? null,
   });
+  if (await resumeDeletion(runtime, response.accountId, response.token)) {
+    return null;
+  }
   const hasBothUsers = guest && account && !response.isPreviousAccountDeleted;
   const guestAttempt = hasBothUsers && (await findActiveAttempt(getScope(runtime, guest)));
   const accountAttempt = hasBothUsers && (await findActiveAttempt(getScope(runtime, account)));
@@ -92,11 +95,11 @@ function buildAccountUser(verification: Verification, account?: User, guest?: Us
 async function buildGuestMerge(
   guestScope: UserScope,
   accountScope: UserScope,
-  discardedExam: ExamOwner | null,
+  discardedExam: ExamOwner,
 ) {
-  const abandonment = discardedExam
-    ? await buildAbandonment(discardedExam === 'guest' ? guestScope : accountScope)
-    : [];
+  const hasConflict =
+    (await findActiveAttempt(guestScope)) && (await findActiveAttempt(accountScope));
+  const discardedScope = discardedExam === 'guest' ? guestScope : accountScope;
   const reassignments = USER_TABLE_NAMES.map(tableName =>
     // Both users can have a schedule for the same ready-made card.
     createStatement(
@@ -106,60 +109,60 @@ async function buildGuestMerge(
     ),
   );
   return [
-    ...abandonment,
+    ...(hasConflict ? await buildAbandonment(discardedScope) : []),
+    ...buildFullUpload(guestScope.userId),
     ...reassignments,
     ...(await buildMergedSchedules(guestScope, accountScope)),
   ];
 }
 
-/** Makes the account current, with the guest's records assigned to it and queued for upload. */
-export async function completeSignIn(
-  runtime: Runtime,
-  verification: Verification,
-  discardedExam: ExamOwner | null = null,
-): Promise<void> {
+/** Assigns the guest's records to the pending account and makes it current. It can run twice. */
+export async function finishPendingSignIn(runtime: Runtime): Promise<void> {
   const { services, database, userStore } = runtime;
-  const deletedAccount =
-    verification.isPreviousAccountDeleted && findLocalUsers(runtime, verification.email).account;
-  if (deletedAccount) {
-    await wipeLocalUser(runtime, deletedAccount.id);
+  const { pendingSignIn } = userStore.getState();
+  if (!pendingSignIn) {
+    return;
   }
+  const { user, discardedExam } = pendingSignIn;
+  const { guest, account } = findLocalUsers(runtime, user.email ?? '');
+  const hasNewAccountId = account?.authId !== user.authId;
 
-  const { guest, account } = findLocalUsers(runtime, verification.email);
-  const user = buildAccountUser(verification, account, guest);
-  const scope = getScope(runtime, user);
-  const hasNewAccountId = user !== account;
-
-  await saveToken(services.tokenStore, user.id, verification.token);
-  if (!account) {
-    // The owner is on record before it receives rows, so that a crash cannot orphan them.
-    await userStore.updateState(({ users }) => ({ users: [...users, user] }));
-  }
   if (hasNewAccountId) {
     await removeSyncState(services.keyValueStore, user.id);
   }
   await database.runTransaction(async () => [
     ...(hasNewAccountId ? buildFullUpload(user.id) : []),
     ...(guest
-      ? [
-          ...buildFullUpload(guest.id),
-          ...(await buildGuestMerge(
-            { ...getScope(runtime, guest), isGuest: false },
-            scope,
-            discardedExam,
-          )),
-        ]
+      ? await buildGuestMerge(getScope(runtime, guest), getScope(runtime, user), discardedExam)
       : []),
   ]);
   await activateUser(userStore, user);
-  if (guest) {
-    await removeUser(userStore, guest.id);
+}
+
+/** `discardedExam` applies only if the guest and the account each have an exam in progress. */
+export async function completeSignIn(
+  runtime: Runtime,
+  verification: Verification,
+  discardedExam: ExamOwner = 'guest',
+): Promise<void> {
+  const deletedAccount =
+    verification.isPreviousAccountDeleted && findLocalUsers(runtime, verification.email).account;
+  if (deletedAccount) {
+    await wipeLocalUser(runtime, deletedAccount.id);
   }
+  const { guest, account } = findLocalUsers(runtime, verification.email);
+  const user = buildAccountUser(verification, account, guest);
+
+  await saveToken(runtime.services.tokenStore, user.id, verification.token);
+  // The rows and the current user are in separate stores, so the intent is recorded first.
+  await runtime.userStore.updateState(() => ({ pendingSignIn: { user, discardedExam } }));
+  await finishPendingSignIn(runtime);
 }
 
 /** Returns to onboarding. The account's rows stay on the device, hidden, until it signs in again. */
-export async function signOut({ services, userStore }: Runtime): Promise<void> {
+export async function signOut({ services, userStore, settingsStore }: Runtime): Promise<void> {
   const user = findCurrentUser(userStore.getState());
+  await settingsStore.updateState(() => DEFAULT_EXAM_SETTINGS);
   await userStore.updateState(() => ({ currentUserId: null }));
   if (user) {
     await removeToken(services.tokenStore, user.id);

@@ -9,7 +9,7 @@ export function useUserGoals(onSaved?: () => void) {
   const { save } = useSaveMutation(
     (getChanges: (goals: UserGoals) => Partial<UserGoals>) =>
       updateUserGoals(userStore, id, getChanges),
-    { onSuccess: () => onSaved?.() },
+    { allowsOverlap: true, onSuccess: () => onSaved?.() },
   );
   return { targetScore, testDate, updateGoals: save };
 }

@@ -25,7 +25,11 @@ export type UserGoals = Pick<User, 'targetScore' | 'testDate'>;
 export interface UserDirectory {
   currentUserId: string | null;
   users: User[];
+  /** Set from an accepted code until the guest's records are merged into that account. */
+  pendingSignIn?: { user: User; discardedExam: ExamOwner };
 }
+
+export type ExamOwner = 'guest' | 'account';
 
 export type UserStore = PersistedStore<UserDirectory>;
 
@@ -53,11 +57,12 @@ export function findCurrentUser(directory: UserDirectory): User | null {
   return findUser(directory, directory.currentUserId);
 }
 
-/** Saves `user` and makes it the current one. */
+/** Saves `user` as the current one, in place of any guest. */
 export function activateUser(userStore: UserStore, user: User): Promise<void> {
   return userStore.updateState(({ users }) => ({
     currentUserId: user.id,
-    users: [...users.filter(({ id }) => id !== user.id), user],
+    users: [...users.filter(({ id, isGuest }) => id !== user.id && !isGuest), user],
+    pendingSignIn: undefined,
   }));
 }
 

@@ -38,11 +38,11 @@ export class CardEditSession {
   }
 
   async saveCard(values: CardFormValues): Promise<void> {
-    const { baseCard, deckId } = this.draft;
+    const { baseCard, deckId, nextCardId } = this.draft;
     if (!baseCard) {
-      await addCard(this.scope, deckId, toCardContent(values));
+      await addCard(this.scope, deckId, toCardContent(values), nextCardId);
     } else if (hasCardChanges(baseCard, values)) {
-      await updateCard(this.scope, baseCard, toCardContent(values));
+      await updateCard(this.scope, baseCard, toCardContent(values), nextCardId);
     }
     await this.closeSession();
   }

@@ -8,6 +8,8 @@ export interface CardDraft {
   deckId: string;
   /** The version that is being edited, or null for a new card. */
   baseCard: Card | null;
+  /** The id that saving will give the card's new version. */
+  nextCardId: string;
   values: CardFormValues;
   /** Media files that the editor has created, including any that were since replaced. */
   createdFileNames: string[];

@@ -66,8 +66,8 @@ export function createCard(
   deckId: string,
   order: number,
   content: CardContent & Partial<Pick<Card, 'sourceCardId'>>,
+  id: string = createUuid(),
 ): Card {
-  const id = createUuid();
   return {
     id,
     originalCardId: id,
@@ -97,7 +97,7 @@ export function buildCardReplacements(
   return [
     ...buildCardInserts(
       scope,
-      cards.map(card => ({ ...card, ...changes, id: createUuid(), updatedAt })),
+      cards.map(card => ({ ...card, id: createUuid(), updatedAt, ...changes })),
     ),
     ...buildDeletions(
       scope,
@@ -107,19 +107,33 @@ export function buildCardReplacements(
   ];
 }
 
-export function addCard(scope: UserScope, deckId: string, content: CardContent): Promise<void> {
+export function addCard(
+  scope: UserScope,
+  deckId: string,
+  content: CardContent,
+  cardId: string,
+): Promise<void> {
   return scope.database.runTransaction(async () => {
     const lastCard = await cardsTable.findRecord(
       scope,
       'deck_id = ? AND deleted = 0 ORDER BY "order" DESC',
       [deckId],
     );
-    return buildCardInserts(scope, [createCard(deckId, (lastCard?.order ?? -1) + 1, content)]);
+    return buildCardInserts(scope, [
+      createCard(deckId, (lastCard?.order ?? -1) + 1, content, cardId),
+    ]);
   });
 }
 
-export function updateCard(scope: UserScope, card: Card, content: CardContent): Promise<void> {
-  return scope.database.runTransaction(() => buildCardReplacements(scope, [card], content));
+export function updateCard(
+  scope: UserScope,
+  card: Card,
+  content: CardContent,
+  nextCardId: string,
+): Promise<void> {
+  return scope.database.runTransaction(() =>
+    buildCardReplacements(scope, [card], { ...content, id: nextCardId }),
+  );
 }
 
 export function deleteCard(scope: UserScope, card: Card): Promise<void> {

@@ -44,7 +44,7 @@ function toDisplayCard(
   };
 }
 
-function convertPackCard(card: PackCard): DisplayCard {
+export function convertPackCard(card: PackCard): DisplayCard {
   return toDisplayCard(
     card.id,
     card.id,

@@ -33,10 +33,7 @@ export function parseDeckText(
 ): { cards: ImportedCard[]; skippedRows: SkippedRow[] } {
   const table = readDeckTable(text, options);
   const cards: ImportedCard[] = [];
-  const skippedRows = table.ambiguousComments.map(({ lineNumber }) => ({
-    lineNumber,
-    skipReason: 'It starts with #, so it is a comment',
-  }));
+  const skippedRows = [...table.skippedRows];
   const lineNumbersByCard = new Map<string, number>();
 
   function readSide(cell = ''): string {

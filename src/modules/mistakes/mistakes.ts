@@ -1,6 +1,6 @@
 import type { UserScope } from '../../services/database/Table';
 import type { QuestionItem, Subject } from '../../types/content';
-import { sortBy } from '../../utils/collections';
+import { sortBy, splitIntoChunks } from '../../utils/collections';
 import { MAX_TIMESTAMP, getMidnight } from '../../utils/time';
 import { DRILL_QUESTION_COUNT } from '../concepts/drillRepository';
 import { loadQuestionItems } from '../content/contentPack';
@@ -81,9 +81,14 @@ export async function loadMistakeDrill(
     filterMistakes(await listMistakes(scope), subject),
     Date.now(),
   );
-  return loadQuestionItems(
-    dueMistakes.slice(0, DRILL_QUESTION_COUNT).map(mistake => mistake.questionId),
-  );
+  // A whole batch can be missing from this pack if it was answered on a newer one.
+  for (const batch of splitIntoChunks(dueMistakes, DRILL_QUESTION_COUNT)) {
+    const items = await loadQuestionItems(batch.map(mistake => mistake.questionId));
+    if (items.length > 0) {
+      return items;
+    }
+  }
+  return [];
 }
 
 export function sortByDueTime(mistakes: Mistake[]): Mistake[] {

@@ -10,6 +10,8 @@ import type { PlanInput, PlanTask } from './planTypes';
 const MAX_TASK_COUNT = 3;
 const MAX_DAILY_CARD_COUNT = 50;
 const CARDS_PER_MINUTE = 5;
+/** A section this far below the target weighs twice as much as one that has reached it. */
+const DOUBLE_WEIGHT_POINT_GAP = 6;
 
 /** Includes the time to read the explanation. */
 const MINUTES_PER_QUESTION: Record<Subject, number> = {
@@ -56,7 +58,7 @@ function planDrill(input: PlanInput): PlanTask | null {
     sumBy(SUBJECTS, subject => pointGaps.get(subject) ?? 0) / Math.max(pointGaps.size, 1);
   const rankedMasteries = rankConceptsByGain(
     masteries,
-    ({ concept }) => 1 + (pointGaps.get(concept.subject) ?? meanGap),
+    ({ concept }) => 1 + (pointGaps.get(concept.subject) ?? meanGap) / DOUBLE_WEIGHT_POINT_GAP,
   );
   const mastery =
     rankedMasteries.find(({ concept }) => !recentlyDrilledConceptIds.includes(concept.id)) ??

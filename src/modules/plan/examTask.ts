@@ -1,3 +1,4 @@
+import type { ExamForm } from '../../types/content';
 import { sortBy, sumBy } from '../../utils/collections';
 import { countCalendarDays } from '../../utils/time';
 import { findLastSitting, getEndTime, type ExamResult } from '../exam/history';
@@ -40,10 +41,15 @@ export function planExam({
     return null;
   }
 
-  // The current format comes first.
-  const orderedForms = sortBy(forms, form => Number(form.format !== 'enhanced'));
+  const countTakenSections = (form: ExamForm) =>
+    form.compositeSubjects.filter(subject => findLastSitting(beforeToday.results, form.id, subject))
+      .length;
+  // The least used form comes first, and then the current format.
+  const orderedForms = sortBy(forms, countTakenSections, form =>
+    Number(form.format !== 'enhanced'),
+  );
   const untakenForms = orderedForms.filter(
-    form => !findLastSitting(beforeToday.results, form.id, null),
+    form => countTakenSections(form) < form.compositeSubjects.length,
   );
   const lastExam = beforeToday.results.filter(hasComposite).at(-1);
   const daysSinceLastExam = lastExam

@@ -10,7 +10,7 @@ import { countTodaysCards } from '../study/dueCards';
 import type { PlanInput } from './planTypes';
 
 /** A drilled concept is not planned again for this long, while its missed questions return. */
-const DRILL_COOLDOWN_DAYS = 5;
+const DRILL_COOLDOWN_DAYS = 6;
 
 /** Returns `result` as it stood at `time`, when an exam that spans midnight was unfinished. */
 function getResultAt(result: ExamResult, time: string): ExamResult {

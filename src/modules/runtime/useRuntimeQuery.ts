@@ -3,14 +3,16 @@ import { useEffect } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import type { Services } from '../../services/types';
-import { retryPendingDeletion } from '../account/deletion';
+import { retryPendingDeletions } from '../account/deletion';
+import { finishPendingSignIn } from '../account/signIn';
 import { findCurrentUser } from '../account/users';
 import { createRuntime, type Runtime } from './createRuntime';
 import { invalidateRecords } from './queryClient';
 
 async function startRuntime(services: Services): Promise<Runtime> {
   const runtime = await createRuntime(services);
-  const deletion = retryPendingDeletion(runtime).catch(services.reporter.recordError);
+  await finishPendingSignIn(runtime).catch(services.reporter.recordError);
+  const deletion = retryPendingDeletions(runtime).catch(services.reporter.recordError);
   // Onboarding waits for the retry. A guest who has moved on since does not.
   if (!findCurrentUser(runtime.userStore.getState())?.isGuest) {
     await deletion;
@@ -32,7 +34,7 @@ export function useRuntimeQuery() {
   useEffect(() => {
     if (runtime) {
       return services.networkStatus.addReconnectListener(() =>
-        retryPendingDeletion(runtime).then(
+        retryPendingDeletions(runtime).then(
           () => invalidateRecords(queryClient),
           services.reporter.recordError,
         ),

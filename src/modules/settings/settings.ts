@@ -11,11 +11,16 @@ export interface Settings {
   passageFontScale: number;
 }
 
-export const DEFAULT_SETTINGS: Settings = {
-  appearance: 'system',
+/** These include accommodations, so they are reset before another person can use the device. */
+export const DEFAULT_EXAM_SETTINGS = {
   isTimedByDefault: true,
   examFormat: 'classic',
   includesScience: true,
   timeMultiplier: 1,
+} as const;
+
+export const DEFAULT_SETTINGS: Settings = {
+  ...DEFAULT_EXAM_SETTINGS,
+  appearance: 'system',
   passageFontScale: 1,
 };

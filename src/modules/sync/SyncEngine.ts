@@ -70,15 +70,20 @@ export class SyncEngine extends Store<SyncStatus> {
 
   private async runSync(): Promise<SyncOutcome> {
     const { keyValueStore, tokenStore } = this.runtime.services;
-    const { lastBackupAt } = await readSyncState(keyValueStore, this.scope.userId);
-    this.setState({ isSyncing: true, lastBackupAt });
+    const syncState = await readSyncState(keyValueStore, this.scope.userId);
+    this.setState({ isSyncing: true, lastBackupAt: syncState.lastBackupAt });
     const token = await readToken(tokenStore, this.scope.userId);
     if (token === null) {
       return 'needsSignIn';
     }
     try {
-      this.setState({ lastBackupAt: await this.createRun(token).executeSync() });
-      return this.rejectedRevisions.size > 0 ? 'pending' : 'backedUp';
+      const { lastBackupAt, isQuotaExceeded, hasRejectedRows } =
+        await this.createRun(token).executeSync();
+      this.setState({ lastBackupAt });
+      if (isQuotaExceeded) {
+        return 'quotaExceeded';
+      }
+      return hasRejectedRows ? 'pending' : 'backedUp';
     } catch (error) {
       const isCanceled =
         error instanceof SyncCanceledError ||

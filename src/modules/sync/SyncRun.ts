@@ -53,20 +53,25 @@ export class SyncRun {
     private readonly observer: SyncObserver,
   ) {}
 
-  /** Returns the time of the backup, or throws if any part of it is still pending. */
-  async executeSync(): Promise<string> {
+  /** Throws if a request fails. A full media quota and rejected rows are reported in the result. */
+  async executeSync() {
     await this.uploadMedia();
     const isEpochChanged = await this.exchangeRecords();
     if (isEpochChanged) {
       await this.uploadMedia();
     }
     await this.downloadMedia();
-    if (this.transferError) {
+    const isQuotaExceeded = hasErrorCode(this.transferError, 'media_quota_exceeded');
+    if (this.transferError && !isQuotaExceeded) {
       throw this.transferError;
     }
     const lastBackupAt = getCurrentTimestamp();
     await this.updateSyncState({ lastBackupAt });
-    return lastBackupAt;
+    const remainingEntries = await listOutboxEntries(this.scope, 0, PUSH_PAGE_SIZE);
+    const hasRejectedRows = remainingEntries.some(entry =>
+      this.observer.rejectedRevisions.has(entry.revision),
+    );
+    return { lastBackupAt, isQuotaExceeded, hasRejectedRows };
   }
 
   /** Runs `task` exclusively of other writes, unless sign-out or deletion has removed the token. */

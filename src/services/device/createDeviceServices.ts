@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
 import { getVersion } from 'react-native-device-info';
-import { getApiUrl } from '../../config/api';
+import { API_URL } from '../../config/api';
 import { createApiClient } from '../api/createApiClient';
 import type { Services } from '../types';
 import { audioPlayer, audioRecorder } from './audio';
@@ -33,6 +33,6 @@ export function createDeviceServices(): Services {
     haptics,
     keepAwake,
     documentPicker,
-    apiClient: createApiClient(getApiUrl()),
+    apiClient: createApiClient(API_URL),
   };
 }

@@ -9,7 +9,8 @@ const NAMED_SEPARATORS = new Map([
   ['colon', ':'],
 ]);
 const METADATA_COLUMN_KEYS = ['guid column', 'notetype column', 'deck column', 'tags column'];
-const DIRECTIVE_PATTERN = /^#([a-z][a-z ]*):(.*)$/i;
+const DIRECTIVE_PATTERN =
+  /^#(separator|html|tags|columns|notetype|deck|if matches|\w+ column):(.*)$/i;
 const CLOZE_PATTERN = /\{\{c\d+::(.*?)(?:::.*?)?\}\}/gs;
 
 /** Reads the leading `#` lines of an Anki export, which are directives or comments. */
@@ -47,6 +48,13 @@ export const convertHtmlToText = compile({
   selectors: [
     { selector: 'a', format: 'inline' },
     { selector: 'img', format: 'skip' },
+    // Without a mark, 10 cubed would read as 103, and so would the cells 10 and 3.
+    { selector: 'sup', format: 'inlineSurround', options: { prefix: '^' } },
+    ...['td', 'th'].map(selector => ({
+      selector,
+      format: 'inlineSurround',
+      options: { suffix: ' ' },
+    })),
     ...['p', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'ul', 'ol', 'li', 'tr', 'blockquote', 'hr'].map(
       selector => ({ selector, ...SINGLE_LINE_BLOCK }),
     ),

@@ -10,15 +10,11 @@ export interface DelimitedRow {
 /** A header row and the title lines above it, which do not count against the row limit. */
 export const MAX_HEADER_ROW_COUNT = 5;
 
-const STANDARD_SEPARATORS = ['\t', ',', ';'];
+export const STANDARD_SEPARATORS = ['\t', ',', ';'];
 const DETECTION_SAMPLE_LENGTH = 10_000;
 const QUOTED_FIELD = '"[^"]*(?:""[^"]*)*"';
 /** Stands in for a newline inside a row. `assertUtf8Text` guarantees that no text contains it. */
 const NEWLINE_PLACEHOLDER = '\u0000';
-
-export function isStandardSeparator(separator: string): boolean {
-  return STANDARD_SEPARATORS.includes(separator);
-}
 
 function countNewlines(text: string): number {
   return text.split('\n').length - 1;

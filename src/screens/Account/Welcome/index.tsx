@@ -8,7 +8,7 @@ import { Logo } from '../../../components/atoms/Logo';
 import { Notice } from '../../../components/molecules/Notice';
 import { PageColumn } from '../../../components/templates/PageColumn';
 import { ScreenFrame } from '../../../components/templates/ScreenFrame';
-import { readPendingDeletion } from '../../../modules/account/deletion';
+import { readPendingDeletions } from '../../../modules/account/deletion';
 import { continueAsGuest } from '../../../modules/account/signIn';
 import { RECORDS_QUERY_KEY } from '../../../modules/runtime/queryClient';
 import { useRuntime } from '../../../modules/runtime/RuntimeContext';
@@ -23,9 +23,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const runtime = useRuntime();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   const guestStart = useSaveMutation(() => continueAsGuest(runtime));
-  const { data: pendingDeletion } = useQuery({
+  const { data: [pendingDeletion] = [] } = useQuery({
     queryKey: [RECORDS_QUERY_KEY, 'pendingDeletion'],
-    queryFn: () => readPendingDeletion(runtime),
+    queryFn: () => readPendingDeletions(runtime),
   });
 
   return (
@@ -59,7 +59,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             {pendingDeletion && (
               <Notice
                 icon="cloudOff"
-                message="Your data is gone from this device. Deleting your backup is pending until you’re online."
+                message={`Your data is gone from this device. Deleting your backup is pending until ${pendingDeletion.token ? 'you’re online' : 'you sign in once more'}.`}
               />
             )}
             <Button

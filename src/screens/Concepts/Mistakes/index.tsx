@@ -9,11 +9,7 @@ import { Select } from '../../../components/organisms/Select';
 import { ListScreen } from '../../../components/templates/ListScreen';
 import { SUBJECT_FILTER_OPTIONS, SUBJECT_NAMES } from '../../../config/subjects';
 import { DRILL_QUESTION_COUNT } from '../../../modules/concepts/drillRepository';
-import {
-  filterMistakes,
-  selectDueMistakes,
-  sortByDueTime,
-} from '../../../modules/mistakes/mistakes';
+import { filterMistakes, sortByDueTime } from '../../../modules/mistakes/mistakes';
 import { useMistakes } from '../../../modules/mistakes/useMistakes';
 import type { ScreenProps } from '../../../navigation/types';
 import type { Subject } from '../../../types/content';
@@ -24,10 +20,10 @@ export function MistakesScreen({ navigation, route }: ScreenProps<'Mistakes'>) {
   const [subject, setSubject] = useState<Subject | null>(route.params.subject);
   const query = useMistakes();
   const mistakes = useMemo(
-    () => sortByDueTime(filterMistakes(query.data ?? [], subject)),
+    () => sortByDueTime(filterMistakes(query.data?.mistakes ?? [], subject)),
     [query.data, subject],
   );
-  const dueCount = selectDueMistakes(mistakes, Date.now()).length;
+  const dueCount = filterMistakes(query.data?.dueMistakes ?? [], subject).length;
 
   const emptyState = query.data ? (
     <EmptyState

@@ -10,7 +10,7 @@ const SUBJECT_DIRECTIONS: Record<Subject, Direction[]> = {
   english: [
     {
       icon: 'english',
-      text: 'Each passage has numbered, underlined portions. Pick the best version of each, or NO CHANGE if the original is best.',
+      text: 'Each passage has numbered, underlined portions. Pick the best version of each, or “No Change” if the original is best.',
     },
     {
       icon: 'lesson',

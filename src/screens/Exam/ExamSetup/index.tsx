@@ -11,6 +11,7 @@ import { useOverlay } from '../../../hooks/useOverlay';
 import { manifest } from '../../../modules/content/contentPack';
 import { selectSections } from '../../../modules/exam/attempts';
 import { loadExamHistory, selectNextForm, type ExamResult } from '../../../modules/exam/history';
+import { useSectionExpiry } from '../../../modules/exam/useSectionExpiry';
 import { useStartExam } from '../../../modules/exam/useStartExam';
 import { useSnapshotQuery } from '../../../modules/runtime/queries';
 import { useSettings } from '../../../modules/settings/useSettings';
@@ -103,6 +104,8 @@ function ExamSetup({ header, history, initialSubject, onStarted }: ExamSetupProp
 
 export function ExamSetupScreen({ navigation, route }: ScreenProps<'ExamSetup'>) {
   const header = { title: 'Practice exam', onBack: navigation.goBack };
+  const openRunner = () => navigation.replace('ExamRunner');
+  useSectionExpiry(openRunner);
   return (
     <QueryScreen query={useSnapshotQuery(loadExamHistory)} header={header}>
       {history => (
@@ -110,7 +113,7 @@ export function ExamSetupScreen({ navigation, route }: ScreenProps<'ExamSetup'>)
           header={header}
           history={history}
           initialSubject={route.params?.subject ?? null}
-          onStarted={() => navigation.replace('ExamRunner')}
+          onStarted={openRunner}
         />
       )}
     </QueryScreen>

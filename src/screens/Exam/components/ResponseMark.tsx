@@ -17,7 +17,7 @@ export function ResponseMark({ response }: { response: Response }) {
   const missLabel = response.chosenIndex === null ? 'Blank' : 'Wrong';
   const label = response.isCorrect ? 'Correct' : missLabel;
   return (
-    <View role="img" aria-label={label}>
+    <View collapsable={false} role="img" aria-label={label}>
       <IconTile {...MARKS[label]} size={32} isRound />
     </View>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
 import { QueryScreen } from '../../../components/templates/QueryScreen';
 import { useServices } from '../../../context/ServicesContext';
 import { getSavedValues } from '../../../modules/decks/cardContent';
@@ -22,10 +23,20 @@ async function loadInitialDraft(
 ): Promise<CardDraft> {
   const storedDraft = await readCardDraft(keyValueStore, scope.userId);
   if (storedDraft?.deckId === deckId && storedDraft.baseCard?.id === cardId) {
-    return storedDraft;
+    // The process can end after the card is saved but before its draft is removed.
+    const savedCard = await findCard(scope, storedDraft.nextCardId);
+    return savedCard
+      ? { ...storedDraft, baseCard: savedCard, nextCardId: createUuid() }
+      : storedDraft;
   }
   const baseCard = cardId ? await findCard(scope, cardId) : null;
-  return { deckId, baseCard, values: getSavedValues(baseCard), createdFileNames: [] };
+  return {
+    deckId,
+    baseCard,
+    nextCardId: createUuid(),
+    values: getSavedValues(baseCard),
+    createdFileNames: [],
+  };
 }
 
 function CardEditorLoader({

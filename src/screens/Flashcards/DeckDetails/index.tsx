@@ -47,7 +47,7 @@ export function DeckDetailsScreen({ navigation, route }: ScreenProps<'DeckDetail
   const { save, isSaving } = useSaveMutation(
     (values: DeckFormValues) => saveDeckDetails(scope, deckId, values),
     {
-      announcesBackupFailure: true,
+      isFormSubmission: true,
       // With no editor below this screen, `popTo` replaces it with one.
       onSuccess: savedDeckId =>
         guard.leaveScreen(StackActions.popTo('DeckEditor', { deckId: savedDeckId })),

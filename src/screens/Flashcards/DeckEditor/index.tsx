@@ -45,7 +45,7 @@ function DeckEditor({ deck }: { deck: DeckSummary }) {
           clearButtonMode="while-editing"
         />
       </Column>
-      {!deck.readOnly && (
+      {!deck.readOnly && deck.id !== RECOVERED_DECK_ID && (
         <Button
           label="Add"
           aria-label="Add card"

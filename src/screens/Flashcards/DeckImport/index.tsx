@@ -24,7 +24,7 @@ export function DeckImportScreen({ navigation }: ScreenProps<'DeckImport'>) {
     (request: { values: DeckFormValues; cards: ImportedCard[] }) =>
       createDeck(scope, request.values, request.cards),
     {
-      announcesBackupFailure: true,
+      isFormSubmission: true,
       onSuccess: (deckId, { cards }) => {
         showToast({ message: `Imported ${formatCount(cards.length, 'card')}` });
         guard.leaveScreen(StackActions.replace('DeckEditor', { deckId }));

@@ -9,7 +9,7 @@ import { CardPhoto } from './CardPhoto';
 const MAX_HEADLINE_LENGTH = 60;
 
 /** The text, figure and photo of one side of a card. */
-export const CardSideContent = memo(function CardSideContent({ side }: { side: DisplaySide }) {
+export const CardSideContent = memo(({ side }: { side: DisplaySide }) => {
   const { text, markdown, figure, assets, imageUri } = side;
   const isShort = text.length <= MAX_HEADLINE_LENGTH;
   return (

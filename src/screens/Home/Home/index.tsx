@@ -31,7 +31,7 @@ export function HomeScreen() {
   };
   return (
     <ScrollScreen isTab width="page" header={header}>
-      {restoreMessage && <Notice tone="math" icon="cloudUpload" message={restoreMessage} />}
+      {restoreMessage && <Notice tone="neutral" icon="cloudUpload" message={restoreMessage} />}
       <QueryContent query={query}>
         {({ activeExam, lastExam, hasHistory, planInput, streakDayCount }) => (
           <TwoColumns
@@ -47,7 +47,7 @@ export function HomeScreen() {
                   <TodayPlan
                     planInput={planInput}
                     streakDayCount={streakDayCount}
-                    hasActiveExam={activeExam !== null}
+                    activeAttempt={activeExam?.attempt}
                   />
                 ) : (
                   <FirstSteps hasActiveExam={activeExam !== null} />

@@ -25,9 +25,10 @@ function DeletedItem({ icon, label }: { icon: IconName; label: string }) {
 export function DeleteDataCard() {
   const styles = useStyles();
   const runtime = useRuntime();
-  const { id: userId, isGuest } = useCurrentUser();
+  const user = useCurrentUser();
+  const { isGuest } = user;
   const dialog = useOverlay();
-  const deletion = useSaveMutation(() => deleteUserData(runtime, userId));
+  const deletion = useSaveMutation(() => deleteUserData(runtime, user));
   const location = isGuest ? 'this device' : 'this device and your backup';
   return (
     <>

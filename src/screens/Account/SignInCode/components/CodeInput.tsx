@@ -15,6 +15,14 @@ interface CodeInputProps {
 /** One invisible input over six boxes, so that paste and one-time-code autofill work. */
 export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
   const styles = useStyles();
+
+  function handleChangeText(text: string) {
+    const digits = text.replace(/\D/g, '');
+    // Input past the sixth digit starts a new code. Shifting the old one would use up its attempts.
+    onChange(
+      digits.length > CODE_LENGTH ? digits.slice(code.length, code.length + CODE_LENGTH) : digits,
+    );
+  }
   return (
     <View>
       <Row aria-hidden>
@@ -36,7 +44,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
       <TextInput
         aria-label="Six-digit code"
         value={code}
-        onChangeText={text => onChange(text.replace(/\D/g, '').slice(-CODE_LENGTH))}
+        onChangeText={handleChangeText}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -1,6 +1,6 @@
 import { Dialog } from '../../../../components/organisms/Dialog';
 import type { OverlayControl } from '../../../../components/organisms/Overlay';
-import type { ExamOwner } from '../../../../modules/account/signIn';
+import type { ExamOwner } from '../../../../modules/account/users';
 import { getForm } from '../../../../modules/content/contentPack';
 import type { Attempt } from '../../../../types/records';
 import { formatDate } from '../../../../utils/format';

@@ -1,20 +1,24 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useShowToast } from '../../../../context/ToastContext';
 import { useOverlay } from '../../../../hooks/useOverlay';
 import {
   completeSignIn,
   requestSignInCode,
   verifySignInCode,
-  type ExamOwner,
   type Verification,
 } from '../../../../modules/account/signIn';
+import type { ExamOwner } from '../../../../modules/account/users';
+import { invalidateRecords } from '../../../../modules/runtime/queryClient';
 import { useRuntime } from '../../../../modules/runtime/RuntimeContext';
 import { useSaveMutation } from '../../../../modules/runtime/useSaveMutation';
 
-/** A new user replaces the whole navigator, so `onRenewed` runs only for the current one. */
-export function useCodeSignIn(email: string, resendAfterSec: number, onRenewed: () => void) {
+/** A new user replaces the whole navigator, so `onFinished` runs only if the user is unchanged. */
+export function useCodeSignIn(email: string, resendAfterSec: number, onFinished: () => void) {
   const runtime = useRuntime();
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
   const conflictDialog = useOverlay();
   const [resendAtMs, setResendAtMs] = useState(() => Date.now() + resendAfterSec * 1000);
   const [initialUserId] = useState(runtime.userStore.getState().currentUserId);
@@ -23,12 +27,16 @@ export function useCodeSignIn(email: string, resendAfterSec: number, onRenewed: 
     (request: { verification: Verification; discardedExam?: ExamOwner }) =>
       completeSignIn(runtime, request.verification, request.discardedExam),
     {
-      onSuccess: () => runtime.userStore.getState().currentUserId === initialUserId && onRenewed(),
+      onSuccess: () => runtime.userStore.getState().currentUserId === initialUserId && onFinished(),
     },
   );
 
-  function applyVerification(verification: Verification) {
-    if (verification.examConflict) {
+  function applyVerification(verification: Verification | null) {
+    if (!verification) {
+      showToast({ message: 'Your backup is being deleted, as you asked earlier.' });
+      invalidateRecords(queryClient);
+      onFinished();
+    } else if (verification.examConflict) {
       Keyboard.dismiss();
       conflictDialog.onOpen();
     } else {

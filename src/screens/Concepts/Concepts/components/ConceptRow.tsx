@@ -16,7 +16,7 @@ const LEVEL_BADGES = {
   needsWork: { label: 'Needs work', tone: 'warning' },
 } as const;
 
-export const ConceptRow = memo(function ConceptRow({ mastery }: { mastery: ConceptMastery }) {
+export const ConceptRow = memo(({ mastery }: { mastery: ConceptMastery }) => {
   const navigation = useNavigation();
   const { concept, correctCount, answeredCount } = mastery;
   const isStarted = answeredCount > 0;

@@ -8,20 +8,16 @@ import { ListCard } from '../../../../components/molecules/ListCard';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { rankConceptsByGain } from '../../../../modules/concepts/conceptPriority';
 import type { ConceptMastery } from '../../../../modules/concepts/mastery';
-import {
-  filterMistakes,
-  selectDueMistakes,
-  type Mistake,
-} from '../../../../modules/mistakes/mistakes';
+import { filterMistakes, type Mistake } from '../../../../modules/mistakes/mistakes';
 import { useMistakes } from '../../../../modules/mistakes/useMistakes';
 import { spacing } from '../../../../theme';
 import type { Subject } from '../../../../types/content';
 
-function describeMistakes(mistakes: Mistake[]): string {
-  if (mistakes.length === 0) {
-    return 'None to retry';
-  }
-  return `${selectDueMistakes(mistakes, Date.now()).length} due of ${mistakes.length}`;
+function describeMistakes(mistakes: Mistake[], dueMistakes: Mistake[], subject: Subject): string {
+  const mistakeCount = filterMistakes(mistakes, subject).length;
+  return mistakeCount === 0
+    ? 'None to retry'
+    : `${filterMistakes(dueMistakes, subject).length} due of ${mistakeCount}`;
 }
 
 export function NextStepsCard({
@@ -32,7 +28,7 @@ export function NextStepsCard({
   masteries: ConceptMastery[];
 }) {
   const navigation = useNavigation();
-  const { data: mistakes } = useMistakes();
+  const { data } = useMistakes();
   const [{ concept }] = rankConceptsByGain(masteries);
   const hasAnswers = masteries.some(mastery => mastery.answeredCount > 0);
   return (
@@ -54,7 +50,7 @@ export function NextStepsCard({
       <ListRow
         title="Mistakes"
         leading={<Icon name="checklist" />}
-        value={mistakes && describeMistakes(filterMistakes(mistakes, subject))}
+        value={data && describeMistakes(data.mistakes, data.dueMistakes, subject)}
         onPress={() => navigation.navigate('Mistakes', { subject })}
       />
     </ListCard>

@@ -16,6 +16,7 @@ import { LessonBody } from '../../components/LessonBody';
 import { useDrillRound } from '../hooks/useDrillRound';
 import { DrillFeedback } from './DrillFeedback';
 import { DrillSummary } from './DrillSummary';
+import { NextButton } from './NextButton';
 
 interface DrillRoundProps {
   title: string;
@@ -79,7 +80,7 @@ export function DrillRound({ title, conceptId, items, onRestart }: DrillRoundPro
   };
   const { chosenIndex } = selection;
   const footer = response ? (
-    <Button label="Next" trailingIcon="arrowRight" onPress={handleNext} />
+    <NextButton onPress={handleNext} />
   ) : (
     <Button
       label="Check answer"

@@ -13,12 +13,7 @@ interface GridCellProps {
   onSelect: (questionIndex: number) => void;
 }
 
-export const GridCell = memo(function GridCell({
-  questionIndex,
-  draft,
-  isCurrent,
-  onSelect,
-}: GridCellProps) {
+export const GridCell = memo(({ questionIndex, draft, isCurrent, onSelect }: GridCellProps) => {
   const styles = useStyles();
   const isAnswered = draft.chosenIndex !== null;
   const restingColor = isAnswered ? 'onSelected' : 'textSecondary';

@@ -22,7 +22,7 @@ interface FormatPickerProps {
 }
 
 const FORMAT_BADGES = {
-  classic: { label: 'Until 2025', tone: 'muted' },
+  classic: { label: 'Earlier test', tone: 'neutral' },
   enhanced: { label: 'Current test', tone: 'accentLight' },
 } as const;
 

@@ -75,7 +75,7 @@ export function ScoreSummary({
             {compositeScore !== null && (
               <Fact
                 icon="trophy"
-                text={`About ${formatOrdinal(getNationalRank(compositeScore))} percentile nationally`}
+                text={`About ${formatOrdinal(getNationalRank(compositeScore))} percentile`}
               />
             )}
           </Column>

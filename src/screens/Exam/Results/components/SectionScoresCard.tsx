@@ -51,7 +51,9 @@ function describeScoring({ attempt, form }: ExamResult): string {
     attempt.kind === 'full' &&
       `The composite averages ${formatList(form.compositeSubjects.map(subject => SUBJECT_NAMES[subject]))}.`,
     form.unscoredQuestionIds.length > 0 && 'As on the real test, some questions are unscored.',
-    'Scores are estimates.',
+    attempt.kind === 'full'
+      ? 'Scores and the national percentile are estimates.'
+      : 'Scores are estimates.',
   ];
   return sentences.filter(Boolean).join(' ');
 }

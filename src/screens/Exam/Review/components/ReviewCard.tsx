@@ -17,12 +17,13 @@ import { joinDetails } from '../../../../utils/format';
 import { getResponseTitle, ResponseMark } from '../../components/ResponseMark';
 import { PassageReference } from './PassageReference';
 
-function describeAnswer({ question, response }: ReviewEntry): string {
+function describeAnswer({ question, response, isScored }: ReviewEntry): string {
   const getLetter = (choiceIndex: number) =>
     getChoiceLetter(response.questionIndex + 1, choiceIndex);
   return joinDetails(
     response.chosenIndex === null ? 'Left blank' : `You: ${getLetter(response.chosenIndex)}`,
     !response.isCorrect && `Correct: ${getLetter(question.correctIndex)}`,
+    !isScored && 'Unscored',
   );
 }
 
@@ -78,14 +79,10 @@ export function ReviewCard({
       <ListRow
         leading={<ResponseMark response={response} />}
         title={getResponseTitle(response)}
-        subtitle={joinDetails(
-          getConceptName(question.conceptId),
-          describeAnswer(entry),
-          !entry.isScored && 'Unscored',
-        )}
+        subtitle={`${getConceptName(question.conceptId)}\n${describeAnswer(entry)}`}
         accessory={
           response.flagged && (
-            <View role="img" aria-label="Flagged">
+            <View collapsable={false} role="img" aria-label="Flagged">
               <Icon name="flag" size={18} color="warning" fill="warningFill" />
             </View>
           )

@@ -51,7 +51,7 @@ export function CardForm({ header, initialDraft, onAddAnother }: CardFormProps) 
   const cardSave = useSaveMutation(
     (request: { values: CardFormValues; onSaved: () => void }) => session.saveCard(request.values),
     {
-      announcesBackupFailure: true,
+      isFormSubmission: true,
       onSuccess: (_, { onSaved }) => onSaved(),
     },
   );

@@ -4,11 +4,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useServices } from '../../../../context/ServicesContext';
 import {
   cardFormSchema,
+  toCardContent,
   type CardFormValues,
   type CardSideName,
   type CardSideValues,
 } from '../../../../modules/decks/cardContent';
 import { CardEditSession } from '../../../../modules/decks/CardEditSession';
+import { getCardMediaFileNames } from '../../../../modules/media/mediaRepository';
 
 /** The card form. Every change is also written to the session's stored draft. */
 export function useCardForm(session: CardEditSession, initialValues: CardFormValues) {
@@ -28,6 +30,13 @@ export function useCardForm(session: CardEditSession, initialValues: CardFormVal
       }),
     [reporter, session, subscribe],
   );
+
+  // The draft also keeps a sync from deleting the files of the card while it is open.
+  useEffect(() => {
+    if (getCardMediaFileNames(toCardContent(initialValues)).length > 0) {
+      session.saveDraft(initialValues).catch(reporter.recordError);
+    }
+  }, [initialValues, reporter, session]);
 
   function updateSide(sideName: CardSideName, changes: Partial<CardSideValues>) {
     setValue(sideName, { ...getValues(sideName), ...changes });

@@ -13,7 +13,7 @@ function CopyDeckButton({ packDeck }: { packDeck: PackDeck }) {
   const scope = useUserScope();
   const showToast = useShowToast();
   const { save, isSaving } = useSaveMutation(() => copyPackDeck(scope, packDeck), {
-    announcesBackupFailure: true,
+    isFormSubmission: true,
     onSuccess: deckId => {
       showToast({ message: 'Copied to My decks. This copy is yours to edit.' });
       navigation.dispatch(StackActions.replace('DeckEditor', { deckId }));

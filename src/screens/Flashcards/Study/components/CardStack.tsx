@@ -10,6 +10,7 @@ import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import type { StudyRound } from '../../../../modules/study/studyRound';
 import { durationsMs, spacing } from '../../../../theme';
 import type { ReviewResult } from '../../../../types/records';
+import { createRange } from '../../../../utils/collections';
 import { FlipCard } from './FlipCard';
 import { SwipeCard } from './SwipeCard';
 
@@ -21,6 +22,8 @@ interface CardStackProps {
 }
 
 const VISIBLE_CARD_COUNT = 3;
+/** The carousel loops over fixed slots, so a longer queue neither slows nor resets it. */
+const SLOTS = createRange(2 * VISIBLE_CARD_COUNT + 1);
 const CARD_PEEK = 12;
 const CARD_SCALE_STEP = 0.07;
 const MAX_CARD_HEIGHT = 560;
@@ -34,7 +37,7 @@ export function CardStack({ round, isFlipped, onFlip, onGrade }: CardStackProps)
   const cardHeight = Math.min(height - (VISIBLE_CARD_COUNT - 1) * CARD_PEEK, MAX_CARD_HEIGHT);
 
   useEffect(() => {
-    carousel.current?.scrollTo({ index: position, animated: true });
+    carousel.current?.scrollTo({ index: position % SLOTS.length, animated: true });
   }, [position]);
 
   const positionCard = useCallback<CarouselItemAnimation>(
@@ -59,37 +62,49 @@ export function CardStack({ round, isFlipped, onFlip, onGrade }: CardStackProps)
     [cardHeight],
   );
 
+  /** Draws the card that just left, the top card and those behind it, each in its own slot. */
+  function renderSlot(slotIndex: number) {
+    const queueIndexes = createRange(VISIBLE_CARD_COUNT + 1).map(offset => position - 1 + offset);
+    const index = queueIndexes.find(candidate => candidate % SLOTS.length === slotIndex) ?? -1;
+    const cardId = round.queue[index];
+    if (cardId === undefined) {
+      return <View />;
+    }
+    const isTop = index === position;
+    return (
+      <SwipeCard
+        key={`${index}/${cardId}`}
+        width={width}
+        isTop={isTop}
+        result={round.grades[index]?.review.result}
+        onFlip={onFlip}
+        onGrade={onGrade}
+      >
+        <FlipCard
+          cardId={cardId}
+          isTop={isTop}
+          isFlipped={isTop && isFlipped}
+          showsContent={index <= position + 1}
+          onFlip={onFlip}
+        />
+      </SwipeCard>
+    );
+  }
+
   return (
     <View onLayout={onLayout} style={styles.area}>
       {width > 0 && (
         <Carousel
           ref={carousel}
-          data={round.queue}
-          keyExtractor={(cardId, index) => `${index}/${cardId}`}
-          defaultIndex={position}
+          data={SLOTS}
+          loop
+          defaultIndex={position % SLOTS.length}
           scrollEnabled={false}
-          renderWindowSize={2 * VISIBLE_CARD_COUNT - 1}
           animation={ADVANCE_ANIMATION}
           itemAnimation={positionCard}
           style={[styles.unclipped, { width, height: cardHeight }]}
           contentContainerStyle={styles.unclipped}
-          renderItem={({ item, index }) => (
-            <SwipeCard
-              width={width}
-              isTop={index === position}
-              result={round.grades[index]?.review.result}
-              onFlip={onFlip}
-              onGrade={onGrade}
-            >
-              <FlipCard
-                cardId={item}
-                isTop={index === position}
-                isFlipped={index === position && isFlipped}
-                showsContent={index <= position + 1}
-                onFlip={onFlip}
-              />
-            </SwipeCard>
-          )}
+          renderItem={({ index }) => renderSlot(index)}
         />
       )}
     </View>

@@ -12,7 +12,7 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Row } from '../../../../components/atoms/Flex';
 import { Icon } from '../../../../components/atoms/Icon';
 import { useDisplayCard } from '../../../../modules/decks/deckQueries';
-import { createStylesHook, durationsMs, radii, spacing } from '../../../../theme';
+import { createStylesHook, durationsMs, radii, spacing, useBreakpoint } from '../../../../theme';
 import type { DisplaySide } from '../../../../types/cards';
 import { CardSideContent } from '../../components/CardSideContent';
 import { describeCardSide } from '../describeCardSide';
@@ -33,9 +33,10 @@ interface CardFaceProps {
   flipProgress: SharedValue<number>;
 }
 
-const CardFace = memo(function CardFace({ side, isBack, flipProgress }: CardFaceProps) {
+const CardFace = memo(({ side, isBack, flipProgress }: CardFaceProps) => {
   const styles = useStyles();
   const reducesMotion = useReducedMotion();
+  const { isShort } = useBreakpoint();
   const flipStyle = useAnimatedStyle(() => {
     const halfTurns = flipProgress.get() - Number(isBack);
     const isFacing = Math.abs(halfTurns) < 0.5;
@@ -53,12 +54,14 @@ const CardFace = memo(function CardFace({ side, isBack, flipProgress }: CardFace
       <ScrollView contentContainerStyle={styles.content}>
         {side && <CardSideContent side={side} />}
       </ScrollView>
-      <Row gap="xs" justify="center">
-        <Icon name="flip" size={16} color="textSecondary" />
-        <AppText variant="label" color="textSecondary">
-          Tap to flip
-        </AppText>
-      </Row>
+      {!isShort && (
+        <Row gap="xs" justify="center">
+          <Icon name="flip" size={16} color="textSecondary" />
+          <AppText variant="label" color="textSecondary">
+            Tap to flip
+          </AppText>
+        </Row>
+      )}
     </Animated.View>
   );
 });

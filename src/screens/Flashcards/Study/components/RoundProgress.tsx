@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../../components/atoms/Badge';
 import { Column, Row } from '../../../../components/atoms/Flex';
 import { ProgressBar } from '../../../../components/atoms/ProgressBar';
-import { radii, useColors, type ColorName } from '../../../../theme';
+import { radii, useBreakpoint, useColors, type ColorName } from '../../../../theme';
 import type { ReviewResult } from '../../../../types/records';
 import { createRange } from '../../../../utils/collections';
 
@@ -17,6 +17,7 @@ export function RoundProgress({
   cardCount: number;
 }) {
   const colors = useColors();
+  const { isShort } = useBreakpoint();
   const knewCount = results.filter(result => result === 'knew').length;
 
   function getSegmentColor(index: number): ColorName {
@@ -45,10 +46,12 @@ export function RoundProgress({
           ))}
         </Row>
       )}
-      <Row justify="space-between" wraps>
-        <Badge label={`${results.length - knewCount} still learning`} tone="warning" />
-        <Badge label={`${knewCount} knew it`} tone="success" />
-      </Row>
+      {!isShort && (
+        <Row justify="space-between" wraps>
+          <Badge label={`${results.length - knewCount} still learning`} tone="warning" />
+          <Badge label={`${knewCount} knew it`} tone="success" />
+        </Row>
+      )}
     </Column>
   );
 }

@@ -10,7 +10,7 @@ import { ErrorState } from '../../../../components/molecules/ErrorState';
 import { PageColumn } from '../../../../components/templates/PageColumn';
 import { ScreenFrame } from '../../../../components/templates/ScreenFrame';
 import { getCurrentCardId, summarizeRound } from '../../../../modules/study/studyRound';
-import { sizes, spacing } from '../../../../theme';
+import { sizes, spacing, useBreakpoint } from '../../../../theme';
 import { formatNumber } from '../../../../utils/format';
 import { AudioClip } from '../../components/AudioClip';
 import { useStudyRound } from '../hooks/useStudyRound';
@@ -26,6 +26,7 @@ interface RoundViewProps {
 
 export function RoundView({ title, cardIds, onStartRound }: RoundViewProps) {
   const navigation = useNavigation();
+  const { isShort } = useBreakpoint();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const { round, cardQuery, isFlipped, flipCard, gradeCard, undoGrade, shuffleCards } =
     useStudyRound(cardIds);
@@ -74,7 +75,7 @@ export function RoundView({ title, cardIds, onStartRound }: RoundViewProps) {
         ) : (
           <CardStack round={round} isFlipped={isFlipped} onFlip={flipCard} onGrade={gradeCard} />
         )}
-        <Column justify="center" style={styles.hint}>
+        <Column justify="center" style={!isShort && styles.hint}>
           {visibleSide?.audioUri ? (
             <AudioClip
               key={round.grades.length}
@@ -83,9 +84,11 @@ export function RoundView({ title, cardIds, onStartRound }: RoundViewProps) {
               playsOnMount
             />
           ) : (
-            <AppText variant="label" color="textSecondary" isCentered>
-              Swipe right if you knew it, left to see it again.
-            </AppText>
+            !isShort && (
+              <AppText variant="label" color="textSecondary" isCentered>
+                Swipe right if you knew it, left to see it again.
+              </AppText>
+            )
           )}
         </Column>
         <Row align="stretch">

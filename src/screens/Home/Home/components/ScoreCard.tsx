@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Column, Row } from '../../../../components/atoms/Flex';
 import { Icon } from '../../../../components/atoms/Icon';
@@ -26,6 +26,7 @@ function TargetStepper() {
 
   function changeTarget(change: number) {
     haptics.triggerHaptic('selection');
+    AccessibilityInfo.announceForAccessibility(`Target ${targetScore + change}`);
     updateGoals(goals => ({
       targetScore: clampNumber(goals.targetScore + change, MIN_SCALED_SCORE, MAX_SCALED_SCORE),
     }));
@@ -40,7 +41,7 @@ function TargetStepper() {
         disabled={targetScore === MIN_SCALED_SCORE}
         onPress={() => changeTarget(-1)}
       />
-      <Column align="center" accessible aria-live="polite" aria-label={`Target ${targetScore}`}>
+      <Column align="center" accessible aria-label={`Target ${targetScore}`}>
         <AppText variant="title1" color="onBrand" maxFontSizeMultiplier={1.4}>
           {targetScore}
         </AppText>

@@ -10,19 +10,23 @@ import { Notice } from '../../../../components/molecules/Notice';
 import { Section } from '../../../../components/molecules/Section';
 import { useCurrentUser } from '../../../../modules/account/UserContext';
 import type { UserGoals } from '../../../../modules/account/users';
+import { selectSections } from '../../../../modules/exam/attempts';
 import { useStartExam } from '../../../../modules/exam/useStartExam';
 import { buildDailyPlan } from '../../../../modules/plan/dailyPlan';
 import type { PlanInput, PlanTask } from '../../../../modules/plan/planTypes';
+import type { ExamForm } from '../../../../types/content';
+import type { Attempt } from '../../../../types/records';
+import { sumBy } from '../../../../utils/collections';
 import { formatDuration, joinDetails } from '../../../../utils/format';
 import { describeTask } from '../describeTask';
 
 interface TodayPlanProps {
   planInput: Omit<PlanInput, keyof UserGoals>;
   streakDayCount: number;
-  hasActiveExam: boolean;
+  activeAttempt?: Attempt;
 }
 
-export function TodayPlan({ planInput, streakDayCount, hasActiveExam }: TodayPlanProps) {
+export function TodayPlan({ planInput, streakDayCount, activeAttempt }: TodayPlanProps) {
   const navigation = useNavigation();
   const { targetScore, testDate } = useCurrentUser();
   const { buildExamOptions, startExam, isStarting } = useStartExam(() =>
@@ -34,12 +38,32 @@ export function TodayPlan({ planInput, streakDayCount, hasActiveExam }: TodayPla
   );
   const completedCount = tasks.filter(task => task.isComplete).length;
 
+  function openExam(form: ExamForm) {
+    if (!activeAttempt) {
+      startExam(buildExamOptions(form));
+    } else if (activeAttempt.kind === 'full') {
+      navigation.navigate('ExamRunner');
+    } else {
+      // Setup asks before it discards the subject test in progress.
+      navigation.navigate('ExamSetup');
+    }
+  }
+
+  /** An exam's length depends on the student's Science and extended-time settings. */
+  function getDurationSec(task: PlanTask): number {
+    if (task.kind !== 'exam') {
+      return task.estimatedMin * 60;
+    }
+    return sumBy(
+      selectSections(task.form, buildExamOptions(task.form)),
+      section => section.timeLimitSec,
+    );
+  }
+
   function startTask(task: PlanTask) {
     switch (task.kind) {
       case 'exam':
-        return hasActiveExam
-          ? navigation.navigate('ExamRunner')
-          : startExam(buildExamOptions(task.form));
+        return openExam(task.form);
       case 'mistakes':
         return navigation.navigate('Drill', { conceptId: null });
       case 'drill':
@@ -89,7 +113,7 @@ export function TodayPlan({ planInput, streakDayCount, hasActiveExam }: TodayPla
             <ListRow
               key={task.kind}
               {...rowProps}
-              subtitle={joinDetails(formatDuration(task.estimatedMin * 60), reason)}
+              subtitle={joinDetails(formatDuration(getDurationSec(task)), reason)}
               disabled={isStarting}
               onPress={() => startTask(task)}
             />

@@ -19,7 +19,7 @@ import {
   MASTERY_WINDOW_SIZE,
   type ConceptMastery,
 } from '../../../../modules/concepts/mastery';
-import { sizes, useColors } from '../../../../theme';
+import { sizes, spacing, useColors } from '../../../../theme';
 import type { Subject } from '../../../../types/content';
 import { sortBy } from '../../../../utils/collections';
 import { formatCount } from '../../../../utils/format';
@@ -93,7 +93,7 @@ function MasteryBars({ masteries }: { masteries: ConceptMastery[] }) {
 export function MasteryCard({ initialSubject }: { initialSubject: Subject }) {
   const [subject, setSubject] = useState(initialSubject);
   return (
-    <SurfaceCard>
+    <SurfaceCard style={styles.card}>
       <SectionHeading
         title="Concept mastery"
         subtitle={`Last ${MASTERY_WINDOW_SIZE} answers`}
@@ -114,4 +114,7 @@ export function MasteryCard({ initialSubject }: { initialSubject: Subject }) {
   );
 }
 
-const styles = StyleSheet.create({ percent: { minWidth: 38, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.md },
+  percent: { minWidth: 38, textAlign: 'right' },
+});

@@ -61,6 +61,12 @@ function SeriesLayer({
   const hollowPoints = series.points.filter(point => !point.isTestLike).map(project);
   return (
     <G stroke={colors[color]} strokeLinejoin="round" strokeWidth={1.5 * scale}>
+      <Path
+        d={buildPolylinePath(series.points.map(project))}
+        fill="none"
+        strokeWidth={(isComposite ? 3 : 1.2) * scale}
+        strokeDasharray={[2, 3 * scale]}
+      />
       <Path d={buildMarkersPath(series.id, hollowPoints, scale)} fill={colors.surface} />
       <Path
         d={buildPolylinePath(solidPoints)}
@@ -105,7 +111,7 @@ export function ScoreChart({ results, series, selectedIndex, onSelect }: ScoreCh
     <GestureDetector gesture={tapGesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={`Score chart, target ${targetScore}`}
         aria-valuetext={`Test ${selectedIndex + 1} of ${results.length}: ${describeResult(results[selectedIndex])}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -8,7 +8,11 @@ import { SectionHeading } from '../../../../components/molecules/SectionHeading'
 import { Select } from '../../../../components/organisms/Select';
 import { FORMAT_NAMES } from '../../../../config/subjects';
 import { getEndTime, type ExamResult } from '../../../../modules/exam/history';
-import { buildScoreSeries, type ScoreSeries } from '../../../../modules/progress/scoreSeries';
+import {
+  buildScoreSeries,
+  type ScoreSeries,
+  type SeriesId,
+} from '../../../../modules/progress/scoreSeries';
 import { EXAM_FORMATS, type ExamFormat } from '../../../../types/content';
 import type { Option } from '../../../../types/options';
 import { formatCount, joinDetails } from '../../../../utils/format';
@@ -65,9 +69,12 @@ export function ScoresCard({ results: allResults }: { results: ExamResult[] }) {
   const [chosenRange, setChosenRange] = useState<Range | null>(null);
   const [selectedAttemptId, setSelectedAttemptId] = useState<string | null>(null);
 
+  const [isolatedSeriesId, setIsolatedSeriesId] = useState<SeriesId | null>(null);
+
   const range = chosenRange ?? rangeOptions[0].value;
   const results = selectRange(allResults, range);
   const series = buildScoreSeries(results);
+  const isolatedSeries = series.find(({ id }) => id === isolatedSeriesId);
   const chosenIndex = results.findIndex(result => result.attempt.id === selectedAttemptId);
   const selectedIndex = chosenIndex < 0 ? results.length - 1 : chosenIndex;
   const hasHollowMarkers = series.some(({ points }) => points.some(point => !point.isTestLike));
@@ -94,18 +101,23 @@ export function ScoresCard({ results: allResults }: { results: ExamResult[] }) {
       <CompositeTrend results={results} series={series} />
       <ScoreChart
         results={results}
-        series={series}
+        series={isolatedSeries ? [isolatedSeries] : series}
         selectedIndex={selectedIndex}
         onSelect={index => setSelectedAttemptId(results[index].attempt.id)}
       />
       {hasHollowMarkers && (
         <AppText variant="caption" color="textSecondary">
-          Hollow points are untimed or retakes, and are left off the lines.
+          Hollow points on dotted lines are untimed or retakes.
         </AppText>
       )}
       <Separator />
       <ResultRow result={results[selectedIndex]} />
-      <ScoreLegend series={series} resultIndex={selectedIndex} />
+      <ScoreLegend
+        series={series}
+        resultIndex={selectedIndex}
+        isolatedSeriesId={isolatedSeries?.id ?? null}
+        onIsolate={setIsolatedSeriesId}
+      />
     </SurfaceCard>
   );
 }

@@ -1,0 +1,36 @@
+import { render, screen } from '@testing-library/react-native';
+import { RichText } from './RichText';
+
+const FORMULA = {
+  width: 500,
+  ascent: 700,
+  descent: 0,
+  glyphs: '0 0 0 1',
+  rules: '',
+  speech: 'x squared',
+};
+const ASSETS = { formulas: [FORMULA], figures: {} };
+
+it('leaves (c) and 3--4 as written', () => {
+  render(<RichText markdown="(c) 3--4" assets={ASSETS} />);
+
+  expect(screen.getByText('(c) 3--4')).toBeOnTheScreen();
+});
+
+it('joins a single newline with a space', () => {
+  render(<RichText markdown={'one\ntwo'} assets={ASSETS} />);
+
+  expect(screen.getByLabelText('one two')).toBeOnTheScreen();
+});
+
+it('gives a paragraph with a formula one spoken label', () => {
+  render(<RichText markdown="Solve `0` now." assets={ASSETS} />);
+
+  expect(screen.getByLabelText('Solve x squared now.')).toBeOnTheScreen();
+});
+
+it('speaks where an underline starts and ends', () => {
+  render(<RichText markdown="The [dog run](#) home." assets={ASSETS} />);
+
+  expect(screen.getByLabelText('The (underlined) dog run (end) home.')).toBeOnTheScreen();
+});

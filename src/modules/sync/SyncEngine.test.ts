@@ -1,0 +1,243 @@
+import { waitFor } from '@testing-library/react-native';
+import { setClock } from '../../../test/clock';
+import { FakeApi } from '../../../test/fakes/FakeApi';
+import { TestClient } from '../../../test/TestClient';
+import { cardReviewsTable, cardsTable, decksTable } from '../../services/database/tables';
+import { createRange } from '../../utils/collections';
+import { signOut } from '../account/signIn';
+import { updateUserGoals } from '../account/users';
+import { findPackDeck } from '../content/contentPack';
+import { deleteCard } from '../decks/cardRepository';
+import { deleteDeck, updateDeck } from '../decks/deckRepository';
+import { loadAttemptReport, loadExamHistory } from '../exam/history';
+
+let api: FakeApi;
+let phone: TestClient;
+let tablet: TestClient;
+
+beforeEach(async () => {
+  api = new FakeApi();
+  phone = await TestClient.createSignedIn(api);
+  await phone.syncNow();
+  tablet = await TestClient.createSignedIn(api);
+});
+
+async function syncBoth() {
+  for (const client of [phone, tablet, phone]) {
+    await client.syncNow();
+  }
+}
+
+async function shareDeck() {
+  const deckId = await phone.createDeck('Ions', ['Sulfate']);
+  await syncBoth();
+  return { deckId, card: (await phone.listAllCards())[0] };
+}
+
+describe('decks and cards', () => {
+  it('removes a deleted deck from a device with an unchanged copy', async () => {
+    const { deckId } = await shareDeck();
+    await deleteDeck(phone.device.services, phone.scope, deckId);
+    await syncBoth();
+
+    expect([await phone.listDeckNames(), await tablet.listDeckNames()]).toEqual([[], []]);
+  });
+
+  it('purges a soft-deleted row only once the server acknowledges it', async () => {
+    await deleteCard(phone.scope, (await shareDeck()).card);
+    const rowCountBeforeSync = (await cardsTable.findRecords(phone.scope)).length;
+    await phone.syncNow();
+
+    expect([rowCountBeforeSync, (await cardsTable.findRecords(phone.scope)).length]).toEqual([
+      1, 0,
+    ]);
+  });
+
+  it('keeps both of two concurrent edits to a card', async () => {
+    const { card } = await shareDeck();
+    await phone.editCard(card, { frontText: 'From phone' });
+    await tablet.editCard(card, { frontText: 'From tablet' });
+    await syncBoth();
+
+    expect(await phone.listFrontTexts()).toEqual(['From phone', 'From tablet']);
+  });
+
+  it('recovers a card that was added to a deck deleted elsewhere', async () => {
+    const { deckId } = await shareDeck();
+    await deleteDeck(phone.device.services, phone.scope, deckId);
+    await tablet.addCard(deckId, { frontText: 'Nitrate' });
+    await syncBoth();
+
+    expect([await phone.listDeckNames(), await phone.listFrontTexts()]).toEqual([
+      ['Recovered cards'],
+      ['Nitrate'],
+    ]);
+  });
+
+  it('delivers a later edit to a device whose clock is a year ahead', async () => {
+    setClock('2028-01-08');
+    const { deckId } = await shareDeck();
+    setClock('2027-01-08');
+    await updateDeck(tablet.scope, deckId, { name: 'Renamed', subject: '' });
+    await syncBoth();
+
+    expect(await phone.listDeckNames()).toEqual(['Renamed']);
+  });
+
+  it('keeps a rename that is made while a sync is in flight', async () => {
+    const deckId = await phone.createDeck('Ions');
+    const releaseResponses = api.delayResponses();
+    const sync = phone.syncNow();
+    await waitFor(() => expect(api.listRecords('decks')).toHaveLength(1));
+    await updateDeck(phone.scope, deckId, { name: 'Renamed', subject: '' });
+    releaseResponses();
+    await sync;
+    await tablet.syncNow();
+
+    expect([await phone.listDeckNames(), await tablet.listDeckNames()]).toEqual([
+      ['Renamed'],
+      ['Renamed'],
+    ]);
+  });
+
+  it('transfers more rows than fit in one page', async () => {
+    await phone.createDeck('Large', createRange(1200).map(String));
+    await syncBoth();
+
+    expect(await tablet.listAllCards()).toHaveLength(1200);
+  });
+
+  it('backs up the other changes when one card is rejected', async () => {
+    await phone.createDeck('Ions', ['Sulfate', 'Nitrate']);
+    api.rejectedIds.add((await phone.listAllCards())[0].id);
+    await syncBoth();
+
+    expect([await phone.listFrontTexts(), await tablet.listFrontTexts()]).toEqual([
+      ['Nitrate', 'Sulfate'],
+      ['Sulfate'],
+    ]);
+  });
+});
+
+describe('history', () => {
+  it('merges offline reviews into 20 rows and the same schedules', async () => {
+    const { cardIds } = findPackDeck('chemistry');
+    for (const index of createRange(10)) {
+      await phone.reviewCard(cardIds[index], 'knew');
+      await tablet.reviewCard(cardIds[index + 5], 'learning');
+    }
+    await syncBoth();
+
+    const listSchedules = ({ scope }: TestClient) =>
+      scope.database.query('SELECT card_id, due_at FROM card_schedules ORDER BY card_id');
+    expect(await cardReviewsTable.findRecords(tablet.scope)).toHaveLength(20);
+    expect(await listSchedules(tablet)).toEqual(await listSchedules(phone));
+  });
+
+  it('uploads nothing of an exam that is in progress', async () => {
+    await phone.sitExam([1]);
+    await phone.syncNow();
+
+    expect([...api.listRecords('attempts'), ...api.listRecords('responses')]).toEqual([]);
+  });
+
+  it('restores a completed exam whole', async () => {
+    await phone.sitExam([5], { subject: 'math', timeMultiplier: 1.5 });
+    await syncBoth();
+    const [{ attempt }] = await loadExamHistory(phone.scope);
+
+    expect(await loadAttemptReport(tablet.scope, attempt.id)).toEqual(
+      await loadAttemptReport(phone.scope, attempt.id),
+    );
+  });
+
+  it('shares the target score and test date', async () => {
+    await updateUserGoals(phone.runtime.userStore, phone.user.id, () => ({
+      targetScore: 30,
+      testDate: '2027-02-27',
+    }));
+    await syncBoth();
+
+    expect(tablet.user).toMatchObject({ targetScore: 30, testDate: '2027-02-27' });
+  });
+});
+
+describe('media', () => {
+  beforeEach(async () => {
+    await phone.addCard(await phone.createDeck('Ions'), { backImageUri: 'photo.jpg' });
+  });
+
+  it('downloads the files of a pulled card', async () => {
+    await syncBoth();
+
+    expect([...tablet.device.mediaFileNames]).toEqual(['photo.jpg']);
+  });
+
+  it('backs up the rows when an upload fails', async () => {
+    api.mediaFailure = 'unreachable';
+    await syncBoth();
+
+    expect(await tablet.listFrontTexts()).toEqual(['Front']);
+  });
+
+  it('completes a failed transfer in a later sync', async () => {
+    api.mediaFailure = 'unreachable';
+    await syncBoth();
+    api.mediaFailure = null;
+    await syncBoth();
+
+    expect([...tablet.device.mediaFileNames]).toEqual(['photo.jpg']);
+  });
+
+  it('reports a full backup', async () => {
+    api.mediaFailure = 'media_quota_exceeded';
+
+    expect(await phone.syncNow()).toBe('quotaExceeded');
+  });
+
+  it('deletes the files of a card that was deleted elsewhere', async () => {
+    await syncBoth();
+    await deleteCard(phone.scope, (await phone.listAllCards())[0]);
+    await syncBoth();
+
+    expect([...tablet.device.mediaFileNames]).toEqual([]);
+  });
+});
+
+describe('failures', () => {
+  it('asks for a sign-in after a 401 and keeps the local data', async () => {
+    await phone.createDeck('Ions');
+    api.failure = 'unauthorized';
+
+    expect([await phone.syncNow(), await phone.listDeckNames()]).toEqual(['needsSignIn', ['Ions']]);
+  });
+
+  it('uploads everything again when the database epoch changes', async () => {
+    await shareDeck();
+    api.restoreEmptyBackup();
+    await phone.syncNow();
+
+    expect([api.listRecords('user').length, api.listRecords('cards').length]).toEqual([1, 1]);
+  });
+
+  it('discards a 410 that arrives after sign-out', async () => {
+    await phone.createDeck('Ions');
+    const { scope } = phone;
+    const requestCount = api.syncRequestCount;
+    api.failure = 'account_deleted';
+    const releaseResponses = api.delayResponses();
+    const sync = phone.syncNow();
+    await waitFor(() => expect(api.syncRequestCount).toBe(requestCount + 1));
+    await signOut(phone.runtime);
+    releaseResponses();
+
+    expect([await sync, (await decksTable.findRecords(scope)).length]).toEqual(['canceled', 1]);
+  });
+
+  it('runs simultaneous requests as one sync', async () => {
+    api.syncRequestCount = 0;
+    await Promise.all([phone.syncNow(), phone.syncNow(), phone.syncNow()]);
+
+    expect(api.syncRequestCount).toBe(1);
+  });
+});
