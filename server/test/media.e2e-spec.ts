@@ -8,8 +8,8 @@ describe('upload and download', () => {
   it.each([
     ['a JPEG', createImageFile(), 'image/jpeg'],
     ['a JPEG of exactly 5 MiB', createImageFile(5_242_880), 'image/jpeg'],
-    ['an MP4 with the brand M4A', createAudioFile('M4A '), 'audio/mp4'],
-    ['an MP4 with the brand mp42', createAudioFile('mp42'), 'audio/mp4'],
+    ['AAC in an MP4 with the brand M4A', createAudioFile('aac.m4a'), 'audio/mp4'],
+    ['AAC in an MP4 with the brand mp42', createAudioFile('aac-mp42.mp4'), 'audio/mp4'],
   ])('restores %s on another device', async (_description, file, contentType) => {
     const [phone, tablet] = await server.signInOnTwoDevices();
     await phone.uploadMedia(file).expect(200, { id: file.id });
@@ -50,6 +50,24 @@ describe('upload and download', () => {
     const { body } = await device.uploadMedia({ ...createImageFile(), content }).expect(415);
 
     expect(body.code).toBe('unsupported_media');
+  });
+
+  it.each([
+    ['Opus in an MP4', createAudioFile('opus.mp4').content],
+    ['MP3 in an MP4', createAudioFile('mp3.mp4').content],
+    ['AAC and video in an MP4', createAudioFile('aac-with-video.mp4').content],
+    ['AAC in an ADTS stream', createAudioFile('aac-adts.aac').content],
+    ['AAC in a QuickTime file', createAudioFile('aac-quicktime.mov').content],
+    ['a truncated MP4', createAudioFile().content.subarray(0, 500)],
+    ['a JPEG', createImageFile().content],
+  ])('refuses %s under an .m4a id', async (_description, content) => {
+    const device = await server.signIn();
+
+    await device.uploadMedia({ ...createAudioFile(), content }).expect(415, {
+      statusCode: 415,
+      code: 'unsupported_media',
+      message: 'file: content must be AAC audio in an MP4 container',
+    });
   });
 
   it('rejects a filename that is not a media id', async () => {

@@ -1,6 +1,5 @@
 import { Injectable, type PipeTransform } from '@nestjs/common';
 import type { UploadedMultipartFile } from '@nestjs/platform-fastify/multipart';
-import { fileTypeFromBuffer } from 'file-type';
 import { z } from 'zod';
 import { ApiException } from '../errors/api.exception.js';
 import { mediaIdSchema } from '../validation/field.schema.js';
@@ -19,14 +18,10 @@ export class MediaFilePipe implements PipeTransform {
   async transform(upload: UploadedMultipartFile | undefined): Promise<MediaFile> {
     const input = { file: upload?.buffer, filename: upload?.originalname };
     const { file: content, filename: id } = parseRequestInput(uploadSchema, input);
-    const { contentType, detectedTypes } = getMediaFormat(id);
-    // file-type rejects on some truncated files, which are unsupported like undetected ones.
-    const fileType = await fileTypeFromBuffer(content).catch(() => undefined);
-    if (fileType === undefined || !detectedTypes.includes(fileType.mime)) {
-      throw new ApiException(
-        'unsupported_media',
-        `file: content must be ${contentType}, got ${fileType?.mime ?? 'an unknown type'}`,
-      );
+    const format = getMediaFormat(id);
+    const isSupported = await format.matchesContent(content).catch(() => false);
+    if (!isSupported) {
+      throw new ApiException('unsupported_media', `file: content must be ${format.description}`);
     }
     return { id, content };
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import type { MediaFile } from '../../src/media/media.dto.js';
 import type {
   Attempt,
@@ -141,16 +142,15 @@ export function createFullChangeSet(): ChangeSet {
   };
 }
 
-function padHeader(header: string, byteCount: number): Buffer {
-  return Buffer.concat([Buffer.from(header, 'latin1')], byteCount);
-}
-
 /** Returns a JFIF header, zero-padded to `byteCount`. */
 export function createImageFile(byteCount = 100): MediaFile {
-  return { id: `${randomUUID()}.jpg`, content: padHeader('\xff\xd8\xff\xe0\0\x10JFIF', byteCount) };
+  const content = Buffer.alloc(byteCount);
+  content.write('\xff\xd8\xff\xe0\0\x10JFIF', 'latin1');
+  return { id: `${randomUUID()}.jpg`, content };
 }
 
-/** Returns an MP4 file type box with the major brand `brand`, zero-padded. */
-export function createAudioFile(brand = 'M4A '): MediaFile {
-  return { id: `${randomUUID()}.m4a`, content: padHeader(`\0\0\0\x10ftyp${brand}`, 100) };
+/** Returns the content of `test/fixtures/<fixtureName>` with an audio id. */
+export function createAudioFile(fixtureName = 'aac.m4a'): MediaFile {
+  const content = readFileSync(new URL(`../fixtures/${fixtureName}`, import.meta.url));
+  return { id: `${randomUUID()}.m4a`, content };
 }
