@@ -50,7 +50,7 @@ export class SyncRepository {
     let changeNumber = range.start;
     const rowArraysJson = ENTITIES.map(entity =>
       JSON.stringify(
-        listRows(changes, entity).map(row => Object.assign({ changeNumber: ++changeNumber }, row)),
+        listRows(changes, entity).map(record => ({ changeNumber: ++changeNumber, record })),
       ),
     );
     const rows = await this.database.query(WRITE_CHANGES, [

@@ -2,47 +2,34 @@
 // Every interpolated identifier is a constant; request data is always a bind parameter.
 import { DELETABLE_ENTITIES, type Tombstone } from './record.dto.js';
 import { ENTITIES, type Entity } from './sync.dto.js';
-import { type ColumnType, SYNC_TABLES, type SyncTable } from './sync.tables.js';
+import { SYNC_TABLES, type SyncTable } from './sync.tables.js';
 
 function getColumnName(field: string): string {
   return `"${field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`)}"`;
 }
 
-function buildOutputExpression(field: string, type: ColumnType): string {
-  const column = getColumnName(field);
-  switch (type) {
-    case 'timestamptz':
-      return `format_timestamp(${column})`;
-    case 'timestamptz[]':
-      return `format_timestamps(${column})`;
-    default:
-      return column;
-  }
-}
-
 /** Selects `records`, a JSON array of the rows of account $1 that satisfy `condition`. */
 function buildSelect(table: SyncTable, condition: string): string {
-  const outputs = Object.entries(table.fields).map(
-    ([field, type]) => `${buildOutputExpression(field, type)} AS "${field}"`,
-  );
   return `
-    SELECT coalesce(json_agg(record), '[]') AS records
-    FROM (
-      SELECT ${outputs.join(', ')} FROM ${table.name} WHERE account_id = $1 AND ${condition}
-    ) AS record`;
+    SELECT coalesce(json_agg(record_json), '[]') AS records
+    FROM ${table.name} WHERE account_id = $1 AND ${condition}`;
 }
 
-/** Builds the CTE of WRITE_CHANGES that upserts the JSON array `rowsParameter`. */
+/**
+ * Builds the CTE of WRITE_CHANGES that upserts `rowsParameter`, a JSON array of
+ * `{ changeNumber, record }`. The typed columns and `record_json` both come from `record`.
+ */
 function buildUpsert(table: SyncTable, rowsParameter: string): string {
-  const fields = Object.entries({ changeNumber: 'bigint', ...table.fields });
-  const definitions = fields.map(([field, type]) => `"${field}" ${type}`);
-  const columns = fields.map(([field]) => getColumnName(field));
+  const definitions = Object.entries(table.fields).map(([field, type]) => `"${field}" ${type}`);
+  const columns = ['change_number', 'record_json', ...Object.keys(table.fields).map(getColumnName)];
   const assignments = columns.map(column => `${column} = excluded.${column}`);
   return `
     written_${table.name} AS (
       INSERT INTO ${table.name} (account_id, ${columns.join(', ')})
-      SELECT locked_account.id, pushed.*
-      FROM locked_account, json_to_recordset(${rowsParameter}) AS pushed (${definitions.join(', ')})
+      SELECT locked_account.id, pushed."changeNumber", pushed.record, fields.*
+      FROM locked_account,
+        json_to_recordset(${rowsParameter}) AS pushed ("changeNumber" bigint, record json),
+        json_to_record(pushed.record) AS fields (${definitions.join(', ')})
       ON CONFLICT ON CONSTRAINT ${table.name}_pkey DO UPDATE SET ${assignments.join(', ')}
     )`;
 }
@@ -83,7 +70,8 @@ export const WRITE_CHANGES = `
     RETURNING id
   ),
   pushed_tombstones AS (
-    SELECT * FROM json_to_recordset(${getRowsParameter('tombstones')}) AS (entity text, id uuid)
+    SELECT record ->> 'entity' AS entity, (record ->> 'id')::uuid AS id
+    FROM json_to_recordset(${getRowsParameter('tombstones')}) AS pushed (record json)
   ),
   ${ENTITIES.map(entity => buildUpsert(SYNC_TABLES[entity], getRowsParameter(entity))).join(',')},
   ${DELETABLE_ENTITIES.map(buildDelete).join(',')}

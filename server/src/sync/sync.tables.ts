@@ -11,7 +11,7 @@ import type {
 } from './record.dto.js';
 import type { Entity } from './sync.dto.js';
 
-export type ColumnType =
+type ColumnType =
   | 'bigint'
   | 'boolean'
   | 'date'

@@ -50,17 +50,26 @@ export async function createDatabase(templateName = 'template0'): Promise<string
   return databaseName;
 }
 
-export async function migrateDatabase(
-  databaseName: string,
-  direction: 'up' | 'down' = 'up',
-): Promise<void> {
-  await runner({
+function getMigrationOptions(databaseName: string) {
+  return {
     databaseUrl: getDatabaseUrl(databaseName),
     dir: MIGRATIONS_DIRECTORY,
     migrationsTable: 'pgmigrations',
-    direction,
-    count: Infinity,
     log: () => {},
+  };
+}
+
+export async function migrateDatabase(databaseName: string): Promise<void> {
+  await runner({ ...getMigrationOptions(databaseName), direction: 'up' });
+}
+
+/** Reverts the migration whose file name starts with `timestamp`, and all later ones. */
+export async function revertMigrationsFrom(databaseName: string, timestamp: number): Promise<void> {
+  await runner({
+    ...getMigrationOptions(databaseName),
+    direction: 'down',
+    timestamp: true,
+    count: timestamp,
   });
 }
 
