@@ -6,9 +6,9 @@ export class AccountRepository {
   constructor(private readonly database: DatabaseService) {}
 
   /** Returns the id of the account of `email`, which is created if it does not exist. */
-  async upsertAccount(transaction: Transaction, email: string): Promise<string> {
+  async upsertAccount(email: string): Promise<string> {
     // DO NOTHING would return no row for an existing account.
-    const [account] = await transaction.query<{ id: string }>(
+    const [account] = await this.database.query<{ id: string }>(
       `INSERT INTO accounts (email) VALUES ($1)
        ON CONFLICT (email) DO UPDATE SET email = excluded.email
        RETURNING id`,
@@ -40,7 +40,6 @@ export class AccountRepository {
   /** Keeps only the id. Foreign keys cascade the deletion to records and media. */
   async deleteAccount(accountId: string): Promise<void> {
     await this.database.runTransaction(async transaction => {
-      // Verification locks a code and then the account; the same order here prevents a deadlock.
       await transaction.query(
         'DELETE FROM sign_in_codes WHERE email = (SELECT email FROM accounts WHERE id = $1)',
         [accountId],

@@ -60,12 +60,16 @@ export class SignInCodeRepository {
     return row.id;
   }
 
+  async markCodeSent(codeId: string): Promise<void> {
+    await this.database.query('UPDATE sign_in_codes SET is_sent = true WHERE id = $1', [codeId]);
+  }
+
   /** The row lock makes single use and the failure limit exact under concurrent requests. */
-  async lockLatestCode(transaction: Transaction, email: string): Promise<StoredCode | null> {
+  async lockLatestSentCode(transaction: Transaction, email: string): Promise<StoredCode | null> {
     const rows = await transaction.query<StoredCode>(
       `SELECT id, code_hash AS "codeHash", failure_count AS "failureCount", is_used AS "isUsed",
          ${AGE_SEC_COLUMN}
-       FROM sign_in_codes WHERE email = $1 ORDER BY id DESC LIMIT 1 FOR UPDATE`,
+       FROM sign_in_codes WHERE email = $1 AND is_sent ORDER BY id DESC LIMIT 1 FOR UPDATE`,
       [email],
     );
     return rows.at(0) ?? null;

@@ -6,7 +6,8 @@ import { SMTPServer } from 'smtp-server';
 /** An SMTP server on a free loopback port that keeps its messages in memory. */
 export class Inbox {
   readonly refusedRecipients = new Set<string>();
-  private readonly messages: Email[] = [];
+  private messages: Email[] = [];
+  private acknowledgementBarrier = Promise.resolve();
   private readonly smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -28,6 +29,19 @@ export class Inbox {
     return new Promise(resolve => this.smtpServer.close(resolve));
   }
 
+  /** Stores messages without acknowledging them, until the returned function is called. */
+  pauseAcknowledgements(): () => void {
+    let resumeAcknowledgements = () => {};
+    this.acknowledgementBarrier = new Promise(resolve => {
+      resumeAcknowledgements = resolve;
+    });
+    return resumeAcknowledgements;
+  }
+
+  clearMessages(): void {
+    this.messages = [];
+  }
+
   getLatestMessage(recipient: string): Email {
     const message = this.messages.findLast(({ to }) => to?.[0].address === recipient);
     if (message === undefined) {
@@ -46,5 +60,6 @@ export class Inbox {
 
   private async storeMessage(stream: NodeJS.ReadableStream): Promise<void> {
     this.messages.push(await PostalMime.parse(await buffer(stream)));
+    await this.acknowledgementBarrier;
   }
 }
