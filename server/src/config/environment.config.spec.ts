@@ -37,8 +37,9 @@ describe('parseEnvironment', () => {
     ['JWT_SECRET', 'short'],
     ['SMTP_URL', 'http://localhost'],
     ['PORT', '65536'],
+    ['MEDIA_QUOTA_BYTES', ''],
     ['CORS_ORIGINS', '*'],
-  ])('names %s when it is %s', (name, value) => {
+  ])('names %s when it is %j', (name, value) => {
     expect(() => parseEnvironment({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(
       `Invalid environment: ${name}`,
     );

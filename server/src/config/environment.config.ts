@@ -3,7 +3,14 @@ import { registerAs } from '@nestjs/config';
 import { z } from 'zod';
 import { formatIssues } from '../validation/issue.util.js';
 
-const integerSchema = z.coerce.number().int();
+/** Unlike z.coerce.number(), this rejects an empty value instead of reading it as 0. */
+function createIntegerSchema({ min = 0, max = Number.MAX_SAFE_INTEGER } = {}) {
+  return z
+    .string()
+    .regex(/^\d+$/, 'must be a nonnegative integer')
+    .transform(Number)
+    .pipe(z.int().min(min).max(max));
+}
 
 const originListSchema = z
   .string()
@@ -16,16 +23,16 @@ const environmentSchema = z.object({
   JWT_SECRET: z.string().min(32),
   MAIL_FROM: z.string().includes('@').default('Aim36 <no-reply@localhost>'),
   HOST: z.string().min(1).default('localhost'),
-  PORT: integerSchema.min(0).max(65_535).default(3000),
+  PORT: createIntegerSchema({ max: 65_535 }).default(3000),
   LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']).default('info'),
   CORS_ORIGINS: originListSchema.default([]),
-  TRUSTED_PROXY_HOPS: integerSchema.min(0).default(0),
-  DATABASE_POOL_SIZE: integerSchema.min(1).default(10),
-  CODE_RESEND_INTERVAL_SEC: integerSchema.min(0).max(3600).default(30),
-  CODES_PER_EMAIL_PER_HOUR: integerSchema.min(1).default(5),
-  CODES_PER_EMAIL_PER_DAY: integerSchema.min(1).default(10),
-  CODES_PER_IP_PER_HOUR: integerSchema.min(1).default(300),
-  MEDIA_QUOTA_BYTES: integerSchema.min(0).default(1024 ** 3),
+  TRUSTED_PROXY_HOPS: createIntegerSchema().default(0),
+  DATABASE_POOL_SIZE: createIntegerSchema({ min: 1 }).default(10),
+  CODE_RESEND_INTERVAL_SEC: createIntegerSchema({ max: 3600 }).default(30),
+  CODES_PER_EMAIL_PER_HOUR: createIntegerSchema({ min: 1 }).default(5),
+  CODES_PER_EMAIL_PER_DAY: createIntegerSchema({ min: 1 }).default(10),
+  CODES_PER_IP_PER_HOUR: createIntegerSchema({ min: 1 }).default(300),
+  MEDIA_QUOTA_BYTES: createIntegerSchema().default(1024 ** 3),
 });
 
 export type Environment = z.infer<typeof environmentSchema>;
