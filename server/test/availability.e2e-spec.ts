@@ -1,18 +1,18 @@
+import type supertest from 'supertest';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { connectToDatabase, MAINTENANCE_DATABASE, queryDatabase } from './support/database.js';
-import { createDeck } from './support/factories.js';
-import type { TestDevice } from './support/test-device.js';
+import { createDeck, createImageFile } from './support/factories.js';
 import { setUpTestServer } from './support/test-server.js';
 
 const POLL_OPTIONS = { timeout: 10_000 };
 const BLOCKED_BACKENDS = `pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 
-/** Starts a push and returns while it waits for a row lock, which `releaseLock` releases. */
-async function startBlockedPush(databaseName: string, device: TestDevice) {
+/** Sends `request` and returns while it waits for a row lock, which `releaseLock` releases. */
+async function startBlockedRequest(databaseName: string, request: supertest.Test) {
   const client = await connectToDatabase(databaseName);
   onTestFinished(() => client.end());
   await client.query('BEGIN; SELECT 1 FROM accounts FOR UPDATE');
-  const pendingStatus = device.postSync({ decks: [createDeck()] }).then(({ status }) => status);
+  const pendingStatus = request.then(({ status }) => status);
   await vi.waitUntil(async () => {
     const backends = await queryDatabase(databaseName, `SELECT 1 FROM ${BLOCKED_BACKENDS}`);
     return backends.length > 0;
@@ -56,7 +56,9 @@ describe('a database outage', () => {
   });
 
   it('fails an open transaction with status 503', async () => {
-    const { pendingStatus } = await startBlockedPush(server.databaseName, await server.signIn());
+    const device = await server.signIn();
+    const upload = device.uploadMedia(createImageFile());
+    const { pendingStatus } = await startBlockedRequest(server.databaseName, upload);
 
     await server.query(`SELECT pg_terminate_backend(pid) FROM ${BLOCKED_BACKENDS}`);
 
@@ -77,10 +79,9 @@ describe('shutdown', () => {
   const server = setUpTestServer();
 
   it('completes an open request after the listener has closed', async () => {
-    const { pendingStatus, releaseLock } = await startBlockedPush(
-      server.databaseName,
-      await server.signIn(),
-    );
+    const device = await server.signIn();
+    const push = device.postSync({ decks: [createDeck()] });
+    const { pendingStatus, releaseLock } = await startBlockedRequest(server.databaseName, push);
 
     const shutdown = server.app.close();
     await vi.waitUntil(() => !server.app.getHttpServer().listening, POLL_OPTIONS);

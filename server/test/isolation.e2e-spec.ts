@@ -1,5 +1,4 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { countChanges } from '../src/sync/change-set.util.js';
 import type { ChangeSet } from '../src/sync/sync.dto.js';
 import {
   createDeck,
@@ -95,7 +94,7 @@ describe('rows of two accounts', () => {
 
     await secondAccount.deleteAccount().expect(204);
 
-    expect(countChanges(await pullFromStart(firstAccount))).toBe(9);
+    expect(await pullFromStart(firstAccount)).toEqual(changes);
   });
 });
 

@@ -32,7 +32,7 @@ describe('round trip', () => {
   it.each([
     ['quotes and control characters', `'"\\u0000 {NULL} \t\n\u0001`],
     ['500 three-byte characters', '語'.repeat(500)],
-    ['250 surrogate pairs', '🧪'.repeat(250)],
+    ['500 surrogate pairs', '🧪'.repeat(500)],
   ])('preserves text with %s', async (_description, frontText) => {
     const [phone, tablet] = await server.signInOnTwoDevices();
     await phone.syncChanges({ cards: [createCard({ frontText })] });
@@ -52,14 +52,21 @@ describe('round trip', () => {
 });
 
 describe('cursor', () => {
-  it('does not return rows to the up-to-date device that pushed them', async () => {
+  it('omits pushed rows from the response to their push', async () => {
     const device = await server.signIn();
 
-    const pushResponse = await device.syncChanges(createFullChangeSet());
-    const nextResponse = await device.syncChanges();
+    const { changes } = await device.syncChanges(createFullChangeSet());
 
-    expect(countChanges(pushResponse.changes)).toBe(0);
-    expect(countChanges(nextResponse.changes)).toBe(0);
+    expect(countChanges(changes)).toBe(0);
+  });
+
+  it('omits pushed rows from the next pull of the same device', async () => {
+    const device = await server.signIn();
+    await device.syncChanges(createFullChangeSet());
+
+    const { changes } = await device.syncChanges();
+
+    expect(countChanges(changes)).toBe(0);
   });
 
   it('returns only the changes after the cursor', async () => {

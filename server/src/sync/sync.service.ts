@@ -32,6 +32,15 @@ export class SyncService {
   }
 
   private async pushChanges(accountId: string, pushed: ChangeSet): Promise<PushResult> {
+    let result: PushResult | null = null;
+    while (result === null) {
+      result = await this.tryPushChanges(accountId, pushed);
+    }
+    return result;
+  }
+
+  /** Returns null if another push or the account's deletion commits between its read and write. */
+  private async tryPushChanges(accountId: string, pushed: ChangeSet): Promise<PushResult | null> {
     const state = await this.syncRepository.findAccountState(accountId, pushed);
     if (state === null) {
       throw await this.accountService.createMissingAccountException(accountId);
@@ -40,12 +49,11 @@ export class SyncService {
     const changes = resolveConflicts(pushed, finalRows);
     const changeCount = countChanges(changes);
     const range = { start: lastChangeNumber, end: lastChangeNumber + changeCount };
-    if (
-      changeCount > 0 &&
-      !(await this.syncRepository.tryWriteChanges(accountId, changes, range))
-    ) {
-      // Another push or the deletion of the account committed after `state` was read.
-      return this.pushChanges(accountId, pushed);
+    if (changeCount > 0) {
+      const isWritten = await this.syncRepository.tryWriteChanges(accountId, changes, range);
+      if (!isWritten) {
+        return null;
+      }
     }
     const hasConflict = finalRows.tombstones.length > 0 || finalRows.drillSessions.length > 0;
     return { epoch, range, hasConflict };
