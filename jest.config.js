@@ -26,9 +26,7 @@ module.exports = {
     {
       displayName: 'content',
       roots: ['<rootDir>/content/tools'],
-      transformIgnorePatterns: [
-        'node_modules/(?!d3-|dfa|fontkit|restructure|tiny-inflate|unicode-)',
-      ],
+      transformIgnorePatterns: ['node_modules/(?!d3-)'],
     },
   ],
 };

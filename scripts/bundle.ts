@@ -26,7 +26,7 @@ function buildBundle(platform: string): void {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
   execSync(
-    `react-native bundle --platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`,
+    `react-native bundle --platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map --assets-dest ${OUTPUT_DIRECTORY}/${platform}`,
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );
   assertNoDevelopmentSources(`${bundlePath}.map`);

@@ -19,6 +19,8 @@ export async function openDatabaseConnection(): Promise<DatabaseConnection> {
   const database = new sqlJs.Database(snapshot);
   let journal: SqlStatement[] = storedJournal;
   await createSqlJsConnection(database).executeBatch(journal);
+  // Benchmarks report the time after this separately: a phone does not load its whole database.
+  performance.mark('database-open');
 
   return createSqlJsConnection(database, statements => {
     journal = [...journal, ...statements];

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, spacing, TONES, useColors, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -12,7 +13,7 @@ interface BadgeProps {
   isSmall?: boolean;
 }
 
-export function Badge({ label, tone = 'muted', icon, isSmall }: BadgeProps) {
+export const Badge = memo(({ label, tone = 'muted', icon, isSmall }: BadgeProps) => {
   const colors = useColors();
   const { fill, content } = TONES[tone];
   return (
@@ -26,7 +27,7 @@ export function Badge({ label, tone = 'muted', icon, isSmall }: BadgeProps) {
       </AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { radii, TONES, useColors, type Tone } from '../../theme';
 import { Column } from './Flex';
 import { Icon } from './Icon';
@@ -10,7 +11,7 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({ icon, tone = 'neutral', size = 40, isRound }: IconTileProps) {
+export const IconTile = memo(({ icon, tone = 'neutral', size = 40, isRound }: IconTileProps) => {
   const colors = useColors();
   const { fill, content } = TONES[tone];
   const borderRadius = isRound ? radii.pill : size * 0.3;
@@ -28,4 +29,4 @@ export function IconTile({ icon, tone = 'neutral', size = 40, isRound }: IconTil
       />
     </Column>
   );
-}
+});

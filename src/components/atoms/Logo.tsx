@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useColors } from '../../theme';
 
-export function Logo({ size = 36 }: { size?: number }) {
+export const Logo = memo(({ size = 36 }: { size?: number }) => {
   const colors = useColors();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 1024 1024">
@@ -35,4 +36,4 @@ export function Logo({ size = 36 }: { size?: number }) {
       </G>
     </Svg>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import {
   createStylesHook,
@@ -20,29 +21,31 @@ interface TextTileProps {
 }
 
 /** A question number, choice letter or score on a filled shape that grows with the font scale. */
-export function TextTile({ text, tone, size = 30, variant = 'label', isRound }: TextTileProps) {
-  const colors = useColors();
-  const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const { fill, content } = TONES[tone];
-  const minSize = size * Math.max(1, fontScale * 0.75);
-  const borderRadius = isRound ? radii.pill : size * 0.28;
-  return (
-    <Column
-      align="center"
-      justify="center"
-      style={[
-        styles.tile,
-        { minWidth: minSize, minHeight: minSize, borderRadius, backgroundColor: colors[fill] },
-        tone === 'surface' && styles.outlined,
-      ]}
-    >
-      <AppText variant={variant} font="bold" color={content}>
-        {text}
-      </AppText>
-    </Column>
-  );
-}
+export const TextTile = memo(
+  ({ text, tone, size = 30, variant = 'label', isRound }: TextTileProps) => {
+    const colors = useColors();
+    const styles = useStyles();
+    const { fontScale } = useWindowDimensions();
+    const { fill, content } = TONES[tone];
+    const minSize = size * Math.max(1, fontScale * 0.75);
+    const borderRadius = isRound ? radii.pill : size * 0.28;
+    return (
+      <Column
+        align="center"
+        justify="center"
+        style={[
+          styles.tile,
+          { minWidth: minSize, minHeight: minSize, borderRadius, backgroundColor: colors[fill] },
+          tone === 'surface' && styles.outlined,
+        ]}
+      >
+        <AppText variant={variant} font="bold" color={content}>
+          {text}
+        </AppText>
+      </Column>
+    );
+  },
+);
 
 const useStyles = createStylesHook(colors => ({
   tile: { paddingHorizontal: spacing.xs },

@@ -66,4 +66,4 @@ export const FormulaView = memo(({ formula, fontSize, color, isStruck }: Formula
   );
 });
 
-const styles = StyleSheet.create({ formula: { flexShrink: 1 } });
+const styles = StyleSheet.create({ formula: { flexShrink: 1, maxWidth: '100%' } });

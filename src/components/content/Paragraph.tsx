@@ -151,11 +151,15 @@ export function Paragraph({ spans, options }: ParagraphProps) {
     <View accessible aria-label={speech}>
       {splitIntoWords(spans).map((words, lineIndex) => (
         <View key={lineIndex} style={lineStyle}>
-          {words.map((word, wordIndex) => (
-            <View key={wordIndex} style={styles.word}>
-              <Spans spans={word} options={options} />
-            </View>
-          ))}
+          {words.map((word, wordIndex) =>
+            word.length === 1 ? (
+              <Spans key={wordIndex} spans={word} options={options} />
+            ) : (
+              <View key={wordIndex} style={styles.word}>
+                <Spans spans={word} options={options} />
+              </View>
+            ),
+          )}
         </View>
       ))}
     </View>

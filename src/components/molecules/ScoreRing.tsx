@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { MAX_SCALED_SCORE } from '../../config/limits';
@@ -27,7 +27,7 @@ function useFilledTickCount(score: number, isAnimated: boolean): number {
   return isAnimated ? tickCount : score;
 }
 
-export function ScoreRing({ score, targetScore, isAnimated = false }: ScoreRingProps) {
+export const ScoreRing = memo(({ score, targetScore, isAnimated = false }: ScoreRingProps) => {
   const colors = useColors();
   const { isNarrow } = useBreakpoint();
   const reducesMotion = useReducedMotion();
@@ -57,4 +57,4 @@ export function ScoreRing({ score, targetScore, isAnimated = false }: ScoreRingP
       />
     </Ring>
   );
-}
+});

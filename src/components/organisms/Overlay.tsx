@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -21,7 +21,13 @@ interface OverlayProps extends OverlayControl {
  * The modal behind dialogs and sheets. iOS cannot present another view until this one is natively
  * dismissed, which is later than `onModalHide`.
  */
-export function Overlay({ isOpen, onClose, position, children }: OverlayProps) {
+function OverlayModal({
+  isOpen,
+  onClose,
+  onClosed,
+  position,
+  children,
+}: OverlayProps & { onClosed: () => void }) {
   const colors = useColors();
   const { width, height } = useWindowDimensions();
   const reducesMotion = useReducedMotion();
@@ -34,9 +40,10 @@ export function Overlay({ isOpen, onClose, position, children }: OverlayProps) {
     onClose();
   }
 
-  function runPendingAction() {
+  function finishClosing() {
     const action = pendingAction.current;
     pendingAction.current = null;
+    onClosed();
     action?.();
   }
 
@@ -45,9 +52,7 @@ export function Overlay({ isOpen, onClose, position, children }: OverlayProps) {
       isVisible={isOpen}
 
       onBackButtonPress={onClose}
-      {...(Platform.OS === 'ios'
-        ? { onDismiss: runPendingAction }
-        : { onModalHide: runPendingAction })}
+      {...(Platform.OS === 'ios' ? { onDismiss: finishClosing } : { onModalHide: finishClosing })}
       onAccessibilityEscape={onClose}
       animationIn={slides ? 'slideInUp' : 'fadeIn'}
       animationOut={slides ? 'slideOutDown' : 'fadeOut'}
@@ -73,6 +78,15 @@ export function Overlay({ isOpen, onClose, position, children }: OverlayProps) {
       {children(closeAndRun)}
     </Modal>
   );
+}
+
+/** Mounts its modal only while it is on screen, so that a closed overlay costs nothing to render. */
+export function Overlay(props: OverlayProps) {
+  const [isMounted, setIsMounted] = useState(false);
+  if (props.isOpen && !isMounted) {
+    setIsMounted(true);
+  }
+  return isMounted && <OverlayModal {...props} onClosed={() => setIsMounted(false)} />;
 }
 
 const styles = StyleSheet.create({

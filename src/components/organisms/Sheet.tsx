@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
+import { Deferred } from '../atoms/Deferred';
 import { Column, Row } from '../atoms/Flex';
 import { IconButton } from '../atoms/IconButton';
 import { Overlay, type CloseAndRun, type OverlayControl } from './Overlay';
@@ -49,7 +50,7 @@ export function Sheet({
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
           {isTall ? (
-            children(closeAndRun)
+            <Deferred>{children(closeAndRun)}</Deferred>
           ) : (
             <ScrollView bounces={false}>{children(closeAndRun)}</ScrollView>
           )}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { createStylesHook, radii, spacing } from '../../theme';
 import type { Question } from '../../types/content';
 import { getChoiceLetter } from '../../utils/choiceLetters';
@@ -19,65 +19,80 @@ interface ChoiceListProps {
   onToggleElimination: (choiceIndex: number) => void;
 }
 
-function Choice({
-  choiceIndex,
-  question,
-  questionNumber,
-  chosenIndex,
-  eliminatedIndexes,
-  onSelect,
-  onToggleElimination,
-}: ChoiceListProps & { choiceIndex: number }) {
-  const styles = useStyles();
-  const markdown = question.choices[choiceIndex];
-  const speech = useMemo(() => getMarkdownSpeech(markdown, question.assets), [markdown, question]);
-  const letter = getChoiceLetter(questionNumber, choiceIndex);
-  const isSelected = choiceIndex === chosenIndex;
-  const isEliminated = eliminatedIndexes.includes(choiceIndex);
-  return (
-    <Row
-      align="stretch"
-      style={[styles.choice, isSelected && styles.selected, isEliminated && styles.eliminated]}
-    >
-      <Touchable
-        role="radio"
-        aria-checked={isSelected}
-        aria-label={`${letter}. ${speech}${isEliminated ? ', crossed out' : ''}`}
-        onPress={() => onSelect(choiceIndex)}
-        style={styles.answer}
-      >
-        <TextTile text={letter} tone={isSelected ? 'selected' : 'surface'} isRound />
-        <Column grows>
-          <RichText
-            markdown={markdown}
-            assets={question.assets}
-            color={isEliminated ? 'textSecondary' : 'text'}
-            isStruck={isEliminated}
-          />
-        </Column>
-      </Touchable>
-      <Touchable
-        aria-label={isEliminated ? `Undo crossing out ${letter}` : `Cross out ${letter}`}
-        onPress={() => onToggleElimination(choiceIndex)}
-        style={styles.eliminator}
-      >
-        {isEliminated ? (
-          <AppText variant="label" font="bold">
-            Undo
-          </AppText>
-        ) : (
-          <Icon name="strikethrough" size={18} color="borderStrong" />
-        )}
-      </Touchable>
-    </Row>
-  );
+interface ChoiceProps extends Omit<ChoiceListProps, 'chosenIndex' | 'eliminatedIndexes'> {
+  choiceIndex: number;
+  isSelected: boolean;
+  isEliminated: boolean;
 }
 
-export function ChoiceList(props: ChoiceListProps) {
+const Choice = memo(
+  ({
+    question,
+    questionNumber,
+    choiceIndex,
+    isSelected,
+    isEliminated,
+    onSelect,
+    onToggleElimination,
+  }: ChoiceProps) => {
+    const styles = useStyles();
+    const markdown = question.choices[choiceIndex];
+    const speech = useMemo(
+      () => getMarkdownSpeech(markdown, question.assets),
+      [markdown, question],
+    );
+    const letter = getChoiceLetter(questionNumber, choiceIndex);
+    return (
+      <Row
+        align="stretch"
+        style={[styles.choice, isSelected && styles.selected, isEliminated && styles.eliminated]}
+      >
+        <Touchable
+          role="radio"
+          aria-checked={isSelected}
+          aria-label={`${letter}. ${speech}${isEliminated ? ', crossed out' : ''}`}
+          onPress={() => onSelect(choiceIndex)}
+          style={styles.answer}
+        >
+          <TextTile text={letter} tone={isSelected ? 'selected' : 'surface'} isRound />
+          <Column grows>
+            <RichText
+              markdown={markdown}
+              assets={question.assets}
+              color={isEliminated ? 'textSecondary' : 'text'}
+              isStruck={isEliminated}
+            />
+          </Column>
+        </Touchable>
+        <Touchable
+          aria-label={isEliminated ? `Undo crossing out ${letter}` : `Cross out ${letter}`}
+          onPress={() => onToggleElimination(choiceIndex)}
+          style={styles.eliminator}
+        >
+          {isEliminated ? (
+            <AppText variant="label" font="bold">
+              Undo
+            </AppText>
+          ) : (
+            <Icon name="strikethrough" size={18} color="borderStrong" />
+          )}
+        </Touchable>
+      </Row>
+    );
+  },
+);
+
+export function ChoiceList({ chosenIndex, eliminatedIndexes, ...props }: ChoiceListProps) {
   return (
     <Column gap="sm" role="radiogroup" aria-label="Choices">
       {props.question.choices.map((_, choiceIndex) => (
-        <Choice key={choiceIndex} {...props} choiceIndex={choiceIndex} />
+        <Choice
+          key={choiceIndex}
+          {...props}
+          choiceIndex={choiceIndex}
+          isSelected={choiceIndex === chosenIndex}
+          isEliminated={eliminatedIndexes.includes(choiceIndex)}
+        />
       ))}
     </Column>
   );

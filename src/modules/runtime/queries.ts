@@ -1,11 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useId } from 'react';
 import type { UserScope } from '../../services/database/Table';
 import { useUserScope } from '../account/UserContext';
 import { RECORDS_QUERY_KEY } from './queryClient';
 
-const CLOCK_REFRESH_INTERVAL_MS = 30_000;
+const CLOCK_STALE_TIME_MS = 30_000;
+const CLOCK_POLL_INTERVAL_MS = 5000;
 
 interface RecordQueryOptions {
   /** Refreshes periodically, for results such as due counts that change with time alone. */
@@ -19,15 +20,30 @@ export function useRecordQuery<Data>(
   { dependsOnClock }: RecordQueryOptions = {},
 ) {
   const scope = useUserScope();
-  return useQuery({
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const options = {
     queryKey: [RECORDS_QUERY_KEY, scope.userId, ...key],
     queryFn: () => read(scope),
-    subscribed: useIsFocused(),
+    staleTime: dependsOnClock ? CLOCK_STALE_TIME_MS : Infinity,
+  };
+
+  // Focus is read on demand, because `useIsFocused` would re-render each screen that is left.
+  const refreshIfStale = useEffectEvent(
+    () => navigation.isFocused() && queryClient.prefetchQuery(options),
+  );
+  useEffect(() => navigation.addListener('focus', () => refreshIfStale()), [navigation]);
+  useEffect(() => {
+    if (dependsOnClock) {
+      const interval = setInterval(() => refreshIfStale(), CLOCK_POLL_INTERVAL_MS);
+      return () => clearInterval(interval);
+    }
+  }, [dependsOnClock]);
+
+  return useQuery({
+    ...options,
+    enabled: () => navigation.isFocused(),
     placeholderData: keepPreviousData,
-    ...(dependsOnClock && {
-      staleTime: CLOCK_REFRESH_INTERVAL_MS,
-      refetchInterval: CLOCK_REFRESH_INTERVAL_MS,
-    }),
   });
 }
 

@@ -7,7 +7,10 @@ export const RECORDS_QUERY_KEY = 'records';
 
 /** Marks every query over local records as stale, and refetches those on the focused screen. */
 export function invalidateRecords(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [RECORDS_QUERY_KEY] });
+  const filter = { queryKey: [RECORDS_QUERY_KEY] };
+  // Invalidation alone lets a first fetch finish, with what it read before the write.
+  queryClient.cancelQueries(filter);
+  return queryClient.invalidateQueries(filter);
 }
 
 export function createQueryClient(reporter: Reporter): QueryClient {

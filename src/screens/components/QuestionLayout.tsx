@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PassagePane } from '../../components/question/PassagePane';
 import { SplitPane } from '../../components/question/SplitPane';
@@ -28,6 +28,11 @@ export function QuestionLayout({
 }: QuestionLayoutProps) {
   const { settingsStore } = useRuntime();
   const fontScale = useStore(settingsStore, settings => settings.passageFontScale);
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
+
   const { passage, question } = item;
   const passagePane = passage && (
     <PassagePane
@@ -42,7 +47,7 @@ export function QuestionLayout({
   );
   return (
     <SplitPane passage={passagePane}>
-      <ScrollView key={scrollKey} testID="question">
+      <ScrollView ref={scrollView}>
         <PageColumn gap="md" style={styles.question}>
           {children}
         </PageColumn>

@@ -2,7 +2,7 @@ import { createStylesHook, radii, spacing } from '../../../theme';
 
 /** The cells of the question grid, which its legend and the footer's strip share. */
 export const useStyles = createStylesHook(colors => ({
-  cell: { borderRadius: radii.input },
+  cell: { flex: 1, maxWidth: 72, borderRadius: radii.input },
   swatch: { width: 16, height: 16, borderRadius: 5 },
   blank: { borderWidth: 1, borderColor: colors.borderStrong, backgroundColor: colors.background },
   answered: { borderColor: colors.selected, backgroundColor: colors.selected },
@@ -18,5 +18,5 @@ export const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.warningSubtle,
   },
   grid: { flex: 1, marginHorizontal: -spacing.xs },
-  gridSlot: { padding: spacing.xs },
+  gridRow: { padding: spacing.xs },
 }));

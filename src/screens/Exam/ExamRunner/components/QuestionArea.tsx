@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { ChoiceList } from '../../../../components/question/ChoiceList';
 import { QuestionPrompt } from '../../../../components/question/QuestionPrompt';
 import { useServices } from '../../../../context/ServicesContext';
@@ -18,10 +18,17 @@ function DraftChoices({
   const { haptics } = useServices();
   const draft = useStore(session, state => state.drafts[questionIndex]);
 
-  function selectChoice(choiceIndex: number) {
-    haptics.triggerHaptic('selection');
-    session.selectChoice(choiceIndex);
-  }
+  const selectChoice = useCallback(
+    (choiceIndex: number) => {
+      haptics.triggerHaptic('selection');
+      session.selectChoice(choiceIndex);
+    },
+    [haptics, session],
+  );
+  const toggleElimination = useCallback(
+    (choiceIndex: number) => session.toggleElimination(choiceIndex),
+    [session],
+  );
 
   return (
     <ChoiceList
@@ -30,7 +37,7 @@ function DraftChoices({
       chosenIndex={draft.chosenIndex}
       eliminatedIndexes={draft.eliminatedIndexes}
       onSelect={selectChoice}
-      onToggleElimination={choiceIndex => session.toggleElimination(choiceIndex)}
+      onToggleElimination={toggleElimination}
     />
   );
 }

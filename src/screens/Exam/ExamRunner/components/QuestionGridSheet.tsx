@@ -13,6 +13,7 @@ import { LOW_TIME_SEC } from '../../../../modules/exam/sectionClock';
 import { SectionSession } from '../../../../modules/exam/SectionSession';
 import { countDrafts } from '../../../../modules/exam/submission';
 import { useBreakpoint } from '../../../../theme';
+import { createRange, splitIntoChunks } from '../../../../utils/collections';
 import { formatClock } from '../../../../utils/format';
 import { useStyles } from '../styles';
 import { GridCell } from './GridCell';
@@ -87,18 +88,26 @@ export function QuestionGridSheet({ session, isOpen, onClose, onSubmit }: Questi
           <GridLegend />
           <View style={styles.grid}>
             <FlashList
-              data={drafts}
-              numColumns={columnCount}
-              keyExtractor={draft => draft.questionId}
-              renderItem={({ item, index }) => (
-                <View style={styles.gridSlot}>
-                  <GridCell
-                    questionIndex={index}
-                    draft={item}
-                    isCurrent={index === currentIndex}
-                    onSelect={openQuestion}
-                  />
-                </View>
+              data={splitIntoChunks(
+                createRange(Math.ceil(drafts.length / columnCount) * columnCount),
+                columnCount,
+              )}
+              renderItem={({ item: rowIndexes }) => (
+                <Row style={styles.gridRow}>
+                  {rowIndexes.map(index =>
+                    index < drafts.length ? (
+                      <GridCell
+                        key={index}
+                        questionIndex={index}
+                        draft={drafts[index]}
+                        isCurrent={index === currentIndex}
+                        onSelect={openQuestion}
+                      />
+                    ) : (
+                      <View key={index} style={styles.cell} />
+                    ),
+                  )}
+                </Row>
               )}
             />
           </View>

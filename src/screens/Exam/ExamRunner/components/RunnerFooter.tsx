@@ -29,7 +29,7 @@ function QuestionStrip({ session }: { session: SectionSession }) {
     drafts.length - STRIP_LENGTH,
   );
   return (
-    <Row justify="center" grows>
+    <Row justify="center" grows style={styles.strip}>
       {createRange(STRIP_LENGTH).map(offset => {
         const index = firstIndex + offset;
         return (
@@ -106,4 +106,7 @@ export function RunnerFooter({ session }: { session: SectionSession }) {
   );
 }
 
-const styles = StyleSheet.create({ wideButton: { minWidth: 140 } });
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: '4%' },
+  wideButton: { minWidth: 140 },
+});

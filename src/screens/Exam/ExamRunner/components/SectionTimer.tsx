@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Touchable } from '../../../../components/atoms/Touchable';
@@ -27,7 +27,7 @@ function useLowTimeWarning(session: SectionSession, isLow: boolean) {
   }, [haptics, isLow, session, showToast]);
 }
 
-export function SectionTimer({ session }: { session: SectionSession }) {
+export const SectionTimer = memo(({ session }: { session: SectionSession }) => {
   const styles = useStyles();
   const clockSec = useStore(session, state => state.clockSec);
   const [prefersHidden, setPrefersHidden] = useState(false);
@@ -62,7 +62,7 @@ export function SectionTimer({ session }: { session: SectionSession }) {
       </AppText>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   timer: {

@@ -11,12 +11,13 @@ import type { StudyRound } from '../../../../modules/study/studyRound';
 import { durationsMs, spacing } from '../../../../theme';
 import type { ReviewResult } from '../../../../types/records';
 import { createRange } from '../../../../utils/collections';
+import { FlipStore } from '../FlipStore';
 import { FlipCard } from './FlipCard';
 import { SwipeCard } from './SwipeCard';
 
 interface CardStackProps {
   round: StudyRound;
-  isFlipped: boolean;
+  flipStore: FlipStore;
   onFlip: () => void;
   onGrade: (result: ReviewResult) => void;
 }
@@ -30,7 +31,7 @@ const MAX_CARD_HEIGHT = 560;
 const ADVANCE_ANIMATION = { type: 'timing', duration: durationsMs.sheet } as const;
 
 /** The carousel only draws the stack. Its own scrolling is off, and it follows the round. */
-export function CardStack({ round, isFlipped, onFlip, onGrade }: CardStackProps) {
+export function CardStack({ round, flipStore, onFlip, onGrade }: CardStackProps) {
   const { width, height, onLayout } = useLayoutSize();
   const carousel = useRef<CarouselRef>(null);
   const position = round.grades.length;
@@ -83,7 +84,7 @@ export function CardStack({ round, isFlipped, onFlip, onGrade }: CardStackProps)
         <FlipCard
           cardId={cardId}
           isTop={isTop}
-          isFlipped={isTop && isFlipped}
+          flipStore={flipStore}
           showsContent={index <= position + 1}
           onFlip={onFlip}
         />

@@ -1,4 +1,4 @@
-import { memo, useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
@@ -11,16 +11,18 @@ import Animated, {
 import { AppText } from '../../../../components/atoms/AppText';
 import { Row } from '../../../../components/atoms/Flex';
 import { Icon } from '../../../../components/atoms/Icon';
+import { useStore } from '../../../../hooks/useStore';
 import { useDisplayCard } from '../../../../modules/decks/deckQueries';
 import { createStylesHook, durationsMs, radii, spacing, useBreakpoint } from '../../../../theme';
 import type { DisplaySide } from '../../../../types/cards';
 import { CardSideContent } from '../../components/CardSideContent';
 import { describeCardSide } from '../describeCardSide';
+import { FlipStore } from '../FlipStore';
 
 interface FlipCardProps {
   cardId: string;
   isTop: boolean;
-  isFlipped: boolean;
+  flipStore: FlipStore;
   /** False deeper in the stack, where only the card's edge is visible. */
   showsContent: boolean;
   onFlip: () => void;
@@ -67,10 +69,13 @@ const CardFace = memo(({ side, isBack, flipProgress }: CardFaceProps) => {
 });
 
 /** Both faces of a card. A screen reader gets one button that names only the visible side. */
-export function FlipCard({ cardId, isTop, isFlipped, showsContent, onFlip }: FlipCardProps) {
+export function FlipCard({ cardId, isTop, flipStore, showsContent, onFlip }: FlipCardProps) {
   const styles = useStyles();
   const reducesMotion = useReducedMotion();
   const { data: card } = useDisplayCard(cardId);
+  const isFlipped = useStore(flipStore, state => isTop && state.isFlipped);
+  // The card behind the top one is covered, so it fills in after the grade has been drawn.
+  const hasContent = useDeferredValue(showsContent) || isTop;
   const flipProgress = useSharedValue(0);
 
   useEffect(() => {
@@ -94,11 +99,11 @@ export function FlipCard({ cardId, isTop, isFlipped, showsContent, onFlip }: Fli
       style={styles.card}
     >
       <CardFace
-        side={showsContent ? card?.front : undefined}
+        side={hasContent ? card?.front : undefined}
         isBack={false}
         flipProgress={flipProgress}
       />
-      {showsContent && <CardFace side={card?.back} isBack flipProgress={flipProgress} />}
+      {hasContent && <CardFace side={card?.back} isBack flipProgress={flipProgress} />}
     </View>
   );
 }

@@ -2,18 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../../../components/atoms/AppText';
 import { Button } from '../../../../components/atoms/Button';
-import { Column, Row } from '../../../../components/atoms/Flex';
+import { Row } from '../../../../components/atoms/Flex';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { ErrorState } from '../../../../components/molecules/ErrorState';
 import { PageColumn } from '../../../../components/templates/PageColumn';
 import { ScreenFrame } from '../../../../components/templates/ScreenFrame';
 import { getCurrentCardId, summarizeRound } from '../../../../modules/study/studyRound';
-import { sizes, spacing, useBreakpoint } from '../../../../theme';
+import { spacing } from '../../../../theme';
 import { formatNumber } from '../../../../utils/format';
-import { AudioClip } from '../../components/AudioClip';
 import { useStudyRound } from '../hooks/useStudyRound';
+import { CardAudioBar } from './CardAudioBar';
 import { CardStack } from './CardStack';
 import { RoundProgress } from './RoundProgress';
 import { StudySummary } from './StudySummary';
@@ -26,9 +25,8 @@ interface RoundViewProps {
 
 export function RoundView({ title, cardIds, onStartRound }: RoundViewProps) {
   const navigation = useNavigation();
-  const { isShort } = useBreakpoint();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
-  const { round, cardQuery, isFlipped, flipCard, gradeCard, undoGrade, shuffleCards } =
+  const { round, cardQuery, flipStore, flipCard, gradeCard, undoGrade, shuffleCards } =
     useStudyRound(cardIds);
   const [isEnded, setIsEnded] = useState(false);
   const [startedAtMs] = useState(Date.now);
@@ -49,7 +47,6 @@ export function RoundView({ title, cardIds, onStartRound }: RoundViewProps) {
 
   const summary = summarizeRound(round);
   const isRepeat = summary.missedCardIds.includes(getCurrentCardId(round) ?? '');
-  const visibleSide = isFlipped ? cardQuery.data?.back : cardQuery.data?.front;
   const header = {
     title,
     subtitle: isRepeat
@@ -73,24 +70,9 @@ export function RoundView({ title, cardIds, onStartRound }: RoundViewProps) {
         {cardQuery.isError ? (
           <ErrorState onRetry={cardQuery.refetch} />
         ) : (
-          <CardStack round={round} isFlipped={isFlipped} onFlip={flipCard} onGrade={gradeCard} />
+          <CardStack round={round} flipStore={flipStore} onFlip={flipCard} onGrade={gradeCard} />
         )}
-        <Column justify="center" style={!isShort && styles.hint}>
-          {visibleSide?.audioUri ? (
-            <AudioClip
-              key={round.grades.length}
-              fileName={visibleSide.audioUri}
-              durationSec={visibleSide.audioSec ?? 1}
-              playsOnMount
-            />
-          ) : (
-            !isShort && (
-              <AppText variant="label" color="textSecondary" isCentered>
-                Swipe right if you knew it, left to see it again.
-              </AppText>
-            )
-          )}
-        </Column>
+        <CardAudioBar key={round.grades.length} card={cardQuery.data} flipStore={flipStore} />
         <Row align="stretch">
           <Button
             label="Still learning"
@@ -114,6 +96,5 @@ export function RoundView({ title, cardIds, onStartRound }: RoundViewProps) {
 }
 
 const styles = StyleSheet.create({
-  hint: { minHeight: sizes.button },
   gradeButton: { flexBasis: 0 },
 });

@@ -20,18 +20,19 @@ import {
 } from '../../../../modules/study/studyRound';
 import type { CardReview, ReviewResult } from '../../../../types/records';
 import { describeCardSide } from '../describeCardSide';
+import { FlipStore } from '../FlipStore';
 
 export function useStudyRound(cardIds: string[]) {
   const scope = useUserScope();
   const { haptics } = useServices();
   const [round, setRound] = useState(() => createRound(cardIds));
-  const [isFlipped, setIsFlipped] = useState(false);
+  const [flipStore] = useState(() => new FlipStore());
   const cardQuery = useDisplayCard(getCurrentCardId(round));
   const card = cardQuery.data;
 
   function showRound(nextRound: StudyRound) {
     setRound(nextRound);
-    setIsFlipped(false);
+    flipStore.setFlipped(false);
   }
 
   // The stack advances only after the write, so what it shows is always what is stored.
@@ -46,7 +47,7 @@ export function useStudyRound(cardIds: string[]) {
   const isSaving = grading.isSaving || undoing.isSaving;
 
   if (card === null) {
-    showRound(removeCurrentCard(round));
+    setRound(removeCurrentCard(round));
   }
 
   function gradeCard(result: ReviewResult) {
@@ -65,15 +66,16 @@ export function useStudyRound(cardIds: string[]) {
 
   function flipCard() {
     if (card) {
-      AccessibilityInfo.announceForAccessibility(describeCardSide(card, !isFlipped));
-      setIsFlipped(!isFlipped);
+      const isFlipped = !flipStore.getState().isFlipped;
+      flipStore.setFlipped(isFlipped);
+      AccessibilityInfo.announceForAccessibility(describeCardSide(card, isFlipped));
     }
   }
 
   return {
     round,
     cardQuery,
-    isFlipped,
+    flipStore,
     flipCard,
     gradeCard,
     undoGrade,
