@@ -26,6 +26,7 @@ module.exports = {
     {
       displayName: 'content',
       roots: ['<rootDir>/content/tools'],
+      transform: { '\\.(m?js|ts)$': 'babel-jest' },
       transformIgnorePatterns: ['node_modules/(?!d3-)'],
     },
   ],

@@ -22,8 +22,10 @@ interface PassagePaneProps {
   hasGutter?: boolean;
 }
 
-/** The text before the highlighted portion that stays in view, as context. */
-const SCROLL_MARGIN = 84;
+/** The fraction of the pane that shows the text before the highlighted portion, as context. */
+const CONTEXT_FRACTION = 0.3;
+/** A shorter scroll would only cut the title in half. */
+const MIN_SCROLL_OFFSET = 70;
 
 /** A scrolling passage that keeps the active anchor in view. Key it by the passage's id. */
 export const PassagePane = memo(
@@ -40,6 +42,7 @@ export const PassagePane = memo(
     const { gutter, isWide } = useBreakpoint();
     const reducesMotion = useReducedMotion();
     const scrollView = useRef<ScrollView>(null);
+    const paneHeight = useRef(0);
     const blockLayouts = useRef<LayoutRectangle[]>([]);
 
     const blocks = useMemo(() => parseMarkdown(passage.body), [passage]);
@@ -57,15 +60,26 @@ export const PassagePane = memo(
       (animated: boolean) => {
         const layout = anchorLocation && blockLayouts.current[anchorLocation.blockIndex];
         if (layout) {
-          const anchorY = layout.y + layout.height * anchorLocation.fraction;
+          const y =
+            layout.y +
+            layout.height * anchorLocation.fraction -
+            paneHeight.current * CONTEXT_FRACTION;
           scrollView.current?.scrollTo({
-            y: anchorY < 2 * SCROLL_MARGIN ? 0 : anchorY - SCROLL_MARGIN,
+            y: y < MIN_SCROLL_OFFSET ? 0 : y,
             animated,
           });
         }
       },
       [anchorLocation],
     );
+
+    function recordPaneHeight(height: number) {
+      const isFirstLayout = paneHeight.current === 0;
+      paneHeight.current = height;
+      if (isFirstLayout) {
+        scrollToAnchor(false);
+      }
+    }
 
     function recordLayout(blockIndex: number, layout: LayoutRectangle) {
       blockLayouts.current[blockIndex] = layout;
@@ -80,6 +94,7 @@ export const PassagePane = memo(
       <ScrollView
         ref={scrollView}
         testID="passage"
+        onLayout={event => recordPaneHeight(event.nativeEvent.layout.height)}
         style={styles.pane}
         contentContainerStyle={[styles.content, hasGutter && { paddingHorizontal: gutter }]}
       >

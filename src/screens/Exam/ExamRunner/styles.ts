@@ -6,7 +6,7 @@ export const useStyles = createStylesHook(colors => ({
   swatch: { width: 16, height: 16, borderRadius: 5 },
   blank: { borderWidth: 1, borderColor: colors.borderStrong, backgroundColor: colors.background },
   answered: { borderColor: colors.selected, backgroundColor: colors.selected },
-  current: { borderWidth: 2, borderColor: colors.text, backgroundColor: colors.accent },
+  current: { borderWidth: 2, borderColor: colors.text, backgroundColor: colors.highlight },
   flagBadge: {
     position: 'absolute',
     top: -4,

@@ -11,10 +11,10 @@ import { getEndTime } from '../../../modules/exam/history';
 import { describeConditions } from '../../../modules/exam/resultSummary';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatDate, joinDetails } from '../../../utils/format';
+import { SectionScoresCard } from '../../components/SectionScoresCard';
 import { ConceptAccuracyCard } from './components/ConceptAccuracyCard';
 import { PacingCard } from './components/PacingCard';
 import { ScoreSummary } from './components/ScoreSummary';
-import { SectionScoresCard } from './components/SectionScoresCard';
 
 export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
   const { attemptId, submission } = route.params;

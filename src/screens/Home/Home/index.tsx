@@ -7,7 +7,9 @@ import { ScrollScreen } from '../../../components/templates/ScrollScreen';
 import { TwoColumns } from '../../../components/templates/TwoColumns';
 import { describeRestore } from '../../../modules/sync/syncMessages';
 import { useSyncStatus } from '../../../modules/sync/useSyncStatus';
+import { useBreakpoint } from '../../../theme';
 import { FirstSteps } from './components/FirstSteps';
+import { LatestScores } from './components/LatestScores';
 import { ResumeCard } from './components/ResumeCard';
 import { ScoreCard } from './components/ScoreCard';
 import { Shortcuts } from './components/Shortcuts';
@@ -16,6 +18,7 @@ import { useHomeData } from './hooks/useHomeData';
 
 export function HomeScreen() {
   const navigation = useNavigation();
+  const { isMedium } = useBreakpoint();
   const query = useHomeData();
   const restoreMessage = useSyncStatus(describeRestore);
   const header = {
@@ -58,6 +61,7 @@ export function HomeScreen() {
           />
         )}
       </QueryContent>
+      {isMedium && <LatestScores />}
     </ScrollScreen>
   );
 }

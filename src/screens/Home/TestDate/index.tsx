@@ -7,9 +7,8 @@ import { ListCard } from '../../../components/molecules/ListCard';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { ScrollScreen } from '../../../components/templates/ScrollScreen';
 import { useUserGoals } from '../../../modules/account/useUserGoals';
-import { countDaysUntilTest } from '../../../modules/plan/testDate';
+import { countDaysUntilTest, describeCountdown } from '../../../modules/plan/testDate';
 import type { ScreenProps } from '../../../navigation/types';
-import { formatCount } from '../../../utils/format';
 import { DateCalendar } from './components/DateCalendar';
 
 export function TestDateScreen({ navigation }: ScreenProps<'TestDate'>) {
@@ -52,7 +51,7 @@ export function TestDateScreen({ navigation }: ScreenProps<'TestDate'>) {
           subtitle={
             daysUntilTest === null
               ? 'Your plan spaces out practice exams up to that day.'
-              : `${formatCount(daysUntilTest, 'day')} from today`
+              : describeCountdown(daysUntilTest)
           }
         />
       </ListCard>

@@ -5,7 +5,7 @@ import { useExamHistory } from '../../../modules/exam/examQueries';
 import { isCompleted } from '../../../modules/exam/history';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatCount } from '../../../utils/format';
-import { ResultRow } from '../components/ResultRow';
+import { ResultRow } from '../../components/ResultRow';
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const query = useExamHistory();

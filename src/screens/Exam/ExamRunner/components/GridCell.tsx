@@ -31,7 +31,7 @@ export const GridCell = memo(({ questionIndex, draft, isCurrent, onSelect }: Gri
     >
       <AppText
         font="bold"
-        color={isCurrent ? 'onAccent' : restingColor}
+        color={isCurrent ? 'text' : restingColor}
         maxFontSizeMultiplier={1.6}
         isCentered
       >

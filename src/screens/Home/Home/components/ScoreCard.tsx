@@ -14,7 +14,7 @@ import { useCurrentUser } from '../../../../modules/account/UserContext';
 import { useUserGoals } from '../../../../modules/account/useUserGoals';
 import { getEndTime } from '../../../../modules/exam/history';
 import { describeTargetDistance } from '../../../../modules/exam/resultSummary';
-import { countDaysUntilTest } from '../../../../modules/plan/testDate';
+import { countDaysUntilTest, describeCountdown } from '../../../../modules/plan/testDate';
 import { radii, spacing, useColors } from '../../../../theme';
 import type { Attempt } from '../../../../types/records';
 import { formatDate } from '../../../../utils/format';
@@ -60,14 +60,11 @@ function TargetStepper() {
   );
 }
 
-function describeCountdown(testDate: string | null, daysUntilTest: number | null): string {
+function describeTestDate(testDate: string | null, daysUntilTest: number | null): string {
   if (daysUntilTest === null) {
     return testDate ? 'Add your next test date' : 'Add your test date';
   }
-  return (
-    ['Test day is today', 'Test day is tomorrow'][daysUntilTest] ??
-    `${daysUntilTest} days to test day`
-  );
+  return describeCountdown(daysUntilTest);
 }
 
 function TestDateRow() {
@@ -79,7 +76,7 @@ function TestDateRow() {
       <Row>
         <Icon name="calendar" size={18} color="accentLight" />
         <AppText font="semiBold" color="onBrand" grows>
-          {describeCountdown(testDate, daysUntilTest)}
+          {describeTestDate(testDate, daysUntilTest)}
         </AppText>
         {daysUntilTest !== null && (
           <AppText variant="label" color="onBrandSecondary">

@@ -50,7 +50,9 @@ function SeriesLayer({
   series,
   project,
   scale,
+  isFaded,
 }: {
+  isFaded: boolean;
   series: ScoreSeries;
   project: (point: ScorePoint) => Point;
   scale: number;
@@ -60,7 +62,12 @@ function SeriesLayer({
   const solidPoints = series.points.filter(point => point.isTestLike).map(project);
   const hollowPoints = series.points.filter(point => !point.isTestLike).map(project);
   return (
-    <G stroke={colors[color]} strokeLinejoin="round" strokeWidth={1.5 * scale}>
+    <G
+      opacity={isFaded ? 0.3 : 1}
+      stroke={colors[color]}
+      strokeLinejoin="round"
+      strokeWidth={1.5 * scale}
+    >
       <Path
         d={buildPolylinePath(series.points.map(project))}
         fill="none"
@@ -96,6 +103,9 @@ export function ScoreChart({ results, series, selectedIndex, onSelect }: ScoreCh
   const getY = (score: number) =>
     PLOT.bottom -
     ((score - ticks[0]) / (ticks[ticks.length - 1] - ticks[0])) * (PLOT.bottom - PLOT.top);
+  // In a crowded chart the composites stand out, and the legend brings any section forward.
+  const fadesSections =
+    pointSpacing < FULL_SIZE_SPACING && series.some(({ id }) => SERIES_STYLES[id].isComposite);
   const labelStep = Math.ceil(results.length / MAX_DATE_LABEL_COUNT);
   const labeledIndexes = createRange(results.length).filter(
     index => (lastIndex - index) % labelStep === 0,
@@ -162,9 +172,10 @@ export function ScoreChart({ results, series, selectedIndex, onSelect }: ScoreCh
             {series.map(entry => (
               <SeriesLayer
                 key={entry.id}
+                isFaded={fadesSections && !SERIES_STYLES[entry.id].isComposite}
                 series={entry}
                 project={point => [getX(point.resultIndex), getY(point.score)]}
-                scale={clampNumber(pointSpacing / FULL_SIZE_SPACING, 0.5, 1)}
+                scale={clampNumber(pointSpacing / FULL_SIZE_SPACING, 0.65, 1)}
               />
             ))}
           </Svg>

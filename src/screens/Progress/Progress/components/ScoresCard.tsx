@@ -16,7 +16,7 @@ import {
 import { EXAM_FORMATS, type ExamFormat } from '../../../../types/content';
 import type { Option } from '../../../../types/options';
 import { formatCount, joinDetails } from '../../../../utils/format';
-import { ResultRow } from '../../components/ResultRow';
+import { ResultRow } from '../../../components/ResultRow';
 import { ScoreChart } from './ScoreChart';
 import { ScoreLegend } from './ScoreLegend';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { TextTile } from '../../../components/atoms/TextTile';
-import { ListRow } from '../../../components/molecules/ListRow';
-import { SUBJECT_NAMES } from '../../../config/subjects';
-import { getEndTime, type ExamResult } from '../../../modules/exam/history';
-import { describeConditions, getHeadlineScore } from '../../../modules/exam/resultSummary';
-import { formatDate, joinDetails } from '../../../utils/format';
+import { TextTile } from '../../components/atoms/TextTile';
+import { ListRow } from '../../components/molecules/ListRow';
+import { SUBJECT_NAMES } from '../../config/subjects';
+import { getEndTime, type ExamResult } from '../../modules/exam/history';
+import { describeConditions, getHeadlineScore } from '../../modules/exam/resultSummary';
+import { formatDate, joinDetails } from '../../utils/format';
 
 export function ResultRow({ result }: { result: ExamResult }) {
   const navigation = useNavigation();

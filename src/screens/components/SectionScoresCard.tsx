@@ -1,17 +1,17 @@
 import { View } from 'react-native';
-import { AppText } from '../../../../components/atoms/AppText';
-import { Column, Row } from '../../../../components/atoms/Flex';
-import { ProgressBar } from '../../../../components/atoms/ProgressBar';
-import { SurfaceCard } from '../../../../components/atoms/SurfaceCard';
-import { TextTile } from '../../../../components/atoms/TextTile';
-import { SectionHeading } from '../../../../components/molecules/SectionHeading';
-import { MAX_SCALED_SCORE } from '../../../../config/limits';
-import { SUBJECT_NAMES } from '../../../../config/subjects';
-import type { ExamResult } from '../../../../modules/exam/history';
-import { COLLEGE_BENCHMARKS } from '../../../../modules/exam/resultSummary';
-import { createStylesHook, radii } from '../../../../theme';
-import type { SectionScore } from '../../../../types/records';
-import { formatList, formatMinutes } from '../../../../utils/format';
+import { AppText } from '../../components/atoms/AppText';
+import { Column, Row } from '../../components/atoms/Flex';
+import { ProgressBar } from '../../components/atoms/ProgressBar';
+import { SurfaceCard } from '../../components/atoms/SurfaceCard';
+import { TextTile } from '../../components/atoms/TextTile';
+import { SectionHeading } from '../../components/molecules/SectionHeading';
+import { MAX_SCALED_SCORE } from '../../config/limits';
+import { SUBJECT_NAMES } from '../../config/subjects';
+import type { ExamResult } from '../../modules/exam/history';
+import { COLLEGE_BENCHMARKS } from '../../modules/exam/resultSummary';
+import { createStylesHook, radii } from '../../theme';
+import type { SectionScore } from '../../types/records';
+import { formatList, formatMinutes } from '../../utils/format';
 
 function SectionScoreRow({ score }: { score: SectionScore }) {
   const styles = useStyles();
