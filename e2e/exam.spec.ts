@@ -5,7 +5,7 @@ import type { ExamForm, ExamSection } from '../src/types/content';
 import { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
-async function sitSections(
+async function submitSections(
   app: AppDriver,
   form: ExamForm,
   getCorrectCount: (section: ExamSection) => number,
@@ -45,7 +45,7 @@ test('a full exam scaled 30, 27, 31 and 28 has a composite of 29', async ({ app,
   await app.pressButton('Full Exam');
   await app.pressButton('Start exam');
 
-  await sitSections(app, form, ({ subject }) =>
+  await submitSections(app, form, ({ subject }) =>
     form.scaleTables[subject].indexOf(scaledScores[subject]),
   );
 
@@ -60,7 +60,7 @@ test('a whole Enhanced exam answered correctly scores 36', async ({ app }) => {
   await app.selectOption(/^Enhanced/);
   await app.pressButton('Start exam');
 
-  await sitSections(app, getForm('enhanced-1'), section => section.questionIds.length);
+  await submitSections(app, getForm('enhanced-1'), section => section.questionIds.length);
 
   await expect(app.getHeading('Enhanced composite 36')).toBeVisible();
   await app.pressButton('Review answers');

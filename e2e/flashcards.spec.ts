@@ -116,6 +116,18 @@ test.describe('a ready-made deck', () => {
     await expect(app.getText('Card 1 of 60')).toBeVisible();
   });
 
+  test('the stack keeps its top card when the device rotates', async ({ app, page }) => {
+    await app.pressButton('Study');
+    await app.getButton(/^Front:/).waitFor();
+    await app.pressButton('Knew it');
+    await app.getText('1 knew it').waitFor();
+    await app.pressButton(/^Front:/);
+
+    await page.setViewportSize({ width: 844, height: 390 });
+
+    await expect(app.getButton(/^Back:/)).toBeInViewport({ ratio: 1 });
+  });
+
   test('the stack follows ten grades and an undo', async ({ app }) => {
     await app.pressButton('Study');
     for (const cardNumber of createRange(10).map(index => index + 1)) {

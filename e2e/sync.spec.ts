@@ -47,8 +47,12 @@ const OPERATIONS = {
   createDeck: ({ client, text }) => client.createDeck(text),
   renameDeck: ({ client, deck, text }) =>
     deck && updateDeck(client.scope, deck.id, { name: text, subject: '' }),
-  addCard: ({ client, deck, text, expectedTexts }) =>
-    deck && expectedTexts.add(text) && client.addCard(deck.id, { frontText: text }),
+  async addCard({ client, deck, text, expectedTexts }) {
+    if (deck) {
+      expectedTexts.add(text);
+      await client.addCard(deck.id, { frontText: text });
+    }
+  },
   reviewCard: ({ client, card }) => card && client.reviewCard(card.originalCardId),
   undoReview: ({ client, review }) => review && undoCardReview(client.scope, review),
   async editCard({ client, card, text, expectedTexts }) {

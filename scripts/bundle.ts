@@ -39,7 +39,10 @@ function buildBundle(platform: string): void {
   );
 
   const sizeMb = fs.statSync(bytecodePath).size / 1e6;
-  console.log(`${bytecodePath}: ${sizeMb.toFixed(1)} MB (budget ${MAX_BYTECODE_SIZE_MB} MB)`);
+  console.log(`${bytecodePath}: ${sizeMb.toFixed(1)} MB`);
+  if (sizeMb > MAX_BYTECODE_SIZE_MB) {
+    throw new RangeError(`bytecode must be at most ${MAX_BYTECODE_SIZE_MB} MB, got ${sizeMb}`);
+  }
 }
 
 // These bundles are checked and measured, never shipped, so any HTTPS address serves.

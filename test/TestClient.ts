@@ -155,8 +155,8 @@ export class TestClient {
     );
   }
 
-  /** Sits an exam, answering the first questions of each section correctly. */
-  async sitExam(correctCounts: number[], options: Partial<ExamOptions> = {}) {
+  /** Submits an exam, answering the first questions of each section correctly. */
+  async submitSections(correctCounts: number[], options: Partial<ExamOptions> = {}) {
     await this.startExam(options);
     for (const correctCount of correctCounts) {
       const session = await this.openSection();
@@ -170,6 +170,6 @@ export class TestClient {
   }
 
   waitForWrites() {
-    return this.scope.database.runTransaction(() => []);
+    return this.scope.database.waitForWrites();
   }
 }

@@ -60,10 +60,10 @@ export async function openDeck(device: FakeDevice, deckName: string) {
   await pressButton(deckName);
 }
 
-/** Sits an exam as a guest, then launches the app and opens that exam's results. */
+/** Submits an exam as a guest, then launches the app and opens that exam's results. */
 export async function openResults(correctCounts: number[], options: Partial<ExamOptions>) {
   const client = await TestClient.createGuest();
-  await client.sitExam(correctCounts, options);
+  await client.submitSections(correctCounts, options);
   await launchApp(client.device);
   await openTab('Progress');
   await pressButton(/Test \d/);

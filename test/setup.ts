@@ -2,6 +2,7 @@ import '@shopify/flash-list/jestSetup';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { AppState, BackHandler, Dimensions } from 'react-native';
+import { unexpectedErrors } from './fakes/FakeDevice';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -49,6 +50,8 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
+
+afterEach(() => expect(unexpectedErrors.splice(0)).toEqual([]));
 
 afterEach(() => {
   if (jest.isMockFunction(Date.now)) {

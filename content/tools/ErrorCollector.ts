@@ -2,16 +2,16 @@
 export class ErrorCollector {
   private readonly messages: string[] = [];
 
-  add(location: string, message: string): void {
+  addError(location: string, message: string): void {
     this.messages.push(`${location}: ${message}`);
   }
 
   /** Returns the result of `operation`, or records its error at `location` and returns null. */
-  capture<Result>(location: string, operation: () => Result): Result | null {
+  captureError<Result>(location: string, operation: () => Result): Result | null {
     try {
       return operation();
     } catch (error) {
-      this.add(location, error instanceof Error ? error.message : String(error));
+      this.addError(location, error instanceof Error ? error.message : String(error));
       return null;
     }
   }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { MistakeFilter } from '../modules/mistakes/mistakes';
 import type { StudySelection } from '../modules/study/studyQueue';
 import type { Subject } from '../types/content';
 
@@ -23,8 +24,8 @@ export type RootStackParamList = {
   Review: { attemptId: string; questionId?: string };
   History: undefined;
   Lesson: { conceptId: string };
-  /** A null `conceptId` retries the due mistakes, of one `subject` if it is given. */
-  Drill: { conceptId: string | null; subject?: Subject | null };
+  /** A null `conceptId` retries the due mistakes that match `mistakeFilter`. */
+  Drill: { conceptId: string | null; mistakeFilter?: MistakeFilter };
   Mistakes: { subject: Subject };
   DeckEditor: { deckId: string };
   DeckDetails: { deckId: string; name: string; subject: string } | undefined;

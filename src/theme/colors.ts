@@ -81,6 +81,6 @@ export const darkColors: Colors = {
   scienceSubtle: '#143A49',
   borderStrong: '#737CAD',
   border: '#2C3462',
-  scrim: '#0D112B',
+  scrim: '#000000',
   shadow: '#00000066',
 };

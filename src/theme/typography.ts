@@ -19,6 +19,7 @@ export type TextVariant = keyof typeof typography;
 /** Passages, questions and explanations, which are set in the serif. */
 export const contentTypography = {
   fontSize: 17,
+  tableFontSize: 14,
   lineHeightRatio: 1.5,
   /** The distance from the middle of a line to its baseline, in em, from the font's metrics. */
   baselineOffsetEm: 0.35,

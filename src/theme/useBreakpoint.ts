@@ -6,7 +6,7 @@ import { breakpoints, spacing } from './layout';
 const NARROW_WIDTH = 350;
 
 /** Below this height, likewise, a screen that does not scroll has no room for hints. */
-const SHORT_HEIGHT = 540;
+const SHORT_HEIGHT = 600;
 
 export function useBreakpoint() {
   const { width, height, fontScale } = useWindowDimensions();

@@ -102,7 +102,6 @@ export interface ConceptSummary {
   reportingCategory: string;
   /** The fraction of all exam forms' questions that test this concept. */
   testShare: number;
-  drillQuestionCount: number;
 }
 
 export interface Concept extends ConceptSummary {

@@ -3,7 +3,7 @@ import type { Formula } from '../types/content';
 export const FORMULA_UNITS_PER_EM = 1000;
 
 /** Enlarges the math font until its x-height matches the surrounding serif text. */
-export const FORMULA_FONT_SCALE = 1.08;
+const FORMULA_FONT_SCALE = 1.08;
 
 function parseTuples(encodedTuples: string): number[][] {
   if (encodedTuples === '') {

@@ -21,7 +21,7 @@ function createToken(accountId: string): string {
   return `header.${Buffer.from(JSON.stringify(payload)).toString('base64url')}.signature`;
 }
 
-/** An in-memory server. Set `failure`, `losesResponses` or `delayResponses` to make it misbehave. */
+/** An in-memory server. Set `failure`, `losesResponses` or `delayResponses` to inject faults. */
 export class FakeApi implements ApiClient {
   /** Fails every request with this code before it has any effect. */
   failure: ApiErrorCode | null = null;
@@ -36,14 +36,14 @@ export class FakeApi implements ApiClient {
 
   private readonly changesByAccountId = new Map<string, StoredChange[]>();
   private readonly deletedAccountIds = new Set<string>();
-  private responseGate = Promise.resolve();
+  private responseBarrier = Promise.resolve();
   private sequence = 0;
   private epoch = 0;
 
   /** Holds responses until the returned function is called. */
   delayResponses(): () => void {
     let release;
-    this.responseGate = new Promise(resolve => (release = resolve));
+    this.responseBarrier = new Promise(resolve => (release = resolve));
     return release;
   }
 
@@ -67,11 +67,11 @@ export class FakeApi implements ApiClient {
   }
 
   requestCode() {
-    return this.respond(() => ({ resendAfterSec: 30 }));
+    return this.createResponse(() => ({ resendAfterSec: 30 }));
   }
 
   verifyCode({ email, code, previousAccountId }) {
-    return this.respond(() => {
+    return this.createResponse(() => {
       if (code !== VALID_CODE) {
         throw new ApiError('invalid_code');
       }
@@ -90,8 +90,8 @@ export class FakeApi implements ApiClient {
 
   syncChanges(token: string, { cursor, changes }: SyncRequest) {
     this.syncRequestCount += 1;
-    return this.respond(() => {
-      const accountId = this.authenticate(token);
+    return this.createResponse(() => {
+      const accountId = this.authenticateToken(token);
       const invalidCards = changes.cards.filter(card => this.rejectedIds.has(card.id));
       this.storeChanges(accountId, {
         ...changes,
@@ -106,8 +106,8 @@ export class FakeApi implements ApiClient {
   }
 
   uploadMedia(token: string, body: FormData) {
-    return this.respond(() => {
-      this.authenticate(token);
+    return this.createResponse(() => {
+      this.authenticateToken(token);
       if (this.mediaFailure) {
         throw new ApiError(this.mediaFailure);
       }
@@ -116,8 +116,8 @@ export class FakeApi implements ApiClient {
   }
 
   downloadMedia(token: string, mediaId: string) {
-    return this.respond(() => {
-      this.authenticate(token);
+    return this.createResponse(() => {
+      this.authenticateToken(token);
       if (!this.mediaIds.has(mediaId)) {
         throw new ApiError('not_found');
       }
@@ -126,7 +126,7 @@ export class FakeApi implements ApiClient {
   }
 
   deleteAccount(token: string) {
-    return this.respond(() => {
+    return this.createResponse(() => {
       const accountId = jwtDecode(token).sub;
       this.deletedAccountIds.add(accountId);
       this.changesByAccountId.delete(accountId);
@@ -136,7 +136,7 @@ export class FakeApi implements ApiClient {
     });
   }
 
-  private async respond(handleRequest) {
+  private async createResponse(handleRequest) {
     try {
       if (this.failure) {
         throw new ApiError(this.failure, this.failure === 'rate_limited' ? 600 : null);
@@ -147,11 +147,11 @@ export class FakeApi implements ApiClient {
       }
       return response;
     } finally {
-      await this.responseGate;
+      await this.responseBarrier;
     }
   }
 
-  private authenticate(token: string): string {
+  private authenticateToken(token: string): string {
     const accountId = jwtDecode(token).sub;
     if (!this.changesByAccountId.has(accountId)) {
       throw new ApiError(

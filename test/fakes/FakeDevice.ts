@@ -12,7 +12,7 @@ import type {
 import { createSqlJsConnection } from '../sqlJsConnection';
 import { FakeApi } from './FakeApi';
 
-export function createMemoryStore(values = new Map<string, string>()): KeyValueStore {
+function createMemoryStore(values = new Map<string, string>()): KeyValueStore {
   return {
     getItem: async key => values.get(key) ?? null,
     setItem: async (key, value) => {
@@ -24,19 +24,28 @@ export function createMemoryStore(values = new Map<string, string>()): KeyValueS
   };
 }
 
+/** Reported errors other than the injected SQLite faults. Any of them fails its test. */
+export const unexpectedErrors: unknown[] = [];
+
+function recordError(error: unknown) {
+  if (!String(error).startsWith('Error: SQLite: database')) {
+    unexpectedErrors.push(error);
+  }
+}
+
 /** A phone whose storage outlives the app, so that a test can kill the app and launch it again. */
 export class FakeDevice {
   readonly mediaFileNames = new Set<string>();
   readonly storedValues = new Map<string, string>();
   readonly deniedPermissions = new Set<PermissionName>();
-  readonly reportedErrors: unknown[] = [];
+
   readonly hapticTypes: HapticType[] = [];
   readonly services: Services;
 
   isStorageFull = false;
   isDatabaseLocked = false;
   /** Each database write waits for this. */
-  writeGate = Promise.resolve();
+  writeBarrier = Promise.resolve();
   wakeLockCount = 0;
   playingUri: string | null = null;
   pickedDocument: PickedDocument | null = null;
@@ -86,7 +95,7 @@ export class FakeDevice {
           return () => this.reconnectListeners.delete(listener);
         },
       },
-      reporter: { setUserId: () => {}, recordError: error => this.reportedErrors.push(error) },
+      reporter: { setUserId: () => {}, recordError },
       haptics: { triggerHaptic: type => this.hapticTypes.push(type) },
       keepAwake: {
         acquireWakeLock: () => {
@@ -117,7 +126,7 @@ export class FakeDevice {
     return {
       query: this.connection.query,
       executeBatch: async statements => {
-        await this.writeGate;
+        await this.writeBarrier;
         if (this.isStorageFull) {
           throw new Error('SQLite: database or disk is full');
         }

@@ -17,7 +17,9 @@ function computeInputHash(): string {
   const inputPaths = [
     ...listFilePaths(CONTENT_DIRECTORY, '.yaml'),
     ...listFilePaths(CONTENT_DIRECTORY, '.ts').filter(filePath => filePath.startsWith('tools/')),
-    '../src/utils/formulaLayout.ts',
+    ...['config/limits', 'theme/fonts', 'theme/typography', 'utils/formulaLayout'].map(
+      name => `../src/${name}.ts`,
+    ),
     '../package-lock.json',
   ];
   const hash = createHash('sha256');

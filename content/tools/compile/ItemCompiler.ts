@@ -1,3 +1,4 @@
+import { contentTypography } from '../../../src/theme/typography';
 import type { ContentAssets, Figure } from '../../../src/types/content';
 import { measureFormula } from '../../../src/utils/formulaLayout';
 import type { ErrorCollector } from '../ErrorCollector';
@@ -12,7 +13,6 @@ export interface CompileContext {
   errors: ErrorCollector;
 }
 
-const TABLE_FONT_SIZE = 14;
 /** Header cells are semibold, which is wider than the measured regular weight. */
 const BOLD_WIDTH_FACTOR = 1.08;
 
@@ -35,7 +35,7 @@ export class ItemCompiler {
   ) {}
 
   reportError(fieldName: string, message: string): void {
-    this.context.errors.add(`${this.location}: ${fieldName}`, message);
+    this.context.errors.addError(`${this.location}: ${fieldName}`, message);
   }
 
   compileTitle(title: string): string {
@@ -71,7 +71,7 @@ export class ItemCompiler {
   }
 
   private captureErrors<Result>(fieldName: string, operation: () => Result): Result | null {
-    return this.context.errors.capture(`${this.location}: ${fieldName}`, operation);
+    return this.context.errors.captureError(`${this.location}: ${fieldName}`, operation);
   }
 
   private compileMarkdown(source: string, figureIds: string[]): string {
@@ -134,8 +134,9 @@ export class ItemCompiler {
       .split('`')
       .map((part, index) =>
         index % 2 === 0
-          ? measureTextWidth(part, TABLE_FONT_SIZE) * BOLD_WIDTH_FACTOR
-          : measureFormula(this.assets.formulas[Number(part)], TABLE_FONT_SIZE).width,
+          ? measureTextWidth(part, contentTypography.tableFontSize) * BOLD_WIDTH_FACTOR
+          : measureFormula(this.assets.formulas[Number(part)], contentTypography.tableFontSize)
+              .width,
       )
       .reduce((sum, width) => sum + width, 0);
   }

@@ -31,7 +31,6 @@ export function compileConcepts(sources: ContentSources, context: CompileContext
         order,
         reportingCategory: category.reportingCategory,
         testShare: computeTestShare(id, sources),
-        drillQuestionCount: drillQuestionIds.length,
         drillQuestionIds,
         lessonMarkdown: lesson ? compiler.compileBlocks('body', lesson.body, lesson.figures) : '',
         assets: compiler.assets,

@@ -36,7 +36,7 @@ function reportDuplicateIds(sources: ContentSources, errors: ErrorCollector): vo
   for (const { filePath, items } of files) {
     for (const { id } of items) {
       if (filePathsById.has(id)) {
-        errors.add(`${filePath}: ${id}: id`, `already used in ${filePathsById.get(id)}`);
+        errors.addError(`${filePath}: ${id}: id`, `already used in ${filePathsById.get(id)}`);
       }
       filePathsById.set(id, filePath);
     }
@@ -77,8 +77,8 @@ function compileQuestionChunks(sources: ContentSources, context: CompileContext)
 }
 
 function summarizeConcept(concept: Concept): ConceptSummary {
-  const { id, subject, name, order, reportingCategory, testShare, drillQuestionCount } = concept;
-  return { id, subject, name, order, reportingCategory, testShare, drillQuestionCount };
+  const { id, subject, name, order, reportingCategory, testShare } = concept;
+  return { id, subject, name, order, reportingCategory, testShare };
 }
 
 /**

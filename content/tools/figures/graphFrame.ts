@@ -4,7 +4,7 @@ import type { Canvas } from './Canvas';
 import { buildLinePath, formatTickValue, getTickValues } from './geometry';
 
 export const PLOT_HEIGHT = 168;
-export const GRAPH_FONT_SIZE = 13;
+const GRAPH_FONT_SIZE = 13;
 export const SERIES_COLORS: ColorName[] = ['science', 'reading', 'math', 'english', 'text'];
 
 const LEGEND_SWATCH_WIDTH = 26;

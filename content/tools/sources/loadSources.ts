@@ -64,10 +64,10 @@ export function loadSources(contentDirectory: string, pathPrefixes: string[] = [
     return filePaths
       .filter(filePath => pattern.test(filePath))
       .flatMap(filePath => {
-        const root = errors.capture(filePath, () => readYaml(filePath));
+        const root = errors.captureError(filePath, () => readYaml(filePath));
         const result = schema.safeParse(root);
         for (const issue of result.error?.issues ?? []) {
-          errors.add(`${filePath}: ${formatIssuePath(root, issue.path)}`, issue.message);
+          errors.addError(`${filePath}: ${formatIssuePath(root, issue.path)}`, issue.message);
         }
         return result.success ? [{ ...result.data, filePath }] : [];
       });

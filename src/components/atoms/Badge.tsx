@@ -19,7 +19,12 @@ export const Badge = memo(({ label, tone = 'muted', icon, isSmall }: BadgeProps)
   return (
     <Row
       gap="xs"
-      style={[styles.badge, isSmall && styles.small, { backgroundColor: colors[fill] }]}
+      style={[
+        styles.badge,
+        isSmall && styles.small,
+        tone === 'surface' && { boxShadow: `0 0 0 1px ${colors.border}` },
+        { backgroundColor: colors[fill] },
+      ]}
     >
       {icon && <Icon name={icon} size={16} color={content} />}
       <AppText variant={isSmall ? 'caption' : 'label'} font="semiBold" color={content}>

@@ -4,11 +4,13 @@ import { createRange } from '../../utils/collections';
 import { Column, Row } from './Flex';
 import { SurfaceCard } from './SurfaceCard';
 
-export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
+const ROW_COUNT = 4;
+
+export function Skeleton() {
   const styles = useStyles();
   return (
     <SurfaceCard gap="xl" accessible role="progressbar" aria-label="Loading">
-      {createRange(rowCount).map(index => (
+      {createRange(ROW_COUNT).map(index => (
         <Row key={index} gap="md">
           <View style={styles.tile} />
           <Column gap="sm" grows>

@@ -20,7 +20,7 @@ export function TextButton({
 }: TextButtonProps) {
   return (
     <Touchable {...touchableProps} style={[styles.button, style]}>
-      <AppText variant="label" font="bold" color={color}>
+      <AppText variant="label" font="bold" color={color} style={!trailingIcon && styles.underlined}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
@@ -29,5 +29,6 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
+  underlined: { textDecorationLine: 'underline' },
   button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

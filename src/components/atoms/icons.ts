@@ -27,7 +27,6 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Flag from 'lucide-react-native/icons/flag';
 import Flame from 'lucide-react-native/icons/flame';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
 import Image from 'lucide-react-native/icons/image';
@@ -107,7 +106,6 @@ export const ICONS = {
   geometry: Shapes,
   grammar: SpellCheck,
   grid: LayoutGrid,
-  history: History,
   home: House,
   hourglass: Hourglass,
   image: Image,

@@ -1,12 +1,11 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { contentTypography, createStylesHook, radii, spacing } from '../../theme';
 import type { ContentAssets, TableFigure } from '../../types/content';
 import { sumBy } from '../../utils/collections';
 import { Paragraph } from './Paragraph';
 import { getBlockSpans, parseMarkdown } from './parseMarkdown';
 import { DEFAULT_TEXT_OPTIONS } from './textOptions';
 
-const TABLE_FONT_SIZE = 14;
 const CELL_PADDING = 5;
 
 /** A table that fills its container, and scrolls sideways when its columns need more room. */
@@ -14,7 +13,12 @@ export function TableView({ table, assets }: { table: TableFigure; assets: Conte
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const columnWidths = table.minColumnWidths.map(width => width * fontScale + 2 * CELL_PADDING + 2);
-  const options = { ...DEFAULT_TEXT_OPTIONS, assets, fontSize: TABLE_FONT_SIZE, isCentered: true };
+  const options = {
+    ...DEFAULT_TEXT_OPTIONS,
+    assets,
+    fontSize: contentTypography.tableFontSize,
+    isCentered: true,
+  };
   return (
     <ScrollView
       horizontal

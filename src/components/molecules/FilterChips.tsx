@@ -1,57 +1,51 @@
-import { ScrollView } from 'react-native';
 import { createStylesHook, radii, spacing } from '../../theme';
 import type { SelectionProps } from '../../types/options';
 import { AppText } from '../atoms/AppText';
-import { Touchable } from '../atoms/Touchable';
+import { Row } from '../atoms/Flex';
+import { RadioOption } from '../atoms/RadioOption';
 
 export function FilterChips<Value>({ label, options, value, onChange }: SelectionProps<Value>) {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <Row role="radiogroup" aria-label={label} gap="xs" wraps>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioOption
             key={option.label}
-            role="radio"
-            aria-checked={isSelected}
+            isChecked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected && styles.selected]}
+            style={styles.chip}
           >
-            <AppText font="semiBold" color={isSelected ? 'onSelected' : 'text'} isCentered>
+            <AppText
+              variant="label"
+              font="bold"
+              color={isSelected ? 'onSelected' : 'text'}
+              isCentered
+            >
               {option.label}
               {option.detail !== undefined && (
                 <AppText
+                  variant="label"
                   font="medium"
                   color={isSelected ? 'onSelected' : 'textSecondary'}
                 >{` ${option.detail}`}</AppText>
               )}
             </AppText>
-          </Touchable>
+          </RadioOption>
         );
       })}
-    </ScrollView>
+    </Row>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  chips: { flexGrow: 1, gap: spacing.sm },
   chip: {
     flexGrow: 1,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.selected, backgroundColor: colors.selected },
 }));

@@ -16,8 +16,8 @@ interface MeterRowProps {
   color: ColorName;
   hint: string;
   onPress: () => void;
-  /** A second control at the end of the row, in place of the chevron. */
-  accessory?: ReactNode;
+  /** A second control at the start of the row. */
+  leading?: ReactNode;
 }
 
 /** A pressable row with a percentage and its bar. */
@@ -29,10 +29,11 @@ export function MeterRow({
   color,
   hint,
   onPress,
-  accessory,
+  leading,
 }: MeterRowProps) {
   return (
     <Row gap="md">
+      {leading}
       <Touchable accessibilityHint={hint} onPress={onPress} style={styles.row}>
         <Column gap="sm" grows>
           <Row>
@@ -53,9 +54,8 @@ export function MeterRow({
           </Row>
           {percent !== null && <ProgressBar fraction={percent / 100} color={color} height={7} />}
         </Column>
-        {!accessory && <Icon name="chevronRight" size={18} color="textSecondary" />}
+        <Icon name="chevronRight" size={18} color="textSecondary" />
       </Touchable>
-      {accessory}
     </Row>
   );
 }

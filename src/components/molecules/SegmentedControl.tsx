@@ -2,7 +2,7 @@ import { createStylesHook, radii, spacing } from '../../theme';
 import type { SelectionProps } from '../../types/options';
 import { AppText } from '../atoms/AppText';
 import { Row } from '../atoms/Flex';
-import { Touchable } from '../atoms/Touchable';
+import { RadioOption } from '../atoms/RadioOption';
 
 export function SegmentedControl<Value>({
   label,
@@ -16,17 +16,16 @@ export function SegmentedControl<Value>({
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioOption
             key={option.label}
-            role="radio"
-            aria-checked={isSelected}
+            isChecked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={styles.segment}
           >
             <AppText font="semiBold" color={isSelected ? 'onSelected' : 'textSecondary'} isCentered>
               {option.label}
             </AppText>
-          </Touchable>
+          </RadioOption>
         );
       })}
     </Row>
@@ -36,5 +35,4 @@ export function SegmentedControl<Value>({
 const useStyles = createStylesHook(colors => ({
   track: { padding: 3, borderRadius: radii.card, backgroundColor: colors.surfaceMuted },
   segment: { flex: 1, padding: spacing.xs, borderRadius: radii.input + 1 },
-  selected: { backgroundColor: colors.selected },
 }));

@@ -30,7 +30,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
 
 const useStyles = createStylesHook(colors => ({
   track: { width: 52, padding: 3, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
-  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.brandMuted },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.selected },
   thumb: {
     width: 26,
     height: 26,
@@ -39,5 +39,5 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.onBrand,
   },
-  activeThumb: { backgroundColor: colors.accentLight },
+  activeThumb: { backgroundColor: colors.accent },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { createStylesHook, radii, sizes, spacing, type Tone } from '../../theme';
+import { createStylesHook, radii, sizes, spacing, useBreakpoint, type Tone } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
 import { Column } from '../atoms/Flex';
@@ -30,11 +30,12 @@ export function Dialog({
   children,
 }: DialogProps) {
   const styles = useStyles();
+  const { isShort } = useBreakpoint();
   return (
     <Overlay isOpen={isOpen} onClose={onClose} position="center">
       {closeAndRun => (
         <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
-          <IconTile icon={icon} tone={tone} size={56} isRound />
+          {!isShort && <IconTile icon={icon} tone={tone} size={56} isRound />}
           <Column gap="xs">
             <AppText variant="title2" role="heading">
               {title}
@@ -61,6 +62,8 @@ const useStyles = createStylesHook(colors => ({
     maxWidth: sizes.maxDialogWidth,
     maxHeight: '88%',
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.lg, padding: spacing.xl },

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -35,9 +35,18 @@ function OverlayModal({
   const slides = position === 'bottom' && !reducesMotion;
   const durationMs = reducesMotion ? durationsMs.fade : durationsMs.sheet;
 
+  // Reopening interrupts a close, and cancels the action that was waiting for it.
+  useEffect(() => {
+    if (isOpen) {
+      pendingAction.current = null;
+    }
+  }, [isOpen]);
+
   function closeAndRun(action: () => void) {
-    pendingAction.current = action;
-    onClose();
+    if (isOpen) {
+      pendingAction.current = action;
+      onClose();
+    }
   }
 
   function finishClosing() {
@@ -83,10 +92,17 @@ function OverlayModal({
 /** Mounts its modal only while it is on screen, so that a closed overlay costs nothing to render. */
 export function Overlay(props: OverlayProps) {
   const [isMounted, setIsMounted] = useState(false);
+  const [closeCount, setCloseCount] = useState(0);
   if (props.isOpen && !isMounted) {
     setIsMounted(true);
   }
-  return isMounted && <OverlayModal {...props} onClosed={() => setIsMounted(false)} />;
+  function unmountModal() {
+    setIsMounted(false);
+    // A dismissed iOS modal that is reopened at once would not report its next dismissal.
+    setCloseCount(closeCount + 1);
+  }
+
+  return isMounted && <OverlayModal key={closeCount} {...props} onClosed={unmountModal} />;
 }
 
 const styles = StyleSheet.create({

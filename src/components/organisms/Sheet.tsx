@@ -12,8 +12,8 @@ interface SheetProps extends OverlayControl {
   title: string;
   subtitle?: string;
   titleAccessory?: ReactNode;
-  /** Fills most of the screen, for content that scrolls by itself. */
-  isTall?: boolean;
+  /** For content that scrolls by itself. The sheet is never taller than most of the screen. */
+  height?: number | '100%';
   children: (closeAndRun: CloseAndRun) => ReactNode;
 }
 
@@ -23,7 +23,7 @@ export function Sheet({
   title,
   subtitle,
   titleAccessory,
-  isTall,
+  height,
   children,
 }: SheetProps) {
   const styles = useStyles();
@@ -31,7 +31,7 @@ export function Sheet({
   return (
     <Overlay isOpen={isOpen} onClose={onClose} position="bottom">
       {closeAndRun => (
-        <Column gap="sm" style={[styles.sheet, isTall && styles.tall, { paddingBottom }]}>
+        <Column gap="sm" style={[styles.sheet, { height, paddingBottom }]}>
           <View style={styles.handle} />
           <Row>
             <Column grows>
@@ -49,7 +49,7 @@ export function Sheet({
             </Column>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          {isTall ? (
+          {height ? (
             <Deferred>{children(closeAndRun)}</Deferred>
           ) : (
             <ScrollView bounces={false}>{children(closeAndRun)}</ScrollView>
@@ -71,7 +71,7 @@ const useStyles = createStylesHook(colors => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  tall: { height: '88%' },
+
   handle: {
     alignSelf: 'center',
     width: 44,

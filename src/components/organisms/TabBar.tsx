@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, durationsMs, radii, sizes, spacing } from '../../theme';
+import { createStylesHook, durationsMs, radii, sizes, spacing, useBreakpoint } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Row } from '../atoms/Flex';
 import { Icon } from '../atoms/Icon';
@@ -15,7 +15,7 @@ interface TabProps {
   onPress: () => void;
 }
 
-const ACTIVE_TAB_FLEX = 2.4;
+const ACTIVE_TAB_FLEX = 2.7;
 const TAB_TIMING = { duration: durationsMs.tab };
 
 function useTabBarOffset(): number {
@@ -55,9 +55,10 @@ function Tab({ label, icon, isActive, onPress }: TabProps) {
 export function TabBar({ tabs }: { tabs: TabProps[] }) {
   const styles = useStyles();
   const bottom = useTabBarOffset();
+  const { isNarrow } = useBreakpoint();
   return (
     <View style={[styles.container, { bottom }]}>
-      <Row role="tablist" style={styles.bar}>
+      <Row role="tablist" gap={isNarrow ? 'xs' : 'sm'} style={styles.bar}>
         {tabs.map(tab => (
           <Tab key={tab.label} {...tab} />
         ))}

@@ -18,8 +18,8 @@ const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A passage above its question, or beside it on a wide screen, with a draggable divider. */
 export function SplitPane({ passage, children }: SplitPaneProps) {
   const styles = useStyles();
-  const { isSideBySide } = useBreakpoint();
-  const defaultFraction = isSideBySide ? 0.56 : 0.46;
+  const { isMedium, isSideBySide } = useBreakpoint();
+  const defaultFraction = isMedium ? 0.56 : 0.46;
   const fractionOffset = useSharedValue(0);
   const containerLength = useSharedValue(1);
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, spacing } from '../../theme';
 import { PageColumn, type PageWidth } from './PageColumn';
 
-/** A screen's main actions. It rides on the keyboard, so that they are never covered. */
+/** A screen's main actions. It is offset by the keyboard's height, so they are never covered. */
 export function ScreenFooter({ width, children }: { width?: PageWidth; children: ReactNode }) {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);

@@ -33,7 +33,7 @@ async function restoreOnSecondDevice() {
 
 it('leaves no row, file or address on the device', async () => {
   await client.reviewCard('chemistry-001');
-  await client.sitExam([1]);
+  await client.submitSections([1]);
   (await client.openSection()).startClock();
 
   await deleteUserData(client.runtime, client.user);

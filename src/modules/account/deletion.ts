@@ -8,7 +8,7 @@ import type { Runtime } from '../runtime/createRuntime';
 import { DEFAULT_EXAM_SETTINGS } from '../settings/settings';
 import { removeSyncState } from '../sync/syncState';
 import { readToken, removeToken } from './tokens';
-import { removeUser, type User } from './users';
+import { findUser, removeUser, type User } from './users';
 
 interface PendingDeletion {
   userId: string;
@@ -39,14 +39,27 @@ async function setPendingDeletion(
   );
 }
 
-/** Erases everything that this device holds for `userId`. Each step can safely run again. */
-export async function wipeLocalUser(
-  { services, database, userStore }: Runtime,
+/** Removes what the next user must not inherit. A sync without its token discards its response. */
+export async function endSession(
+  { services, settingsStore }: Runtime,
   userId: string,
 ): Promise<void> {
-  const { keyValueStore, mediaStore, tokenStore } = services;
-  // Without its token, a sync in progress discards its response instead of writing rows again.
-  await removeToken(tokenStore, userId);
+  await removeToken(services.tokenStore, userId);
+  await settingsStore.updateState(() => DEFAULT_EXAM_SETTINGS);
+}
+
+/** Erases everything that this device holds for `userId`. Each step can safely run again. */
+export async function wipeLocalUser(runtime: Runtime, userId: string): Promise<void> {
+  const { database, userStore } = runtime;
+  const { keyValueStore, mediaStore, tokenStore } = runtime.services;
+  const directory = userStore.getState();
+  if (!findUser(directory, userId)) {
+    return;
+  }
+  if (directory.pendingSignIn) {
+    await removeToken(tokenStore, directory.pendingSignIn.user.id);
+  }
+  await endSession(runtime, userId);
   await database.runTransaction(async () => {
     const draft = await readCardDraft(keyValueStore, userId);
     const fileNames = [
@@ -117,7 +130,6 @@ export async function deleteUserData(
   runtime: Runtime,
   { id: userId, authId: accountId }: User,
 ): Promise<void> {
-  await runtime.settingsStore.updateState(() => DEFAULT_EXAM_SETTINGS);
   if (accountId === null) {
     await wipeLocalUser(runtime, userId);
   } else {

@@ -122,6 +122,27 @@ it.each([
   },
 );
 
+it('keeps the guest’s records when a sign-in fails after the merge and is retried', async () => {
+  const guest = await TestClient.createGuest(api);
+  await createDecks(guest, 'a');
+  jest
+    .spyOn(guest.device.services.keyValueStore, 'setItem')
+    .mockResolvedValueOnce()
+    .mockRejectedValueOnce(new Error('write failed'));
+  await expect(guest.signIn()).rejects.toThrow('write failed');
+
+  await guest.signIn();
+
+  expect(await guest.listDeckNames()).toEqual(['a']);
+});
+
+it('resets extended time when another account signs in', async () => {
+  await account.runtime.settingsStore.updateState(() => ({ timeMultiplier: 2 }));
+  await account.signIn('other@example.com');
+
+  expect(account.runtime.settingsStore.getState().timeMultiplier).toBe(1);
+});
+
 it('derives one schedule from the guest’s and the account’s reviews of a card', async () => {
   await account.reviewCard('chemistry-001', 'knew', '2027-01-01T12:00:00.000Z');
   await signOut(account.runtime);

@@ -7,12 +7,11 @@ import { USER_TABLE_NAMES } from '../../services/database/tables';
 import type { Attempt } from '../../types/records';
 import { buildAbandonment, findActiveAttempt } from '../exam/attemptRepository';
 import type { Runtime } from '../runtime/createRuntime';
-import { DEFAULT_EXAM_SETTINGS } from '../settings/settings';
 import { buildMergedSchedules } from '../study/scheduleRepository';
 import { buildFullUpload } from '../sync/outbox';
 import { removeSyncState } from '../sync/syncState';
-import { resumeDeletion, retryPendingDeletions, wipeLocalUser } from './deletion';
-import { removeToken, saveToken } from './tokens';
+import { endSession, resumeDeletion, retryPendingDeletions, wipeLocalUser } from './deletion';
+import { saveToken } from './tokens';
 import { activateUser, createGuestUser, findCurrentUser, type ExamOwner, type User } from './users';
 
 /** An accepted code. `completeSignIn` applies it to the device. */
@@ -145,6 +144,12 @@ export async function completeSignIn(
   verification: Verification,
   discardedExam: ExamOwner = 'guest',
 ): Promise<void> {
+  // An earlier try may already have assigned the guest's rows to its user id.
+  await finishPendingSignIn(runtime);
+  const currentUser = findCurrentUser(runtime.userStore.getState());
+  if (currentUser?.email && currentUser.email !== verification.email) {
+    await endSession(runtime, currentUser.id);
+  }
   const deletedAccount =
     verification.isPreviousAccountDeleted && findLocalUsers(runtime, verification.email).account;
   if (deletedAccount) {
@@ -160,11 +165,11 @@ export async function completeSignIn(
 }
 
 /** Returns to onboarding. The account's rows stay on the device, hidden, until it signs in again. */
-export async function signOut({ services, userStore, settingsStore }: Runtime): Promise<void> {
+export async function signOut(runtime: Runtime): Promise<void> {
+  const { userStore } = runtime;
   const user = findCurrentUser(userStore.getState());
-  await settingsStore.updateState(() => DEFAULT_EXAM_SETTINGS);
   await userStore.updateState(() => ({ currentUserId: null }));
   if (user) {
-    await removeToken(services.tokenStore, user.id);
+    await endSession(runtime, user.id);
   }
 }

@@ -6,10 +6,10 @@ import { updateUserGoals, type UserGoals } from './users';
 export function useUserGoals(onSaved?: () => void) {
   const { userStore } = useRuntime();
   const { id, targetScore, testDate } = useCurrentUser();
-  const { save } = useSaveMutation(
+  const { saveChanges } = useSaveMutation(
     (getChanges: (goals: UserGoals) => Partial<UserGoals>) =>
       updateUserGoals(userStore, id, getChanges),
     { allowsOverlap: true, onSuccess: () => onSaved?.() },
   );
-  return { targetScore, testDate, updateGoals: save };
+  return { targetScore, testDate, updateGoals: saveChanges };
 }

@@ -91,5 +91,6 @@ export function removeUser(userStore: UserStore, userId: string): Promise<void> 
   return userStore.updateState(({ currentUserId, users }) => ({
     currentUserId: currentUserId === userId ? null : currentUserId,
     users: users.filter(({ id }) => id !== userId),
+    pendingSignIn: undefined,
   }));
 }

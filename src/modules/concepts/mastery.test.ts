@@ -37,7 +37,7 @@ it('counts drill and exam answers together', async () => {
 });
 
 it('does not count the blanks of a submitted section', async () => {
-  await client.sitExam([3], { subject: 'english' });
+  await client.submitSections([3], { subject: 'english' });
 
   expect(await countAllAnswers()).toBe(3);
 });

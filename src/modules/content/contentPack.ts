@@ -25,7 +25,7 @@ export function getForm(formId: string): ExamForm {
   return form;
 }
 
-export function findConcept(conceptId: string): ConceptSummary | undefined {
+function findConcept(conceptId: string): ConceptSummary | undefined {
   return manifest.concepts.find(concept => concept.id === conceptId);
 }
 

@@ -34,6 +34,9 @@ export class CardEditSession {
     const fileName = `${createUuid()}.${extension}`;
     this.draft = { ...this.draft, createdFileNames: [...this.draft.createdFileNames, fileName] };
     await this.services.mediaStore.importFile(sourceUri, fileName);
+    if (this.isClosed) {
+      await this.services.mediaStore.deleteFile(fileName);
+    }
     return fileName;
   }
 

@@ -5,7 +5,7 @@ import type { Card } from '../../types/records';
 export const CARD_SIDE_NAMES = ['front', 'back'] as const;
 export type CardSideName = (typeof CARD_SIDE_NAMES)[number];
 
-export const EMPTY_SIDE_MESSAGE = 'Add text, image or audio to each side';
+const EMPTY_SIDE_MESSAGE = 'Add text, image or audio to each side';
 
 const cardSideSchema = z
   .object({

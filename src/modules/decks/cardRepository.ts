@@ -12,7 +12,7 @@ import type { CardContent } from './cardContent';
 export const RECOVERED_DECK_ID = 'recovered';
 
 /** Returns the condition that selects the live cards of `deckId`. */
-export function buildDeckCondition(deckId: string): SqlStatement {
+function buildDeckCondition(deckId: string): SqlStatement {
   if (deckId !== RECOVERED_DECK_ID) {
     return { sql: 'cards.deleted = 0 AND cards.deck_id = ?', parameters: [deckId] };
   }
@@ -59,7 +59,7 @@ export async function listCardIds(scope: UserScope, deckId: string): Promise<str
 }
 
 export function findCard(scope: UserScope, cardId: string): Promise<Card | null> {
-  return cardsTable.findRecord(scope, 'id = ?', [cardId]);
+  return cardsTable.findRecord(scope, 'id = ? AND deleted = 0', [cardId]);
 }
 
 export function createCard(

@@ -31,7 +31,7 @@ function buildDeckWrite(scope: UserScope, deckId: string, values: DeckFormValues
   ];
 }
 
-export function findDeck(scope: UserScope, deckId: string): Promise<Deck | null> {
+function findDeck(scope: UserScope, deckId: string): Promise<Deck | null> {
   return decksTable.findRecord(scope, 'id = ? AND deleted = 0', [deckId]);
 }
 

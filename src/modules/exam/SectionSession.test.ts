@@ -1,6 +1,7 @@
 import { setClock, shiftClock, toLocalTimestamp } from '../../../test/clock';
 import { TestClient } from '../../../test/TestClient';
 import { responsesTable, sectionScoresTable } from '../../services/database/tables';
+import { findActiveExam } from './activeExam';
 import { loadExamHistory } from './history';
 import { SectionSession } from './SectionSession';
 
@@ -112,7 +113,7 @@ describe('at the deadline', () => {
   it('scores an answer 100 ms early on slow storage, and rejects one that is late', async () => {
     const session = await client.startExam();
     let finishWrites;
-    client.device.writeGate = new Promise(resolve => (finishWrites = resolve));
+    client.device.writeBarrier = new Promise(resolve => (finishWrites = resolve));
 
     setClock('2027-01-08T09:44:59.900');
     answerCorrectly(session);
@@ -141,6 +142,13 @@ describe('when the device clock is set back', () => {
 
   it('gains no time', async () => {
     expect((await reopenSection()).getState().clockSec).toBe(3000);
+  });
+
+  it('keeps counting down while only Home is open', async () => {
+    await findActiveExam(client.scope);
+    shiftClock(5, 'minute');
+
+    expect((await reopenSection()).getState().clockSec).toBe(2700);
   });
 
   it('keeps counting down from there', async () => {
@@ -206,7 +214,7 @@ describe('when storage is full', () => {
 
 describe('submission', () => {
   it('stores a blank as a response without a choice', async () => {
-    await client.sitExam([1], { subject: 'reading' });
+    await client.submitSections([1], { subject: 'reading' });
 
     expect(await responsesTable.findRecords(client.scope, 'chosen_index IS NULL')).toHaveLength(39);
   });

@@ -1,34 +1,58 @@
 import dayjs from 'dayjs';
 import type { UserScope } from '../../services/database/Table';
+import { toTimestamp } from '../../utils/time';
 import { getForm, loadQuestionItems } from '../content/contentPack';
-import { findActiveAttempt, findExamProgress, listDraftResponses } from './attemptRepository';
+import {
+  findActiveAttempt,
+  findExamProgress,
+  listDraftResponses,
+  saveOpenSection,
+} from './attemptRepository';
 import { selectSections } from './attempts';
 import { compensateClockChange, getDeadlineMs } from './sectionClock';
 import type { OpenSection } from './SectionSession';
 import { createBlankDraft } from './submission';
 
+/** Stores the correction for a device clock that was set back while no section was on screen. */
+async function saveClockCompensation(scope: UserScope): Promise<void> {
+  const [attempt, progress] = await Promise.all([
+    findActiveAttempt(scope),
+    findExamProgress(scope),
+  ]);
+  const lastObservedMs = dayjs(progress?.lastObservedAt).valueOf();
+  const nowMs = Date.now();
+  if (attempt && progress && nowMs < lastObservedMs) {
+    await saveOpenSection(
+      scope,
+      compensateClockChange(attempt, lastObservedMs, nowMs),
+      { ...progress, lastObservedAt: toTimestamp(nowMs) },
+      [],
+    );
+  }
+}
+
 /** Returns the exam in progress without loading its questions, or null if there is none. */
 export async function findActiveExam(scope: UserScope) {
-  const attempt = await findActiveAttempt(scope);
+  // The runner does not wait for its last write before it closes.
+  await scope.database.waitForWrites();
+  await saveClockCompensation(scope);
+  const [attempt, progress] = await Promise.all([
+    findActiveAttempt(scope),
+    findExamProgress(scope),
+  ]);
   if (!attempt) {
     return null;
   }
   const form = getForm(attempt.formId);
   const sections = selectSections(form, attempt);
   const section = sections[attempt.currentSection];
-  const progress = await findExamProgress(scope);
-  const compensatedAttempt = compensateClockChange(
-    attempt,
-    dayjs(progress?.lastObservedAt).valueOf(),
-    Date.now(),
-  );
   return {
     attempt,
     form,
     sections,
     section,
     progress,
-    deadlineMs: getDeadlineMs(compensatedAttempt, section),
+    deadlineMs: getDeadlineMs(attempt, section),
   };
 }
 

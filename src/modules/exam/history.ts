@@ -57,7 +57,7 @@ export async function loadExamHistory(scope: UserScope): Promise<ExamResult[]> {
 }
 
 /** Returns the latest result that submitted `subject` of the form, or any subject if it is null. */
-export function findLastSitting(
+export function findLatestResult(
   history: ExamResult[],
   formId: string,
   subject: Subject | null,
@@ -77,8 +77,8 @@ export function selectNextForm(
   subject: Subject | null,
 ): ExamForm {
   return sortBy(forms, form => {
-    const lastSitting = findLastSitting(history, form.id, subject);
-    return lastSitting ? getEndTime(lastSitting.attempt) : '';
+    const latestResult = findLatestResult(history, form.id, subject);
+    return latestResult ? getEndTime(latestResult.attempt) : '';
   })[0];
 }
 

@@ -9,7 +9,7 @@ import type { ExamOptions } from './attempts';
 export function useStartExam(onStarted: () => void) {
   const scope = useUserScope();
   const { settings } = useSettings();
-  const { save, isSaving } = useSaveMutation(
+  const { saveChanges, isSaving } = useSaveMutation(
     (options: ExamOptions) => startAttempt(scope, options),
     { onSuccess: onStarted },
   );
@@ -31,5 +31,5 @@ export function useStartExam(onStarted: () => void) {
     };
   }
 
-  return { buildExamOptions, startExam: save, isStarting: isSaving };
+  return { buildExamOptions, startExam: saveChanges, isStarting: isSaving };
 }

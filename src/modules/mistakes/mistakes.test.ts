@@ -37,7 +37,7 @@ it.each([
 });
 
 it('lists the blanks of a submitted section', async () => {
-  await client.sitExam([38], { subject: 'reading' });
+  await client.submitSections([38], { subject: 'reading' });
 
   expect(await listMistakes(client.scope)).toHaveLength(2);
 });

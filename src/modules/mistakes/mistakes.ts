@@ -1,6 +1,6 @@
 import type { UserScope } from '../../services/database/Table';
 import type { QuestionItem, Subject } from '../../types/content';
-import { sortBy, splitIntoChunks } from '../../utils/collections';
+import { groupBy, sortBy, splitIntoChunks } from '../../utils/collections';
 import { MAX_TIMESTAMP, getMidnight } from '../../utils/time';
 import { DRILL_QUESTION_COUNT } from '../concepts/drillRepository';
 import { loadQuestionItems } from '../content/contentPack';
@@ -69,16 +69,27 @@ export function selectDueMistakes(mistakes: Mistake[], nowMs: number): Mistake[]
   );
 }
 
-export function filterMistakes(mistakes: Mistake[], subject: Subject | null): Mistake[] {
-  return mistakes.filter(mistake => !subject || mistake.subject === subject);
+export interface MistakeFilter {
+  subject?: Subject | null;
+  conceptId?: string;
+}
+
+export function filterMistakes(
+  mistakes: Mistake[],
+  { subject, conceptId }: MistakeFilter,
+): Mistake[] {
+  return mistakes.filter(
+    mistake =>
+      (!subject || mistake.subject === subject) && (!conceptId || mistake.conceptId === conceptId),
+  );
 }
 
 export async function loadMistakeDrill(
   scope: UserScope,
-  subject: Subject | null,
+  filter: MistakeFilter = {},
 ): Promise<QuestionItem[]> {
   const dueMistakes = selectDueMistakes(
-    filterMistakes(await listMistakes(scope), subject),
+    filterMistakes(await listMistakes(scope), filter),
     Date.now(),
   );
   // A whole batch can be missing from this pack if it was answered on a newer one.
@@ -91,7 +102,24 @@ export async function loadMistakeDrill(
   return [];
 }
 
-export function sortByDueTime(mistakes: Mistake[]): Mistake[] {
-  const entries = mistakes.map(mistake => ({ mistake, dueTime: getDueTime(mistake) }));
-  return sortBy(entries, entry => entry.dueTime).map(entry => entry.mistake);
+export interface MistakeGroup {
+  conceptId: string;
+  mistakes: Mistake[];
+  dueCount: number;
+}
+
+/** Groups `mistakes` by concept, with the most due first. */
+export function groupMistakes(mistakes: Mistake[], dueMistakes: Mistake[]): MistakeGroup[] {
+  const groups = [...groupBy(mistakes, mistake => mistake.conceptId)].map(
+    ([conceptId, conceptMistakes]) => ({
+      conceptId,
+      mistakes: conceptMistakes,
+      dueCount: filterMistakes(dueMistakes, { conceptId }).length,
+    }),
+  );
+  return sortBy(
+    groups,
+    group => -group.dueCount,
+    group => -group.mistakes.length,
+  );
 }

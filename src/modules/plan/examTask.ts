@@ -1,7 +1,7 @@
 import type { ExamForm } from '../../types/content';
 import { sortBy, sumBy } from '../../utils/collections';
 import { countCalendarDays } from '../../utils/time';
-import { findLastSitting, getEndTime, type ExamResult } from '../exam/history';
+import { findLatestResult, getEndTime, type ExamResult } from '../exam/history';
 import type { PlanInput, PlanTask } from './planTypes';
 import { countDaysUntilTest } from './testDate';
 
@@ -42,8 +42,9 @@ export function planExam({
   }
 
   const countTakenSections = (form: ExamForm) =>
-    form.compositeSubjects.filter(subject => findLastSitting(beforeToday.results, form.id, subject))
-      .length;
+    form.compositeSubjects.filter(subject =>
+      findLatestResult(beforeToday.results, form.id, subject),
+    ).length;
   // The least used form comes first, and then the current format.
   const orderedForms = sortBy(forms, countTakenSections, form =>
     Number(form.format !== 'enhanced'),

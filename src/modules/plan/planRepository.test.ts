@@ -26,7 +26,7 @@ async function loadPlan() {
 async function answerDrill(conceptId: string | null, chooseAnswer: (question: Question) => number) {
   const items = await (conceptId
     ? loadConceptDrill(client.scope, conceptId)
-    : loadMistakeDrill(client.scope, null));
+    : loadMistakeDrill(client.scope));
   const session = createDrillSession(conceptId);
   for (const [questionIndex, { question }] of items.entries()) {
     await saveDrillAnswer(client.scope, session, {
@@ -39,7 +39,7 @@ async function answerDrill(conceptId: string | null, chooseAnswer: (question: Qu
 }
 
 it('keeps the same tasks all day, and marks them complete', async () => {
-  await client.sitExam([70, 50, 35, 35]);
+  await client.submitSections([70, 50, 35, 35]);
   await client.reviewCard('chemistry-001');
   shiftClock(1, 'day');
   const morningTasks = await loadPlan();
@@ -52,7 +52,7 @@ it('keeps the same tasks all day, and marks them complete', async () => {
 });
 
 it('completes the exam task with an exam that began before midnight', async () => {
-  await client.sitExam([1, 1, 1]);
+  await client.submitSections([1, 1, 1]);
   shiftClock(1, 'day');
   const session = await client.openSection();
   session.startClock();

@@ -29,9 +29,11 @@ export function useRecordQuery<Data>(
   };
 
   // Focus is read on demand, because `useIsFocused` would re-render each screen that is left.
-  const refreshIfStale = useEffectEvent(
-    () => navigation.isFocused() && queryClient.prefetchQuery(options),
-  );
+  const refreshIfStale = useEffectEvent(() => {
+    if (navigation.isFocused()) {
+      queryClient.prefetchQuery(options);
+    }
+  });
   useEffect(() => navigation.addListener('focus', () => refreshIfStale()), [navigation]);
   useEffect(() => {
     if (dependsOnClock) {

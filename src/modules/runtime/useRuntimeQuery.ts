@@ -13,7 +13,7 @@ async function startRuntime(services: Services): Promise<Runtime> {
   const runtime = await createRuntime(services);
   await finishPendingSignIn(runtime).catch(services.reporter.recordError);
   const deletion = retryPendingDeletions(runtime).catch(services.reporter.recordError);
-  // Onboarding waits for the retry. A guest who has moved on since does not.
+  // Startup awaits the retry, unless the current user is a guest.
   if (!findCurrentUser(runtime.userStore.getState())?.isGuest) {
     await deletion;
   }

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useContext, useEffect, useRef } from 'react';
-import { useShowToast } from '../../context/ToastContext';
+import { useContext, useEffect, useRef } from 'react';
+import { createErrorToast, useShowToast } from '../../context/ToastContext';
 import { SyncContext } from '../sync/SyncContext';
 import { invalidateRecords } from './queryClient';
 
@@ -27,7 +27,7 @@ export function useSaveMutation<Variables = void, Result = void>(
   const syncEngine = useContext(SyncContext);
   const showToast = useShowToast();
   const isRunning = useRef(false);
-  const hasFailed = useRef(false);
+  const dismissFailure = useRef<(() => void) | null>(null);
 
   const { mutate, isPending } = useMutation({
     mutationFn: write,
@@ -42,29 +42,22 @@ export function useSaveMutation<Variables = void, Result = void>(
   });
 
   // A retry after a later save, or after the screen has closed, would write outdated values.
-  const dismissFailure = useCallback(() => {
-    if (hasFailed.current) {
-      hasFailed.current = false;
-      showToast(null);
-    }
-  }, [showToast]);
-  useEffect(() => dismissFailure, [dismissFailure]);
+  useEffect(() => () => dismissFailure.current?.(), []);
 
   function showFailure(variables: Variables) {
-    hasFailed.current = true;
     const action = isFormSubmission
       ? undefined
-      : { label: 'Retry', onPress: () => save(variables) };
-    showToast({ message: SAVE_FAILURE_MESSAGE, tone: 'danger', icon: 'alert', action });
+      : { label: 'Retry', onPress: () => saveChanges(variables) };
+    dismissFailure.current = showToast({ ...createErrorToast(SAVE_FAILURE_MESSAGE), action });
   }
 
-  function save(variables: Variables) {
+  function saveChanges(variables: Variables) {
     if (allowsOverlap || !isRunning.current) {
       isRunning.current = true;
-      dismissFailure();
+      dismissFailure.current?.();
       mutate(variables, { onError: () => showFailure(variables) });
     }
   }
 
-  return { save, isSaving: isPending };
+  return { saveChanges, isSaving: isPending };
 }

@@ -6,9 +6,9 @@ import type { Settings } from './settings';
 export function useSettings() {
   const { settingsStore } = useRuntime();
   const settings = useStore(settingsStore, state => state);
-  const { save } = useSaveMutation(
+  const { saveChanges } = useSaveMutation(
     (changes: Partial<Settings>) => settingsStore.updateState(() => changes),
     { allowsOverlap: true },
   );
-  return { settings, updateSettings: save };
+  return { settings, updateSettings: saveChanges };
 }

@@ -135,14 +135,14 @@ describe('history', () => {
   });
 
   it('uploads nothing of an exam that is in progress', async () => {
-    await phone.sitExam([1]);
+    await phone.submitSections([1]);
     await phone.syncNow();
 
     expect([...api.listRecords('attempts'), ...api.listRecords('responses')]).toEqual([]);
   });
 
   it('restores a completed exam whole', async () => {
-    await phone.sitExam([5], { subject: 'math', timeMultiplier: 1.5 });
+    await phone.submitSections([5], { subject: 'math', timeMultiplier: 1.5 });
     await syncBoth();
     const [{ attempt }] = await loadExamHistory(phone.scope);
 
@@ -187,6 +187,15 @@ describe('media', () => {
     await syncBoth();
 
     expect([...tablet.device.mediaFileNames]).toEqual(['photo.jpg']);
+  });
+
+  it('does not upload a refused file again before the next launch', async () => {
+    api.mediaFailure = 'unsupported_media';
+    await phone.syncNow();
+    api.mediaFailure = null;
+    await phone.syncNow();
+
+    expect(api.mediaIds.size).toBe(0);
   });
 
   it('reports a full backup', async () => {

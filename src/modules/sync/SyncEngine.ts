@@ -36,6 +36,7 @@ export interface SyncListener {
 export class SyncEngine extends Store<SyncStatus> {
   private readonly queue = new SerialQueue();
   private readonly rejectedRevisions = new Set<number>();
+  private readonly rejectedFileNames = new Set<string>();
   private waitingSync: Promise<SyncOutcome> | null = null;
   private waitingSyncAnnouncesFailure = false;
 
@@ -77,13 +78,13 @@ export class SyncEngine extends Store<SyncStatus> {
       return 'needsSignIn';
     }
     try {
-      const { lastBackupAt, isQuotaExceeded, hasRejectedRows } =
+      const { lastBackupAt, isQuotaExceeded, hasRejections } =
         await this.createRun(token).executeSync();
       this.setState({ lastBackupAt });
       if (isQuotaExceeded) {
         return 'quotaExceeded';
       }
-      return hasRejectedRows ? 'pending' : 'backedUp';
+      return hasRejections ? 'pending' : 'backedUp';
     } catch (error) {
       const isCanceled =
         error instanceof SyncCanceledError ||
@@ -95,6 +96,7 @@ export class SyncEngine extends Store<SyncStatus> {
   private createRun(token: string): SyncRun {
     return new SyncRun(this.runtime, this.scope, token, {
       rejectedRevisions: this.rejectedRevisions,
+      rejectedFileNames: this.rejectedFileNames,
       onRecordsPulled: recordCount => {
         if (recordCount > 0) {
           this.setState({ pulledRecordCount: this.getState().pulledRecordCount + recordCount });

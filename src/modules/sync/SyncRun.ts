@@ -32,8 +32,9 @@ const PUSH_PAGE_SIZE = 499;
 export class SyncCanceledError extends Error {}
 
 export interface SyncObserver {
-  /** Outbox revisions that the server rejected, which later runs skip. */
+  /** The outbox revisions and media files that the server rejected, which later runs skip. */
   rejectedRevisions: Set<number>;
+  rejectedFileNames: Set<string>;
   onRecordsPulled(recordCount: number): void;
   onMediaDownloaded(completedCount: number, totalCount: number): void;
 }
@@ -71,7 +72,11 @@ export class SyncRun {
     const hasRejectedRows = remainingEntries.some(entry =>
       this.observer.rejectedRevisions.has(entry.revision),
     );
-    return { lastBackupAt, isQuotaExceeded, hasRejectedRows };
+    const remainingUploads = await listMediaTransfers(this.scope, 'upload');
+    const hasRejectedFiles = remainingUploads.some(({ fileName }) =>
+      this.observer.rejectedFileNames.has(fileName),
+    );
+    return { lastBackupAt, isQuotaExceeded, hasRejections: hasRejectedRows || hasRejectedFiles };
   }
 
   /** Runs `task` exclusively of other writes, unless sign-out or deletion has removed the token. */
@@ -208,17 +213,20 @@ export class SyncRun {
     direction: MediaTransfer['direction'],
     transferFile: (transfer: MediaTransfer, index: number, totalCount: number) => Promise<void>,
   ): Promise<void> {
-    const transfers = await listMediaTransfers(this.scope, direction);
+    const { rejectedFileNames } = this.observer;
+    const transfers = (await listMediaTransfers(this.scope, direction)).filter(
+      ({ fileName }) => !rejectedFileNames.has(fileName),
+    );
     for (const [index, transfer] of transfers.entries()) {
       try {
         await transferFile(transfer, index, transfers.length);
         await this.commitIfActive(async () => [buildTransferCompletion(this.scope, transfer)]);
       } catch (error) {
-        // A file that another device has yet to upload is not a failure of this backup.
-        if (!hasErrorCode(error, 'not_found')) {
+        if (hasErrorCode(error, 'unsupported_media', 'payload_too_large')) {
+          rejectedFileNames.add(transfer.fileName);
+        } else if (!hasErrorCode(error, 'not_found')) {
+          // A file that another device has yet to upload is not a failure of this backup.
           this.transferError = error;
-        }
-        if (!hasErrorCode(error, 'not_found', 'unsupported_media', 'payload_too_large')) {
           return;
         }
       }

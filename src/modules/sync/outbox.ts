@@ -23,7 +23,7 @@ const ENTRY_COLUMNS = { entity: 'scalar', recordId: 'scalar', isDeletion: 'boole
 const newEntriesTable = new Table<Omit<OutboxEntry, 'revision'>>('outbox', ENTRY_COLUMNS);
 const outboxTable = new Table<OutboxEntry>('outbox', { revision: 'scalar', ...ENTRY_COLUMNS });
 
-const ENDED_ATTEMPT_CONDITION = `IFNULL(attempt_id, '') NOT IN (SELECT id FROM attempts WHERE state = 'in_progress')`;
+const NOT_IN_PROGRESS_CONDITION = `IFNULL(attempt_id, '') NOT IN (SELECT id FROM attempts WHERE state = 'in_progress')`;
 
 /** An exam in progress belongs to one device, so it and its rows upload only when it ends. */
 const UPLOAD_CONDITIONS: Record<EntityName, string> = {
@@ -31,8 +31,8 @@ const UPLOAD_CONDITIONS: Record<EntityName, string> = {
   cards: 'deleted = 0',
   cardReviews: 'deleted = 0',
   drillSessions: '1',
-  responses: ENDED_ATTEMPT_CONDITION,
-  sectionScores: ENDED_ATTEMPT_CONDITION,
+  responses: NOT_IN_PROGRESS_CONDITION,
+  sectionScores: NOT_IN_PROGRESS_CONDITION,
   attempts: `state != 'in_progress'`,
 };
 

@@ -11,7 +11,7 @@ import { buildPurges } from './outbox';
 /** The rows of every other entity never change, so a local copy is already current. */
 const MUTABLE_ENTITY_NAMES = ['decks', 'drillSessions'] as const;
 
-/** Makes room for pulled rows, except where the local row has a change that is still queued. */
+/** Deletes the rows of `recordIds` that have no outbox entry, so that pulled rows replace them. */
 function buildCleanRowDeletions(
   scope: UserScope,
   entity: EntityName,

@@ -1,7 +1,7 @@
 import { formatCount } from '../../utils/format';
 import type { SyncOutcome, SyncStatus } from './SyncEngine';
 
-export const BACKUP_PENDING_MESSAGE = 'Saved on this device; will back up later';
+const BACKUP_PENDING_MESSAGE = 'Saved on this device; will back up later';
 
 export const SYNC_FAILURE_MESSAGES: Partial<Record<SyncOutcome, string>> = {
   pending: BACKUP_PENDING_MESSAGE,

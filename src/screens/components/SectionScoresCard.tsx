@@ -11,7 +11,7 @@ import type { ExamResult } from '../../modules/exam/history';
 import { COLLEGE_BENCHMARKS } from '../../modules/exam/resultSummary';
 import { createStylesHook, radii } from '../../theme';
 import type { SectionScore } from '../../types/records';
-import { formatList, formatMinutes } from '../../utils/format';
+import { formatCount, formatList, formatMinutes } from '../../utils/format';
 
 function SectionScoreRow({ score }: { score: SectionScore }) {
   const styles = useStyles();
@@ -32,14 +32,17 @@ function SectionScoreRow({ score }: { score: SectionScore }) {
         <ProgressBar fraction={scaled / MAX_SCALED_SCORE} color={subject} />
         <View style={{ marginLeft: `${(100 * benchmark) / MAX_SCALED_SCORE}%` }}>
           <View style={[styles.benchmarkMark, styles.markOnBar]} />
-          <AppText
-            variant="caption"
-            color={isBelowBenchmark ? 'warning' : 'textSecondary'}
-            style={styles.benchmarkLabel}
-          >
-            {isBelowBenchmark ? `${benchmark} · ${benchmark - scaled} to go` : benchmark}
+          <AppText variant="caption" color="textSecondary" style={styles.benchmarkLabel}>
+            {benchmark}
           </AppText>
         </View>
+        {isBelowBenchmark && (
+          <AppText
+            variant="caption"
+            font="semiBold"
+            color="warning"
+          >{`${formatCount(benchmark - scaled, 'point')} below the benchmark`}</AppText>
+        )}
       </Column>
       <TextTile text={scaled} tone={subject} size={46} variant="title2" />
     </Row>
@@ -50,7 +53,7 @@ function describeScoring({ attempt, form }: ExamResult): string {
   const sentences = [
     attempt.kind === 'full' &&
       `The composite averages ${formatList(form.compositeSubjects.map(subject => SUBJECT_NAMES[subject]))}.`,
-    form.unscoredQuestionIds.length > 0 && 'As on the real test, some questions are unscored.',
+    form.unscoredQuestionIds.length > 0 && 'The counts leave out unscored field-test questions.',
     attempt.kind === 'full'
       ? 'Scores and the national percentile are estimates.'
       : 'Scores are estimates.',

@@ -10,6 +10,10 @@ export class Database {
     return this.connection.query<Row>(sql, parameters);
   }
 
+  waitForWrites(): Promise<void> {
+    return this.runTransaction(() => []);
+  }
+
   /**
    * Commits the statements that `buildStatements` returns, atomically. No other write runs in the
    * meantime, so whatever `buildStatements` reads is still current at the commit.

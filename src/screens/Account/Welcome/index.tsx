@@ -65,7 +65,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             <Button
               label="Continue as guest"
               isLoading={guestStart.isSaving}
-              onPress={guestStart.save}
+              onPress={guestStart.saveChanges}
             />
             <Button
               label="Sign in"

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { launchApp, openTab, pressButton } from '../../../../test/screens';
 import { TestClient } from '../../../../test/TestClient';
 
@@ -11,11 +11,17 @@ async function findCommasRow(results: boolean[]) {
 }
 
 it.each([
-  [[], 'CommasNot started'],
-  [[true, true, true, true], 'Commas4 of 4 answers100%'],
-  [[true, true, true, true, true], 'Commas5 of 5 answersStrong100%'],
-])('after the answers %j shows "%s"', async (results, expectedText) => {
-  expect(await findCommasRow(results)).toHaveTextContent(expectedText);
+  [0, ['Commas', 'Not started']],
+  [4, ['Commas', '4 of 4 correct', '100%']],
+  [5, ['Commas', '5 of 5 correct', 'Strong', '100%']],
+])('after %i correct answers shows %j', async (answerCount, expectedTexts) => {
+  const row = await findCommasRow(Array(answerCount).fill(true));
+
+  expect(
+    within(row)
+      .getAllByText(/./)
+      .map(text => text.props.children),
+  ).toEqual(expectedTexts);
 });
 
 it('opens a lesson with one press', async () => {

@@ -11,7 +11,7 @@ import { DrillRound } from './components/DrillRound';
 
 function DrillLoader({
   conceptId,
-  subject = null,
+  mistakeFilter,
   onRestart,
 }: RootStackParamList['Drill'] & { onRestart: () => void }) {
   const navigation = useNavigation();
@@ -20,7 +20,7 @@ function DrillLoader({
     onBack: navigation.goBack,
   };
   const query = useSnapshotQuery(scope =>
-    conceptId ? loadConceptDrill(scope, conceptId) : loadMistakeDrill(scope, subject),
+    conceptId ? loadConceptDrill(scope, conceptId) : loadMistakeDrill(scope, mistakeFilter),
   );
   return (
     <QueryScreen query={query} header={header}>

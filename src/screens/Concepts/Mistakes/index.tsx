@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { AppText } from '../../../components/atoms/AppText';
 import { Button } from '../../../components/atoms/Button';
 import { IconTile } from '../../../components/atoms/IconTile';
@@ -9,21 +9,20 @@ import { Select } from '../../../components/organisms/Select';
 import { ListScreen } from '../../../components/templates/ListScreen';
 import { SUBJECT_FILTER_OPTIONS, SUBJECT_NAMES } from '../../../config/subjects';
 import { DRILL_QUESTION_COUNT } from '../../../modules/concepts/drillRepository';
-import { filterMistakes, sortByDueTime } from '../../../modules/mistakes/mistakes';
+import { filterMistakes, groupMistakes } from '../../../modules/mistakes/mistakes';
 import { useMistakes } from '../../../modules/mistakes/useMistakes';
 import type { ScreenProps } from '../../../navigation/types';
 import type { Subject } from '../../../types/content';
+import { sumBy } from '../../../utils/collections';
 import { formatCount } from '../../../utils/format';
-import { MistakeRow } from './components/MistakeRow';
+import { MistakeGroupRow } from './components/MistakeGroupRow';
 
 export function MistakesScreen({ navigation, route }: ScreenProps<'Mistakes'>) {
   const [subject, setSubject] = useState<Subject | null>(route.params.subject);
   const query = useMistakes();
-  const mistakes = useMemo(
-    () => sortByDueTime(filterMistakes(query.data?.mistakes ?? [], subject)),
-    [query.data, subject],
-  );
-  const dueCount = filterMistakes(query.data?.dueMistakes ?? [], subject).length;
+  const mistakes = filterMistakes(query.data?.mistakes ?? [], { subject });
+  const groups = groupMistakes(mistakes, query.data?.dueMistakes ?? []);
+  const dueCount = sumBy(groups, group => group.dueCount);
 
   const emptyState = query.data ? (
     <EmptyState
@@ -64,16 +63,18 @@ export function MistakesScreen({ navigation, route }: ScreenProps<'Mistakes'>) {
         )
       }
       listKey={subject ?? 'all'}
-      items={mistakes}
-      getKey={mistake => mistake.questionId}
-      renderItem={mistake => <MistakeRow mistake={mistake} />}
+      items={groups}
+      getKey={group => group.conceptId}
+      renderItem={group => <MistakeGroupRow group={group} />}
       emptyState={emptyState}
       footer={
         dueCount > 0 && (
           <Button
             label={`Retry ${formatCount(Math.min(dueCount, DRILL_QUESTION_COUNT), 'mistake')}`}
             icon="retry"
-            onPress={() => navigation.navigate('Drill', { conceptId: null, subject })}
+            onPress={() =>
+              navigation.navigate('Drill', { conceptId: null, mistakeFilter: { subject } })
+            }
           />
         )
       }

@@ -1,6 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { setClock, shiftClock } from '../../../../test/clock';
+import { FakeDevice } from '../../../../test/fakes/FakeDevice';
 import { launchApp, pressAndroidBack, pressButton, selectOption } from '../../../../test/screens';
 import { TestClient } from '../../../../test/TestClient';
 import * as AppTextModule from '../../../components/atoms/AppText';
@@ -155,15 +156,27 @@ it('brings a hidden timer back at five minutes', async () => {
   expect(await screen.findByText('5:00')).toBeOnTheScreen();
 });
 
-it('shows, vibrates and announces the five-minute warning', async () => {
-  const device = await openRunner();
-  shiftClock(40, 'minute');
+describe('the five-minute warning', () => {
+  const warningText = '5 minutes left in this section';
+  let device: FakeDevice;
 
-  expect(await screen.findByText('5 minutes left in this section')).toBeOnTheScreen();
-  expect(device.hapticTypes).toEqual(['warning']);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    '5 minutes left in this section',
-  );
+  beforeEach(async () => {
+    device = await openRunner();
+    shiftClock(40, 'minute');
+    await screen.findByText('5:00');
+  });
+
+  it('is shown', () => {
+    expect(screen.getByText(warningText)).toBeOnTheScreen();
+  });
+
+  it('triggers a haptic', () => {
+    expect(device.hapticTypes).toEqual(['warning']);
+  });
+
+  it('is announced', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(warningText);
+  });
 });
 
 it('enlarges the passage text', async () => {
@@ -179,7 +192,7 @@ it('enlarges the passage text', async () => {
 describe('the break after Math', () => {
   beforeEach(async () => {
     const client = await TestClient.createGuest();
-    await client.sitExam([0, 0]);
+    await client.submitSections([0, 0]);
     await launchApp(client.device);
     await pressButton(/Resume exam/);
   });

@@ -50,7 +50,7 @@ it('remembers the format, Science and time after a restart', async () => {
 });
 
 it('defaults to the next test that is not yet taken', async () => {
-  await client.sitExam([0], { formId: 'enhanced-1', subject: 'math' });
+  await client.submitSections([0], { formId: 'enhanced-1', subject: 'math' });
   await openSetup();
   await selectOption(/Enhanced/);
 

@@ -68,6 +68,7 @@ function ExamSetup({ header, history, initialSubject, onStarted }: ExamSetupProp
       <Section title="Format">
         <FormatPicker
           format={form.format}
+          timed={timed}
           getSections={candidate =>
             selectSections(candidate, buildExamOptions(candidate, subject, timed))
           }

@@ -16,6 +16,7 @@ import {
 import type { ScreenProps } from '../../../navigation/types';
 import type { Subject } from '../../../types/content';
 import { removeDuplicates, toggleItem } from '../../../utils/collections';
+import { joinDetails } from '../../../utils/format';
 import { ReviewCard } from './components/ReviewCard';
 
 const FILTERS = {
@@ -44,6 +45,7 @@ function ReviewList({
   const entries = subjectEntries.filter(FILTERS[filterName]);
   const subjects = removeDuplicates(review.entries.map(entry => entry.response.subject));
   const correctCount = subjectEntries.filter(entry => entry.response.isCorrect).length;
+  const unscoredCount = subjectEntries.filter(entry => !entry.isScored).length;
   const filterOptions = (Object.keys(FILTERS) as FilterName[]).map(name => ({
     value: name,
     label: name,
@@ -78,7 +80,10 @@ function ReviewList({
     <ListScreen
       header={{
         title: 'Review',
-        subtitle: `${correctCount} of ${subjectEntries.length} correct`,
+        subtitle: joinDetails(
+          `${correctCount} of ${subjectEntries.length} correct`,
+          unscoredCount > 0 && `${unscoredCount}\u00A0unscored`,
+        ),
         onBack: navigation.goBack,
         actions: subjects.length > 1 && (
           <Select label="Section" options={subjectOptions} value={subject} onChange={setSubject} />

@@ -1,43 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { v4 as createUuid } from 'uuid';
 import { QueryScreen } from '../../../components/templates/QueryScreen';
 import { useServices } from '../../../context/ServicesContext';
-import { getSavedValues } from '../../../modules/decks/cardContent';
-import { readCardDraft, type CardDraft } from '../../../modules/decks/cardDraft';
-import { findCard } from '../../../modules/decks/cardRepository';
 import { useDeckSummary } from '../../../modules/decks/deckQueries';
+import { loadInitialDraft } from '../../../modules/decks/loadInitialDraft';
 import { useSnapshotQuery } from '../../../modules/runtime/queries';
 import type { RootStackParamList, ScreenProps } from '../../../navigation/types';
-import type { UserScope } from '../../../services/database/Table';
-import type { KeyValueStore } from '../../../services/types';
 import { formatNumber, joinDetails } from '../../../utils/format';
 import { CardForm } from './components/CardForm';
-
-/** Returns the stored draft if it is for this card, and otherwise a draft without changes. */
-async function loadInitialDraft(
-  keyValueStore: KeyValueStore,
-  scope: UserScope,
-  deckId: string,
-  cardId?: string,
-): Promise<CardDraft> {
-  const storedDraft = await readCardDraft(keyValueStore, scope.userId);
-  if (storedDraft?.deckId === deckId && storedDraft.baseCard?.id === cardId) {
-    // The process can end after the card is saved but before its draft is removed.
-    const savedCard = await findCard(scope, storedDraft.nextCardId);
-    return savedCard
-      ? { ...storedDraft, baseCard: savedCard, nextCardId: createUuid() }
-      : storedDraft;
-  }
-  const baseCard = cardId ? await findCard(scope, cardId) : null;
-  return {
-    deckId,
-    baseCard,
-    nextCardId: createUuid(),
-    values: getSavedValues(baseCard),
-    createdFileNames: [],
-  };
-}
 
 function CardEditorLoader({
   deckId,

@@ -44,7 +44,7 @@ export function DeckDetailsScreen({ navigation, route }: ScreenProps<'DeckDetail
   const currentSubject = useWatch({ control, name: 'subject' });
   const guard = useLeaveGuard(formState.isDirty);
 
-  const { save, isSaving } = useSaveMutation(
+  const { saveChanges, isSaving } = useSaveMutation(
     (values: DeckFormValues) => saveDeckDetails(scope, deckId, values),
     {
       isFormSubmission: true,
@@ -53,7 +53,7 @@ export function DeckDetailsScreen({ navigation, route }: ScreenProps<'DeckDetail
         guard.leaveScreen(StackActions.popTo('DeckEditor', { deckId: savedDeckId })),
     },
   );
-  const submitForm = handleSubmit(values => save(values));
+  const submitForm = handleSubmit(values => saveChanges(values));
 
   return (
     <FormScreen

@@ -20,7 +20,7 @@ export function DeckImportScreen({ navigation }: ScreenProps<'DeckImport'>) {
   const [source, setSource] = useState<ImportSource | null>(null);
   const guard = useLeaveGuard(pastedText !== '' || source !== null);
 
-  const { save, isSaving } = useSaveMutation(
+  const { saveChanges, isSaving } = useSaveMutation(
     (request: { values: DeckFormValues; cards: ImportedCard[] }) =>
       createDeck(scope, request.values, request.cards),
     {
@@ -38,7 +38,7 @@ export function DeckImportScreen({ navigation }: ScreenProps<'DeckImport'>) {
         <ImportPreview
           source={source}
           isImporting={isSaving}
-          onImport={(values, cards) => save({ values, cards })}
+          onImport={(values, cards) => saveChanges({ values, cards })}
           onBack={() => setSource(null)}
         />
       ) : (

@@ -11,7 +11,7 @@ import { AudioClip } from './AudioClip';
 import { CardSideContent } from './CardSideContent';
 
 function summarizeSide({ text, imageUri, audioUri }: DisplaySide): string {
-  return joinDetails(...text.split('\n')) || joinDetails(imageUri && 'Photo', audioUri && 'Audio');
+  return text.replace(/\n+/g, '\n') || joinDetails(imageUri && 'Photo', audioUri && 'Audio');
 }
 
 export function CardRow({ card, onPress }: { card: DisplayCard; onPress: () => void }) {

@@ -38,7 +38,7 @@ describe('the day after a full exam', () => {
   beforeEach(async () => {
     setClock('2027-01-08T09:00');
     const client = await TestClient.createGuest();
-    await client.sitExam([75, 60, 40, 39]);
+    await client.submitSections([75, 60, 40, 39]);
     shiftClock(1, 'day');
     await launchApp(client.device);
   });

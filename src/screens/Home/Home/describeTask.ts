@@ -1,8 +1,10 @@
 import type { IconName } from '../../../components/atoms/icons';
 import { SUBJECT_NAMES } from '../../../config/subjects';
 import { getMasteryPercent, type ConceptMastery } from '../../../modules/concepts/mastery';
+import { getForm } from '../../../modules/content/contentPack';
 import type { PlanTask } from '../../../modules/plan/planTypes';
 import type { Tone } from '../../../theme';
+import type { Attempt } from '../../../types/records';
 import { formatCount, joinDetails } from '../../../utils/format';
 
 interface TaskDescription {
@@ -24,11 +26,14 @@ function describeDrillReason(mastery: ConceptMastery, pointsBelowTarget: number 
   );
 }
 
-export function describeTask(task: PlanTask): TaskDescription {
+export function describeTask(task: PlanTask, activeAttempt?: Attempt): TaskDescription {
   switch (task.kind) {
     case 'exam':
       return {
-        title: `Take ${task.form.title}`,
+        title:
+          activeAttempt?.kind === 'full'
+            ? `Finish ${getForm(activeAttempt.formId).title}`
+            : `Take ${task.isComplete ? 'a full exam' : task.form.title}`,
         reason:
           task.daysSinceLastExam === null
             ? 'Find your starting score'

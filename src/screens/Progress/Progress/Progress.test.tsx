@@ -8,7 +8,7 @@ beforeEach(async () => {
   const client = await TestClient.createGuest();
   for (const correctCount of [26, 30, 33, 37]) {
     shiftClock(1, 'day');
-    await client.sitExam([correctCount], { subject: 'math', timed: correctCount < 37 });
+    await client.submitSections([correctCount], { subject: 'math', timed: correctCount < 37 });
   }
   await launchApp(client.device);
   await openTab('Progress');

@@ -50,6 +50,7 @@ function SignedInCard({ email }: { email: string }) {
       <View>
         <ListRow
           title={email}
+          maxLineCount={1}
           subtitle={describeBackup(status)}
           leading={
             <TextTile
@@ -76,7 +77,7 @@ function SignedInCard({ email }: { email: string }) {
           tone="neutral"
           title="Sign out?"
           message="Your work stays hidden on this device. Anything that isn’t backed up yet will back up when you sign in again."
-          actions={[{ label: 'Sign out', onPress: signOutMutation.save }]}
+          actions={[{ label: 'Sign out', onPress: signOutMutation.saveChanges }]}
           cancelLabel="Stay signed in"
         />
       </View>

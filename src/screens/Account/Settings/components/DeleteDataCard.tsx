@@ -48,7 +48,7 @@ export function DeleteDataCard() {
         tone="danger"
         title="Delete all your data?"
         message={`This erases it from ${location}. You can’t undo it.`}
-        actions={[{ label: 'Delete my data', tone: 'destructive', onPress: deletion.save }]}
+        actions={[{ label: 'Delete my data', tone: 'destructive', onPress: deletion.saveChanges }]}
         cancelLabel="Keep my data"
       >
         <Column gap="md" style={styles.items}>

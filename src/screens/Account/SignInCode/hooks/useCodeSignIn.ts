@@ -27,7 +27,11 @@ export function useCodeSignIn(email: string, resendAfterSec: number, onFinished:
     (request: { verification: Verification; discardedExam?: ExamOwner }) =>
       completeSignIn(runtime, request.verification, request.discardedExam),
     {
-      onSuccess: () => runtime.userStore.getState().currentUserId === initialUserId && onFinished(),
+      onSuccess: () => {
+        if (runtime.userStore.getState().currentUserId === initialUserId) {
+          onFinished();
+        }
+      },
     },
   );
 
@@ -40,7 +44,7 @@ export function useCodeSignIn(email: string, resendAfterSec: number, onFinished:
       Keyboard.dismiss();
       conflictDialog.onOpen();
     } else {
-      completion.save({ verification });
+      completion.saveChanges({ verification });
     }
   }
 
@@ -73,7 +77,7 @@ export function useCodeSignIn(email: string, resendAfterSec: number, onFinished:
 
   function discardExam(discardedExam: ExamOwner) {
     if (codeCheck.data) {
-      completion.save({ verification: codeCheck.data, discardedExam });
+      completion.saveChanges({ verification: codeCheck.data, discardedExam });
     }
   }
 

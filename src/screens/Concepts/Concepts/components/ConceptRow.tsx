@@ -8,7 +8,6 @@ import {
   getMasteryPercent,
   type ConceptMastery,
 } from '../../../../modules/concepts/mastery';
-import { formatCount } from '../../../../utils/format';
 
 const LEVEL_BADGES = {
   notStarted: { label: 'Not started', tone: 'muted' },
@@ -24,13 +23,13 @@ export const ConceptRow = memo(({ mastery }: { mastery: ConceptMastery }) => {
   return (
     <MeterRow
       title={concept.name}
-      detail={isStarted ? `${correctCount} of ${formatCount(answeredCount, 'answer')}` : undefined}
+      detail={isStarted ? `${correctCount} of ${answeredCount} correct` : undefined}
       badge={level && <Badge {...LEVEL_BADGES[level]} isSmall />}
       percent={isStarted ? getMasteryPercent(mastery) : null}
       color={concept.subject}
       hint="Starts a drill"
       onPress={() => navigation.navigate('Drill', { conceptId: concept.id })}
-      accessory={
+      leading={
         <IconButton
           icon="lesson"
           label={`${concept.name} lesson`}

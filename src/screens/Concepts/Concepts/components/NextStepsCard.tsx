@@ -14,10 +14,10 @@ import { spacing } from '../../../../theme';
 import type { Subject } from '../../../../types/content';
 
 function describeMistakes(mistakes: Mistake[], dueMistakes: Mistake[], subject: Subject): string {
-  const mistakeCount = filterMistakes(mistakes, subject).length;
+  const mistakeCount = filterMistakes(mistakes, { subject }).length;
   return mistakeCount === 0
     ? 'None to retry'
-    : `${filterMistakes(dueMistakes, subject).length} due of ${mistakeCount}`;
+    : `${filterMistakes(dueMistakes, { subject }).length} due of ${mistakeCount}`;
 }
 
 export function NextStepsCard({

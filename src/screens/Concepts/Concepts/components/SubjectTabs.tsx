@@ -1,7 +1,7 @@
 import { AppText } from '../../../../components/atoms/AppText';
 import { Row } from '../../../../components/atoms/Flex';
 import { Icon } from '../../../../components/atoms/Icon';
-import { Touchable } from '../../../../components/atoms/Touchable';
+import { RadioOption } from '../../../../components/atoms/RadioOption';
 import { SUBJECT_OPTIONS } from '../../../../config/subjects';
 import { createStylesHook, radii, spacing } from '../../../../theme';
 import type { Subject } from '../../../../types/content';
@@ -19,12 +19,11 @@ export function SubjectTabs({
       {SUBJECT_OPTIONS.map(({ value, label }) => {
         const isSelected = value === subject;
         return (
-          <Touchable
+          <RadioOption
             key={value}
-            role="radio"
-            aria-checked={isSelected}
+            isChecked={isSelected}
             onPress={() => onChange(value)}
-            style={[styles.tab, isSelected && styles.selected]}
+            style={styles.tab}
           >
             <Icon name={value} size={24} color={isSelected ? 'onSelected' : value} />
             <AppText
@@ -36,7 +35,7 @@ export function SubjectTabs({
             >
               {label}
             </AppText>
-          </Touchable>
+          </RadioOption>
         );
       })}
     </Row>
@@ -54,5 +53,4 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.selected, backgroundColor: colors.selected },
 }));

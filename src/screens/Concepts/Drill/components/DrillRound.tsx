@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Button } from '../../../../components/atoms/Button';
+import { IconButton } from '../../../../components/atoms/IconButton';
 import { Sheet } from '../../../../components/organisms/Sheet';
 import { ChoiceList } from '../../../../components/question/ChoiceList';
 import { QuestionPrompt } from '../../../../components/question/QuestionPrompt';
@@ -8,6 +9,7 @@ import { ScreenFrame } from '../../../../components/templates/ScreenFrame';
 import { useServices } from '../../../../context/ServicesContext';
 import { useOverlay } from '../../../../hooks/useOverlay';
 import { getConceptName } from '../../../../modules/content/contentPack';
+import { useBreakpoint } from '../../../../theme';
 import type { QuestionItem } from '../../../../types/content';
 import { applyChoice, applyElimination, NO_SELECTION } from '../../../../utils/choiceSelection';
 import { joinDetails } from '../../../../utils/format';
@@ -28,6 +30,7 @@ interface DrillRoundProps {
 export function DrillRound({ title, conceptId, items, onRestart }: DrillRoundProps) {
   const navigation = useNavigation();
   const { haptics } = useServices();
+  const { isNarrow } = useBreakpoint();
   const lessonSheet = useOverlay();
   const drill = useDrillRound(conceptId, items);
   const [selection, setSelection] = useState(NO_SELECTION);
@@ -76,7 +79,11 @@ export function DrillRound({ title, conceptId, items, onRestart }: DrillRoundPro
     backIcon: 'close' as const,
     backLabel: 'End drill',
     onBack: navigation.goBack,
-    actions: <Button label="Lesson" tone="surface" isCompact onPress={lessonSheet.onOpen} />,
+    actions: isNarrow ? (
+      <IconButton icon="lesson" label="Lesson" onPress={lessonSheet.onOpen} />
+    ) : (
+      <Button label="Lesson" tone="surface" isCompact onPress={lessonSheet.onOpen} />
+    ),
   };
   const { chosenIndex } = selection;
   const footer = response ? (

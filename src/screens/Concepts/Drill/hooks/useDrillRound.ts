@@ -22,7 +22,7 @@ export function useDrillRound(conceptId: string | null, items: QuestionItem[]) {
   const [isEnded, setIsEnded] = useState(false);
   const { questionIndex } = position;
 
-  const { save, isSaving } = useSaveMutation(
+  const { saveChanges, isSaving } = useSaveMutation(
     (answer: DrillAnswer) => saveDrillAnswer(scope, session, answer),
     {
       onSuccess: response => {
@@ -36,7 +36,7 @@ export function useDrillRound(conceptId: string | null, items: QuestionItem[]) {
   );
 
   function checkAnswer(chosenIndex: number) {
-    save({
+    saveChanges({
       question: items[questionIndex].question,
       questionIndex,
       chosenIndex,

@@ -51,7 +51,7 @@ export function ExitDialogs({ session, dialog, onLeave }: ExitDialogsProps) {
         tone="danger"
         title="Discard this exam?"
         message="It won’t get a score, and you can’t resume it."
-        actions={[{ label: 'Discard exam', tone: 'destructive', onPress: discard.save }]}
+        actions={[{ label: 'Discard exam', tone: 'destructive', onPress: discard.saveChanges }]}
         cancelLabel="Keep my exam"
       />
     </>

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Badge } from '../../../../components/atoms/Badge';
 import { Button } from '../../../../components/atoms/Button';
@@ -12,7 +12,7 @@ import { useStore } from '../../../../hooks/useStore';
 import { LOW_TIME_SEC } from '../../../../modules/exam/sectionClock';
 import { SectionSession } from '../../../../modules/exam/SectionSession';
 import { countDrafts } from '../../../../modules/exam/submission';
-import { useBreakpoint } from '../../../../theme';
+import { sizes, spacing, useBreakpoint } from '../../../../theme';
 import { createRange, splitIntoChunks } from '../../../../utils/collections';
 import { formatClock } from '../../../../utils/format';
 import { useStyles } from '../styles';
@@ -22,6 +22,10 @@ interface QuestionGridSheetProps extends OverlayControl {
   session: SectionSession;
   onSubmit: () => void;
 }
+
+const ROW_HEIGHT = sizes.touchTarget + spacing.sm;
+/** The sheet's title, legend, button and bottom inset. */
+const CONTROLS_HEIGHT = 220;
 
 function ClockBadge({ session }: { session: SectionSession }) {
   const clockSec = useStore(session, state => state.clockSec);
@@ -68,6 +72,8 @@ export function QuestionGridSheet({ session, isOpen, onClose, onSubmit }: Questi
   const drafts = useStore(session, state => state.drafts);
   const currentIndex = useStore(session, state => state.questionIndex);
   const { answeredCount, blankCount, flaggedCount } = countDrafts(drafts);
+  const { fontScale } = useWindowDimensions();
+  const rowCount = Math.ceil(drafts.length / columnCount);
 
   function openQuestion(questionIndex: number) {
     session.openQuestion(questionIndex);
@@ -78,7 +84,7 @@ export function QuestionGridSheet({ session, isOpen, onClose, onSubmit }: Questi
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
-      isTall
+      height={(rowCount * ROW_HEIGHT + CONTROLS_HEIGHT) * fontScale}
       title={SUBJECT_NAMES[session.section.subject]}
       titleAccessory={session.exam.attempt.timed && <ClockBadge session={session} />}
       subtitle={`${answeredCount} answered · ${blankCount} blank · ${flaggedCount} flagged`}
@@ -88,10 +94,7 @@ export function QuestionGridSheet({ session, isOpen, onClose, onSubmit }: Questi
           <GridLegend />
           <View style={styles.grid}>
             <FlashList
-              data={splitIntoChunks(
-                createRange(Math.ceil(drafts.length / columnCount) * columnCount),
-                columnCount,
-              )}
+              data={splitIntoChunks(createRange(rowCount * columnCount), columnCount)}
               renderItem={({ item: rowIndexes }) => (
                 <Row style={styles.gridRow}>
                   {rowIndexes.map(index =>

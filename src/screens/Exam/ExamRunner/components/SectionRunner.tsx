@@ -15,8 +15,8 @@ import { spacing } from '../../../../theme';
 import { useSectionSession } from '../hooks/useSectionSession';
 import { ExitDialogs } from './ExitDialogs';
 import { QuestionArea } from './QuestionArea';
-import { RunnerFooter } from './RunnerFooter';
-import { RunnerHeader } from './RunnerHeader';
+import { QuestionNavigationBar } from './QuestionNavigationBar';
+import { SectionStatusHeader } from './SectionStatusHeader';
 import { SectionIntroduction } from './SectionIntroduction';
 
 interface SectionRunnerProps {
@@ -41,7 +41,7 @@ export function SectionRunner({ exam, followsAutoSubmit, onSubmitted }: SectionR
 
   return (
     <ScreenFrame isOnBrand>
-      <RunnerHeader session={session} onExit={guard.dialog.onOpen} />
+      <SectionStatusHeader session={session} onExit={guard.dialog.onOpen} />
       {hasSaveError && (
         <PageColumn style={styles.inset}>
           <Notice
@@ -57,7 +57,7 @@ export function SectionRunner({ exam, followsAutoSubmit, onSubmitted }: SectionR
       {phase === 'running' && (
         <>
           <QuestionArea session={session} />
-          <RunnerFooter session={session} />
+          <QuestionNavigationBar session={session} />
         </>
       )}
       {phase === 'paused' && (

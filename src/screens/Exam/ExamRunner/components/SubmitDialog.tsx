@@ -15,7 +15,7 @@ export function SubmitDialog({
     blankCount > 0
       ? `${formatCount(blankCount, 'question is', 'questions are')} blank, and a blank counts as wrong.`
       : 'You answered every question.',
-    flaggedCount > 0 && `${formatCount(flaggedCount, 'is', 'are')} flagged.`,
+    flaggedCount > 0 && `You flagged ${formatCount(flaggedCount, 'question')}.`,
     'You can’t come back to this section.',
   ];
   return (

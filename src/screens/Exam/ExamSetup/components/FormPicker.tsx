@@ -4,7 +4,7 @@ import { ListRow } from '../../../../components/molecules/ListRow';
 import { OptionSheet } from '../../../../components/organisms/OptionSheet';
 import { useOverlay } from '../../../../hooks/useOverlay';
 import { getForm } from '../../../../modules/content/contentPack';
-import { findLastSitting, getEndTime, type ExamResult } from '../../../../modules/exam/history';
+import { findLatestResult, getEndTime, type ExamResult } from '../../../../modules/exam/history';
 import type { ExamForm, Subject } from '../../../../types/content';
 import { formatDate } from '../../../../utils/format';
 
@@ -20,14 +20,14 @@ export function FormPicker({ forms, form, history, subject, onChange }: FormPick
   const sheet = useOverlay();
 
   function describeForm(formId: string): string {
-    const lastSitting = findLastSitting(history, formId, subject);
-    if (!lastSitting) {
+    const latestResult = findLatestResult(history, formId, subject);
+    if (!latestResult) {
       return 'Not taken yet';
     }
     const isPartial =
       !subject &&
-      getForm(formId).compositeSubjects.some(other => !findLastSitting(history, formId, other));
-    return `${isPartial ? 'Partly taken' : 'Taken'} ${formatDate(getEndTime(lastSitting.attempt))}`;
+      getForm(formId).compositeSubjects.some(other => !findLatestResult(history, formId, other));
+    return `${isPartial ? 'Partly taken' : 'Taken'} ${formatDate(getEndTime(latestResult.attempt))}`;
   }
 
   return (

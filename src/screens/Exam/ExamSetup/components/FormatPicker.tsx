@@ -17,16 +17,17 @@ import { formatCount, formatDuration } from '../../../../utils/format';
 
 interface FormatPickerProps {
   format: ExamFormat;
+  timed: boolean;
   getSections: (form: ExamForm) => ExamSection[];
   onChange: (format: ExamFormat) => void;
 }
 
 const FORMAT_BADGES = {
-  classic: { label: 'Earlier test', tone: 'neutral' },
+  classic: { label: 'Before 2025', tone: 'surface' },
   enhanced: { label: 'Current test', tone: 'accentLight' },
 } as const;
 
-export function FormatPicker({ format, getSections, onChange }: FormatPickerProps) {
+export function FormatPicker({ format, timed, getSections, onChange }: FormatPickerProps) {
   const styles = useStyles();
   const sampleForms = EXAM_FORMATS.flatMap(
     candidate => manifest.forms.find(form => form.format === candidate) ?? [],
@@ -55,7 +56,9 @@ export function FormatPicker({ format, getSections, onChange }: FormatPickerProp
               )}
             </AppText>
             <AppText variant="label" color="textSecondary">
-              {formatDuration(sumBy(sections, section => section.timeLimitSec))}
+              {timed
+                ? formatDuration(sumBy(sections, section => section.timeLimitSec))
+                : 'No limit'}
             </AppText>
             <Row style={styles.badge}>
               <Badge {...FORMAT_BADGES[form.format]} />

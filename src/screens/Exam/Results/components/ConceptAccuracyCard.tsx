@@ -22,7 +22,7 @@ export function ConceptAccuracyCard({ responses }: { responses: Response[] }) {
     <SurfaceCard gap="xxs">
       <SectionHeading
         title="Accuracy by concept"
-        subtitle="Tap one to drill it"
+        subtitle="Most missed first · tap to drill"
         accessory={toggle}
       />
       {rows

@@ -29,7 +29,7 @@ export function PassageReference({ passage, anchorId, questionNumber }: PassageR
         />
       )}
       <Button label="Show passage" icon="lesson" tone="neutral" isCompact onPress={sheet.onOpen} />
-      <Sheet {...sheet} title="Passage" isTall>
+      <Sheet {...sheet} title="Passage" height="100%">
         {() => (
           <PassagePane
             passage={passage}

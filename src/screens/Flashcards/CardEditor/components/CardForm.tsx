@@ -61,7 +61,7 @@ export function CardForm({ header, initialDraft, onAddAnother }: CardFormProps) 
 
   async function submitCard(onSaved: () => void) {
     if (await recorder.stopRecording()) {
-      await form.handleSubmit(values => cardSave.save({ values, onSaved }))();
+      await form.handleSubmit(values => cardSave.saveChanges({ values, onSaved }))();
     }
   }
 
@@ -106,7 +106,7 @@ export function CardForm({ header, initialDraft, onAddAnother }: CardFormProps) 
         tone="danger"
         title="Delete this card?"
         message="Its photos and audio go with it. You can’t undo it."
-        actions={[{ label: 'Delete', tone: 'destructive', onPress: deletion.save }]}
+        actions={[{ label: 'Delete', tone: 'destructive', onPress: deletion.saveChanges }]}
         cancelLabel="Keep card"
       />
     </FormScreen>

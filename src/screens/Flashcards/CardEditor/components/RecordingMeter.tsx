@@ -7,7 +7,7 @@ import { MAX_AUDIO_DURATION_SEC } from '../../../../config/limits';
 import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import { useStore } from '../../../../hooks/useStore';
 import { Recording } from '../../../../modules/media/Recording';
-import { createStylesHook, radii, spacing, useColors } from '../../../../theme';
+import { createStylesHook, radii, spacing, useBreakpoint, useColors } from '../../../../theme';
 import { createRange } from '../../../../utils/collections';
 import { formatClock } from '../../../../utils/format';
 
@@ -43,9 +43,10 @@ export function RecordingMeter({
   onStop: () => void;
 }) {
   const styles = useStyles();
+  const { isShort } = useBreakpoint();
   const { positionMs, levels } = useStore(recording, state => state);
   return (
-    <Column gap="sm" style={styles.meter}>
+    <Column gap="sm" style={[styles.meter, isShort && styles.stopButtonFirst]}>
       <Row>
         <View style={styles.indicator} />
         <AppText font="semiBold" color="danger" grows>
@@ -72,5 +73,6 @@ export function RecordingMeter({
 
 const useStyles = createStylesHook(colors => ({
   meter: { padding: spacing.md, borderRadius: radii.input, backgroundColor: colors.dangerSubtle },
+  stopButtonFirst: { flexDirection: 'column-reverse' },
   indicator: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.danger },
 }));

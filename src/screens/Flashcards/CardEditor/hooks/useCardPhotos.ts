@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../../../context/ServicesContext';
-import { useShowToast } from '../../../../context/ToastContext';
+import { createErrorToast, useShowToast } from '../../../../context/ToastContext';
 import type { CardSideName } from '../../../../modules/decks/cardContent';
 import { CardEditSession } from '../../../../modules/decks/CardEditSession';
 import type { ImageOrigin } from '../../../../services/types';
@@ -33,11 +33,7 @@ export function useCardPhotos(session: CardEditSession, form: CardFormApi) {
   const { mutate, isPending, variables } = useMutation({
     mutationFn: attachPhoto,
     onError: () =>
-      showToast({
-        message: 'Couldn’t add that photo. Try again, or pick another.',
-        tone: 'danger',
-        icon: 'alert',
-      }),
+      showToast(createErrorToast('Couldn’t add that photo. Try again, or pick another.')),
   });
 
   return {

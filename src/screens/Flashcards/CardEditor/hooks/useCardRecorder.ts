@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useShowToast } from '../../../../context/ToastContext';
+import { createErrorToast, useShowToast } from '../../../../context/ToastContext';
 import { useAppStateChange } from '../../../../hooks/useAppStateChange';
 import type { CardSideName } from '../../../../modules/decks/cardContent';
 import { CardEditSession } from '../../../../modules/decks/CardEditSession';
@@ -14,7 +14,7 @@ interface ActiveRecording {
   recording: Recording;
 }
 
-/** Records one clip at a time. However a recording ends, its clip is attached to its side. */
+/** Records one clip at a time. An interrupted recording is attached like a stopped one. */
 export function useCardRecorder(session: CardEditSession, form: CardFormApi) {
   const { services, playback } = useRuntime();
   const showToast = useShowToast();
@@ -29,7 +29,7 @@ export function useCardRecorder(session: CardEditSession, form: CardFormApi) {
       () => true,
       error => {
         services.reporter.recordError(error);
-        showToast({ message: 'Couldn’t record. Try again.', tone: 'danger', icon: 'alert' });
+        showToast(createErrorToast('Couldn’t record. Try again.'));
         return false;
       },
     );
@@ -77,8 +77,9 @@ export function useCardRecorder(session: CardEditSession, form: CardFormApi) {
     [activeRecording, services],
   );
 
+  // It is queued, so that it also stops a recording that is still starting.
   const releaseMicrophone = useEffectEvent(() => {
-    activeRecordingRef.current?.recording.finishRecording().catch(services.reporter.recordError);
+    queue.enqueue(attachActiveClip).catch(services.reporter.recordError);
   });
   useEffect(() => () => releaseMicrophone(), []);
 

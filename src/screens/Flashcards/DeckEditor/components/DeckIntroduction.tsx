@@ -12,7 +12,7 @@ function CopyDeckButton({ packDeck }: { packDeck: PackDeck }) {
   const navigation = useNavigation();
   const scope = useUserScope();
   const showToast = useShowToast();
-  const { save, isSaving } = useSaveMutation(() => copyPackDeck(scope, packDeck), {
+  const { saveChanges, isSaving } = useSaveMutation(() => copyPackDeck(scope, packDeck), {
     isFormSubmission: true,
     onSuccess: deckId => {
       showToast({ message: 'Copied to My decks. This copy is yours to edit.' });
@@ -26,7 +26,7 @@ function CopyDeckButton({ packDeck }: { packDeck: PackDeck }) {
       tone="neutral"
       isCompact
       isLoading={isSaving}
-      onPress={save}
+      onPress={saveChanges}
     />
   );
 }

@@ -7,7 +7,7 @@ import { ListRow } from '../../../../components/molecules/ListRow';
 import { Dialog } from '../../../../components/organisms/Dialog';
 import { Sheet } from '../../../../components/organisms/Sheet';
 import { useServices } from '../../../../context/ServicesContext';
-import { useShowToast } from '../../../../context/ToastContext';
+import { createErrorToast, useShowToast } from '../../../../context/ToastContext';
 import { useOverlay } from '../../../../hooks/useOverlay';
 import { useUserScope } from '../../../../modules/account/UserContext';
 import { listCards } from '../../../../modules/decks/cardRepository';
@@ -28,8 +28,7 @@ function useDeckExport(deck: DeckSummary) {
         formatDeckCsv(await listCards(scope, deck.id)),
       ),
     onSuccess: isSaved => isSaved && showToast({ message: 'Deck exported' }),
-    onError: () =>
-      showToast({ message: 'Couldn’t export the deck. Try again.', tone: 'danger', icon: 'alert' }),
+    onError: () => showToast(createErrorToast('Couldn’t export the deck. Try again.')),
   });
   return mutate;
 }
@@ -81,7 +80,7 @@ export function DeckMenu({ deck }: { deck: DeckSummary }) {
         tone="danger"
         title={`Delete “${deck.name}”?`}
         message={`This deletes its ${formatCount(deck.cardCount, 'card')}, with any photos and audio. You can’t undo it.`}
-        actions={[{ label: 'Delete', tone: 'destructive', onPress: deletion.save }]}
+        actions={[{ label: 'Delete', tone: 'destructive', onPress: deletion.saveChanges }]}
         cancelLabel="Keep deck"
       />
     </>

@@ -1,11 +1,7 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { interpolate } from 'react-native-reanimated';
-import {
-  Carousel,
-  type CarouselItemAnimation,
-  type CarouselRef,
-} from 'react-native-reanimated-carousel';
+import { interpolate, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Carousel, type CarouselItemAnimation } from 'react-native-reanimated-carousel';
 import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import type { StudyRound } from '../../../../modules/study/studyRound';
 import { durationsMs, spacing } from '../../../../theme';
@@ -25,21 +21,22 @@ interface CardStackProps {
 const VISIBLE_CARD_COUNT = 3;
 /** The carousel loops over fixed slots, so a longer queue neither slows nor resets it. */
 const SLOTS = createRange(2 * VISIBLE_CARD_COUNT + 1);
-const CARD_PEEK = 12;
+const CARD_OFFSET_Y = 12;
 const CARD_SCALE_STEP = 0.07;
 const MAX_CARD_HEIGHT = 560;
-const ADVANCE_ANIMATION = { type: 'timing', duration: durationsMs.sheet } as const;
 
 /** The carousel only draws the stack. Its own scrolling is off, and it follows the round. */
 export function CardStack({ round, flipStore, onFlip, onGrade }: CardStackProps) {
   const { width, height, onLayout } = useLayoutSize();
-  const carousel = useRef<CarouselRef>(null);
+  const scrollOffset = useSharedValue(0);
   const position = round.grades.length;
-  const cardHeight = Math.min(height - (VISIBLE_CARD_COUNT - 1) * CARD_PEEK, MAX_CARD_HEIGHT);
+  const cardHeight = Math.min(height - (VISIBLE_CARD_COUNT - 1) * CARD_OFFSET_Y, MAX_CARD_HEIGHT);
 
-  useEffect(() => {
-    carousel.current?.scrollTo({ index: position % SLOTS.length, animated: true });
-  }, [position]);
+  // `scrollTo` ignores a return to the card that is still leaving, as after a quick undo.
+  const followPosition = useEffectEvent(() =>
+    scrollOffset.set(withTiming(-position * width, { duration: durationsMs.sheet })),
+  );
+  useEffect(() => followPosition(), [position]);
 
   const positionCard = useCallback<CarouselItemAnimation>(
     relativeProgress => {
@@ -54,7 +51,7 @@ export function CardStack({ round, flipStore, onFlip, onGrade }: CardStackProps)
           'clamp',
         ),
         transform: [
-          { translateY: depth * (CARD_PEEK + (cardHeight * CARD_SCALE_STEP) / 2) },
+          { translateY: depth * (CARD_OFFSET_Y + (cardHeight * CARD_SCALE_STEP) / 2) },
           { scale: 1 - depth * CARD_SCALE_STEP },
         ],
         pointerEvents: relativeProgress < -0.05 ? 'none' : 'auto',
@@ -96,12 +93,12 @@ export function CardStack({ round, flipStore, onFlip, onGrade }: CardStackProps)
     <View onLayout={onLayout} style={styles.area}>
       {width > 0 && (
         <Carousel
-          ref={carousel}
+          scrollOffsetValue={scrollOffset}
           data={SLOTS}
           loop
           defaultIndex={position % SLOTS.length}
           scrollEnabled={false}
-          animation={ADVANCE_ANIMATION}
+
           itemAnimation={positionCard}
           style={[styles.unclipped, { width, height: cardHeight }]}
           contentContainerStyle={styles.unclipped}
@@ -118,7 +115,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginTop: spacing.sm,
     marginHorizontal: spacing.sm,
-    paddingBottom: (VISIBLE_CARD_COUNT - 1) * CARD_PEEK,
+    paddingBottom: (VISIBLE_CARD_COUNT - 1) * CARD_OFFSET_Y,
   },
   unclipped: { overflow: 'visible' },
 });

@@ -53,7 +53,7 @@ const CardFace = memo(({ side, isBack, flipProgress }: CardFaceProps) => {
       <AppText variant="label" color="textSecondary" isCentered>
         {isBack ? 'Answer' : 'Question'}
       </AppText>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
         {side && <CardSideContent side={side} />}
       </ScrollView>
       {!isShort && (

@@ -37,12 +37,19 @@ export function useStudyRound(cardIds: string[]) {
 
   // The stack advances only after the write, so what it shows is always what is stored.
   const grading = useSaveMutation((review: CardReview) => saveCardReview(scope, review), {
-    onSuccess: (_, review) =>
-      review.cardId === card?.originalCardId && showRound(gradeCurrentCard(round, review)),
+    onSuccess: (_, review) => {
+      // A retried grade can follow a shuffle, which changes the top card.
+      if (review.cardId === card?.originalCardId) {
+        showRound(gradeCurrentCard(round, review));
+      }
+    },
   });
   const undoing = useSaveMutation((review: CardReview) => undoCardReview(scope, review), {
-    onSuccess: (_, review) =>
-      review === round.grades.at(-1)?.review && showRound(undoLastGrade(round)),
+    onSuccess: (_, review) => {
+      if (review === round.grades.at(-1)?.review) {
+        showRound(undoLastGrade(round));
+      }
+    },
   });
   const isSaving = grading.isSaving || undoing.isSaving;
 
@@ -53,14 +60,14 @@ export function useStudyRound(cardIds: string[]) {
   function gradeCard(result: ReviewResult) {
     if (card && !isSaving) {
       haptics.triggerHaptic('light');
-      grading.save(createCardReview(card.originalCardId, result));
+      grading.saveChanges(createCardReview(card.originalCardId, result));
     }
   }
 
   function undoGrade() {
     const lastGrade = round.grades.at(-1);
     if (lastGrade && !isSaving) {
-      undoing.save(lastGrade.review);
+      undoing.saveChanges(lastGrade.review);
     }
   }
 

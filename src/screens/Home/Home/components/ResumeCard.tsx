@@ -6,7 +6,7 @@ import type { ActiveExam } from '../../../../modules/exam/activeExam';
 import { formatClock, joinDetails } from '../../../../utils/format';
 
 function RemainingTime({ deadlineMs }: { deadlineMs: number }) {
-  return ` · ${formatClock(useCountdown(deadlineMs))} left`;
+  return `\n${formatClock(useCountdown(deadlineMs))} left`;
 }
 
 function describePosition({ attempt, form, section, progress }: ActiveExam): string {

@@ -15,7 +15,7 @@ import { useUserGoals } from '../../../../modules/account/useUserGoals';
 import { getEndTime } from '../../../../modules/exam/history';
 import { describeTargetDistance } from '../../../../modules/exam/resultSummary';
 import { countDaysUntilTest, describeCountdown } from '../../../../modules/plan/testDate';
-import { radii, spacing, useColors } from '../../../../theme';
+import { radii, spacing, useBreakpoint, useColors } from '../../../../theme';
 import type { Attempt } from '../../../../types/records';
 import { formatDate } from '../../../../utils/format';
 import { clampNumber } from '../../../../utils/numbers';
@@ -70,15 +70,16 @@ function describeTestDate(testDate: string | null, daysUntilTest: number | null)
 function TestDateRow() {
   const navigation = useNavigation();
   const { testDate } = useCurrentUser();
+  const { isNarrow } = useBreakpoint();
   const daysUntilTest = countDaysUntilTest(testDate, Date.now());
   return (
-    <Touchable onPress={() => navigation.navigate('TestDate')}>
+    <Touchable onPress={() => navigation.navigate('TestDate')} style={styles.row}>
       <Row>
         <Icon name="calendar" size={18} color="accentLight" />
         <AppText font="semiBold" color="onBrand" grows>
           {describeTestDate(testDate, daysUntilTest)}
         </AppText>
-        {daysUntilTest !== null && (
+        {daysUntilTest !== null && !isNarrow && (
           <AppText variant="label" color="onBrandSecondary">
             {dayjs(testDate).format('ddd, MMM D')}
           </AppText>
@@ -92,16 +93,17 @@ function TestDateRow() {
 export function ScoreCard({ lastExam }: { lastExam: Attempt | null }) {
   const colors = useColors();
   const { targetScore } = useCurrentUser();
+  const { isNarrow } = useBreakpoint();
   const score = lastExam?.compositeScore ?? null;
   return (
     <View style={[styles.card, { backgroundColor: colors.brand }]}>
-      <Row gap="lg" style={styles.summary}>
+      <Row gap={isNarrow ? 'sm' : 'lg'} style={styles.row}>
         <ScoreRing score={score} targetScore={targetScore} />
         <Column gap="md" grows>
           <Column>
             <AppText variant="label" color="onBrandSecondary">
               {lastExam
-                ? `Last composite · ${formatDate(getEndTime(lastExam))}`
+                ? `Last composite${isNarrow ? '\n' : ' · '}${formatDate(getEndTime(lastExam))}`
                 : 'Scored from 1 to 36'}
             </AppText>
             <AppText variant="heading" color="onBrand">
@@ -119,6 +121,6 @@ export function ScoreCard({ lastExam }: { lastExam: Attempt | null }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg, borderRadius: radii.sheet },
-  summary: { paddingVertical: spacing.md },
+  row: { paddingVertical: spacing.md },
   stepper: { maxWidth: 200 },
 });

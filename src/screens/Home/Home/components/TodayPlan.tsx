@@ -10,6 +10,7 @@ import { Notice } from '../../../../components/molecules/Notice';
 import { Section } from '../../../../components/molecules/Section';
 import { useCurrentUser } from '../../../../modules/account/UserContext';
 import type { UserGoals } from '../../../../modules/account/users';
+import { getForm } from '../../../../modules/content/contentPack';
 import { selectSections } from '../../../../modules/exam/attempts';
 import { useStartExam } from '../../../../modules/exam/useStartExam';
 import { buildDailyPlan } from '../../../../modules/plan/dailyPlan';
@@ -49,15 +50,18 @@ export function TodayPlan({ planInput, streakDayCount, activeAttempt }: TodayPla
     }
   }
 
-  /** An exam's length depends on the student's Science and extended-time settings. */
+  /** An exam's length depends on the student's settings, and on the sections that remain. */
   function getDurationSec(task: PlanTask): number {
     if (task.kind !== 'exam') {
       return task.estimatedMin * 60;
     }
-    return sumBy(
-      selectSections(task.form, buildExamOptions(task.form)),
-      section => section.timeLimitSec,
-    );
+    const sections =
+      activeAttempt?.kind === 'full'
+        ? selectSections(getForm(activeAttempt.formId), activeAttempt).slice(
+            activeAttempt.currentSection,
+          )
+        : selectSections(task.form, buildExamOptions(task.form));
+    return sumBy(sections, section => section.timeLimitSec);
   }
 
   function startTask(task: PlanTask) {
@@ -100,7 +104,7 @@ export function TodayPlan({ planInput, streakDayCount, activeAttempt }: TodayPla
       )}
       <ListCard>
         {tasks.map(task => {
-          const { title, reason, icon, tone } = describeTask(task);
+          const { title, reason, icon, tone } = describeTask(task, activeAttempt);
           const rowProps = { title, leading: <IconTile icon={icon} tone={tone} /> };
           return task.isComplete ? (
             <ListRow

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Button } from '../../../../components/atoms/Button';
 import { EmptyState } from '../../../../components/molecules/EmptyState';
-import { useColors } from '../../../../theme';
+import { useBreakpoint, useColors } from '../../../../theme';
 
 function Illustration() {
   const colors = useColors();
+  const { isShort } = useBreakpoint();
   return (
-    <Svg aria-hidden width={256} height={212} viewBox="0 0 256 212">
+    <Svg aria-hidden width={256} height={isShort ? 100 : 212} viewBox="0 0 256 212">
       <Circle cx={124} cy={106} r={104} fill={colors.surfaceMuted} />
       <Rect
         x={2}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Column, Row } from '../../../../components/atoms/Flex';
 import { SurfaceCard } from '../../../../components/atoms/SurfaceCard';
@@ -19,48 +19,47 @@ import {
   MASTERY_WINDOW_SIZE,
   type ConceptMastery,
 } from '../../../../modules/concepts/mastery';
-import { sizes, spacing, useColors } from '../../../../theme';
+import { spacing, useColors } from '../../../../theme';
 import type { Subject } from '../../../../types/content';
 import { sortBy } from '../../../../utils/collections';
 import { formatCount } from '../../../../utils/format';
 
 const COLLAPSED_BAR_COUNT = 6;
-const BAR_HEIGHT = 20;
-const ROW_HEIGHT = sizes.touchTarget;
+const BAR_HEIGHT = 14;
 
 function MasteryBar({ mastery }: { mastery: ConceptMastery }) {
   const colors = useColors();
   const navigation = useNavigation();
   const { concept, answeredCount } = mastery;
   const percent = getMasteryPercent(mastery);
-  const fill =
-    getMasteryLevel(mastery) === 'needsWork' ? colors.warningFill : colors[concept.subject];
+  const needsWork = getMasteryLevel(mastery) === 'needsWork';
   return (
     <Touchable
       aria-label={`${concept.name}, ${percent}% of ${formatCount(answeredCount, 'answer')}`}
       accessibilityHint="Starts a drill"
+      style={styles.bar}
       onPress={() => navigation.navigate('Drill', { conceptId: concept.id })}
     >
       <Row>
         <AppText variant="label" font="medium" grows>
           {concept.name}
         </AppText>
-        <Column grows>
-          <Svg width="100%" height={ROW_HEIGHT}>
-            {['0.3%', '50%', '99.7%'].map(x => (
-              <Line key={x} x1={x} x2={x} y1={0} y2={ROW_HEIGHT} stroke={colors.border} />
-            ))}
-            <Rect
-              y={(ROW_HEIGHT - BAR_HEIGHT) / 2}
-              width={`${Math.max(percent, 2)}%`}
-              height={BAR_HEIGHT}
-              rx={5}
-              fill={fill}
-            />
-          </Svg>
-        </Column>
-        <AppText variant="label" font="bold" style={styles.percent}>{`${percent}%`}</AppText>
+        {needsWork && (
+          <AppText variant="caption" font="semiBold" color="warning">
+            Needs work
+          </AppText>
+        )}
+        <AppText variant="label" font="bold">{`${percent}%`}</AppText>
       </Row>
+      <Svg width="100%" height={BAR_HEIGHT}>
+        <Rect width="100%" height={BAR_HEIGHT} rx={5} fill={colors.surfaceMuted} />
+        <Rect
+          width={`${Math.max(percent, 2)}%`}
+          height={BAR_HEIGHT}
+          rx={5}
+          fill={needsWork ? colors.warningFill : colors[concept.subject]}
+        />
+      </Svg>
     </Touchable>
   );
 }
@@ -116,5 +115,5 @@ export function MasteryCard({ initialSubject }: { initialSubject: Subject }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.md },
-  percent: { minWidth: 38, textAlign: 'right' },
+  bar: { gap: spacing.xs, paddingVertical: 6 },
 });

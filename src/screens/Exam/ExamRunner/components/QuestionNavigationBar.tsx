@@ -46,7 +46,7 @@ function QuestionStrip({ session }: { session: SectionSession }) {
   );
 }
 
-export function RunnerFooter({ session }: { session: SectionSession }) {
+export function QuestionNavigationBar({ session }: { session: SectionSession }) {
   const { haptics } = useServices();
   const { isNarrow, isWide } = useBreakpoint();
   const grid = useOverlay();

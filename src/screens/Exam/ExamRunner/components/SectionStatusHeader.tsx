@@ -19,7 +19,13 @@ function AnsweredCount({ session }: { session: SectionSession }) {
   );
 }
 
-export function RunnerHeader({ session, onExit }: { session: SectionSession; onExit: () => void }) {
+export function SectionStatusHeader({
+  session,
+  onExit,
+}: {
+  session: SectionSession;
+  onExit: () => void;
+}) {
   const styles = useStyles();
   const { isWide } = useBreakpoint();
   const phase = useStore(session, state => state.phase);
