@@ -136,6 +136,7 @@ test.describe('a ready-made deck', () => {
       await app.getText(`${cardNumber} knew it`).waitFor();
     }
     await app.pressButton('Undo');
+    await app.getText('9 knew it').waitFor();
     await app.pressButton(/^Front:/);
 
     const { back } = (await loadPackCards('physics'))[9];

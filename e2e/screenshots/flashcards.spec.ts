@@ -70,10 +70,10 @@ test('ready-made deck', async ({ app, page }) => {
   await app.pressButton(/^Trigonometry/);
   await captureScreen(app, 'deck-ready-made');
   await app.pressButton('Study');
-  for (const label of ['Knew it', 'Still learning']) {
+  for (const [index, label] of ['Knew it', 'Still learning'].entries()) {
     await app.getButton(/^Front:/).waitFor();
     await app.pressButton(label);
-    await app.getText(`1 ${label}`).waitFor();
+    await app.getText(`Card ${index + 2} of`).waitFor();
   }
   await captureScreen(app, 'study-front');
   await app.pressButton(/^Front:/);

@@ -9,7 +9,7 @@ import { describeRestore } from '../../../modules/sync/syncMessages';
 import { useSyncStatus } from '../../../modules/sync/useSyncStatus';
 import { useBreakpoint } from '../../../theme';
 import { FirstSteps } from './components/FirstSteps';
-import { LatestScores } from './components/LatestScores';
+import { LatestResults, LatestTest } from './components/LatestScores';
 import { ResumeCard } from './components/ResumeCard';
 import { ScoreCard } from './components/ScoreCard';
 import { Shortcuts } from './components/Shortcuts';
@@ -42,6 +42,7 @@ export function HomeScreen() {
               <>
                 <ScoreCard lastExam={lastExam} />
                 {activeExam && <ResumeCard exam={activeExam} />}
+                {isMedium && <LatestTest />}
               </>
             }
             second={
@@ -56,12 +57,12 @@ export function HomeScreen() {
                   <FirstSteps hasActiveExam={activeExam !== null} />
                 )}
                 <Shortcuts />
+                {isMedium && <LatestResults />}
               </>
             }
           />
         )}
       </QueryContent>
-      {isMedium && <LatestScores />}
     </ScrollScreen>
   );
 }

@@ -30,7 +30,7 @@ export function MistakeGroupRow({ group }: { group: MistakeGroup }) {
         title={getConceptName(conceptId)}
         subtitle={joinDetails(
           formatCount(mistakes.length, 'question'),
-          correctOnceCount > 0 && `${correctOnceCount} right once`,
+          correctOnceCount > 0 && `${correctOnceCount}\u00A0right\u00A0once`,
         )}
         accessory={
           dueCount > 0 ? (

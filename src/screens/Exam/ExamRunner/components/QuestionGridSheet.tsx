@@ -23,6 +23,8 @@ interface QuestionGridSheetProps extends OverlayControl {
   onSubmit: () => void;
 }
 
+/** The rows above the current question that are in view when the grid opens. */
+const CONTEXT_ROW_COUNT = 3;
 const ROW_HEIGHT = sizes.touchTarget + spacing.sm;
 /** The sheet's title, legend, button and bottom inset. */
 const CONTROLS_HEIGHT = 220;
@@ -94,6 +96,10 @@ export function QuestionGridSheet({ session, isOpen, onClose, onSubmit }: Questi
           <GridLegend />
           <View style={styles.grid}>
             <FlashList
+              initialScrollIndex={Math.max(
+                0,
+                Math.floor(currentIndex / columnCount) - CONTEXT_ROW_COUNT,
+              )}
               data={splitIntoChunks(createRange(rowCount * columnCount), columnCount)}
               renderItem={({ item: rowIndexes }) => (
                 <Row style={styles.gridRow}>

@@ -1,24 +1,27 @@
 import { Section } from '../../../../components/molecules/Section';
-import { TwoColumns } from '../../../../components/templates/TwoColumns';
 import { useExamHistory } from '../../../../modules/exam/examQueries';
-import { isCompleted } from '../../../../modules/exam/history';
+import { isCompleted, type ExamResult } from '../../../../modules/exam/history';
 import { RecentResults } from '../../../components/RecentResults';
 import { SectionScoresCard } from '../../../components/SectionScoresCard';
 
-/** Uses the space that a tablet has below the plan. */
-export function LatestScores() {
-  const results = (useExamHistory().data ?? []).filter(isCompleted);
-  const latestResult = results.at(-1);
+// These fill the space that a tablet has below the score card and the plan.
+
+function useCompletedResults(): ExamResult[] {
+  return (useExamHistory().data ?? []).filter(isCompleted);
+}
+
+export function LatestTest() {
+  const result = useCompletedResults().at(-1);
   return (
-    latestResult && (
-      <TwoColumns
-        first={
-          <Section title="Latest test" detail={latestResult.form.title}>
-            <SectionScoresCard report={latestResult} />
-          </Section>
-        }
-        second={<RecentResults results={results} />}
-      />
+    result && (
+      <Section title="Latest test" detail={result.form.title}>
+        <SectionScoresCard report={result} />
+      </Section>
     )
   );
+}
+
+export function LatestResults() {
+  const results = useCompletedResults();
+  return results.length > 0 && <RecentResults results={results} />;
 }
