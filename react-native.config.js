@@ -1,9 +1,7 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
-const hasIosFirebaseConfig = existsSync(
-  path.join(__dirname, 'ios', 'GoogleService-Info.plist'),
-);
+const hasIosFirebaseConfig = existsSync(path.join(__dirname, 'ios', 'GoogleService-Info.plist'));
 
 module.exports = {
   // The Crashlytics build phase fails without GoogleService-Info.plist.

@@ -22,7 +22,7 @@ test('own deck', async ({ app, page }) => {
   await app.fillField('Back text', 'Hydroxide');
   await app.addPhoto('Back', await createPhoto());
   await app.startRecording('Back');
-  await app.getText(/^0:03/).scrollIntoViewIfNeeded();
+  await app.getText(/^0:(?!0[0-2])/).scrollIntoViewIfNeeded();
   await captureScreen(app, 'card-recording');
   await app.pressButton('Stop recording');
   await app.pressButton('Play audio');

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing, type ColorName } from '../../theme';
+import { spacing, useBreakpoint, type ColorName } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Column, Row } from '../atoms/Flex';
 import { Icon } from '../atoms/Icon';
@@ -32,6 +32,13 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps) {
+  // On a narrow screen the value moves below the title, which would otherwise break mid-word.
+  const { isNarrow } = useBreakpoint();
+  const valueText = value !== undefined && (
+    <AppText variant="label" color="textSecondary">
+      {value}
+    </AppText>
+  );
   const content = (
     <Row gap="md" accessible={!onPress} style={styles.row}>
       {leading}
@@ -44,13 +51,10 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isNarrow && valueText}
       </Column>
       <Row style={styles.trailing}>
-        {value !== undefined && (
-          <AppText variant="label" color="textSecondary">
-            {value}
-          </AppText>
-        )}
+        {!isNarrow && valueText}
         {accessory}
         {onPress && trailingIcon && <Icon name={trailingIcon} size={18} color="textSecondary" />}
       </Row>

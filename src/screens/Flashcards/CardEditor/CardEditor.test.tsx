@@ -135,7 +135,7 @@ describe('a new card', () => {
     await setAppState('background');
     await pressButton('Remove audio');
     await recordBack(7000);
-    await pressButton('Stop recording');
+    await setAppState('background');
 
     expect(await screen.findByText('7 s')).toBeOnTheScreen();
   });

@@ -92,7 +92,7 @@ function BreakCountdown({
   );
 }
 
-/** Everything before a section's clock starts: any break, and then the directions. */
+/** Everything before a section's clock starts: the break, if there is one, and the directions. */
 export function SectionIntroduction({ session, followsAutoSubmit }: SectionIntroductionProps) {
   const { attempt, sections } = session.exam;
   const { subject } = session.section;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Badge } from '../../../../components/atoms/Badge';
 import { Row } from '../../../../components/atoms/Flex';
@@ -82,7 +83,7 @@ export function TodayPlan({ planInput, streakDayCount, activeAttempt }: TodayPla
   }
 
   const status = (
-    <Row>
+    <Row wraps style={styles.status}>
       {streakDayCount > 0 && (
         <Badge label={`${streakDayCount}-day streak`} icon="flame" tone="warning" />
       )}
@@ -127,3 +128,5 @@ export function TodayPlan({ planInput, streakDayCount, activeAttempt }: TodayPla
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ status: { flexShrink: 1 } });
