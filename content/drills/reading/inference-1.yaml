@@ -6,7 +6,7 @@ passage:
   body: |
     My mother gave me exactly one driving lesson. Afterward she sat for a while with her eyes closed, unbending her fingers from the door handle one at a time, and then she went next door and had a talk with Mrs. Pruszko.
 
-    Mrs. Pruszko taught me in the cemetery. It had four miles of paved lanes, a traffic circle, and a speed limit of ten. We went on Sundays in her long brown sedan, and she sat beside me with her purse on her knees. She never raised her voice. When I took a corner badly she only said, "There, Jamari, you've just put all your standing passengers on the floor," and when I pulled over she looked down at the gap and asked how anybody with a cane and a transfer was supposed to get from there to the curb.
+    Mrs. Pruszko taught me in the cemetery. It had four miles of paved lanes, a traffic circle, and a speed limit of ten. We went on Sundays in her long brown sedan, and she sat beside me with her purse on her knees. She never raised her voice. When I took a corner badly she only said, "There, Jamari, you've tipped over your trays, and now Alder Street is all mixed in with Route 9," and when I pulled over she stretched an arm out the window and asked how anybody was supposed to reach the box from there, let alone put the little flag down.
 
     On the first Sunday the groundskeeper came out of his shed with one arm up and his mouth already open, pointing toward a sign by the gate. Then he stooped and saw who was in the passenger seat. The arm came down. He took off his cap, and after that, whenever we came, we found the chain across the back lanes already unhooked.
 
@@ -16,7 +16,7 @@ passage:
 
     The first time, I tapped the horn to ask whether I had passed. [I only did that once.](#q5) Afterward I shut off the engine and studied the driver's manual, and if she came back saying that she hadn't meant to be so long, I said I had barely gotten through a page.
 
-    I got my license on a Friday. That Sunday I slept late, for the first time in months, and when I raised the blind I saw the brown sedan in its driveway and Mrs. Pruszko on her porch, in her house slippers, not looking at our door. I found my shoes. I went over and told her that the examiner had been very concerned about my parallel parking. The score sheet, with its column of perfect marks, I left in my pocket.
+    I got my license on a Friday. The waiting list for the test was eleven weeks long, but the office had telephoned out of nowhere with an opening, and the examiner, as I backed into the last space, had said that it must be easier without the angel. I had told no one about the angel. That Sunday I found Mrs. Pruszko on her porch. I remarked, as if it had just come to me, that my examiner had grown up on Alder Street. Then I watched her face very closely. She said that it looked like rain.
 questions:
   - id: drill-reading-inference-1-01
     conceptId: inference
@@ -24,7 +24,7 @@ questions:
     stem: 'Paragraph 1 suggests that the narrator''s mother goes next door because she:'
     choices:
       - text: thinks that her neighbor is lonely.
-        rationale: The ending hints that Mrs. Pruszko is lonely, but nothing in paragraph 1 shows that the mother has this in mind.
+        rationale: Paragraph 5 hints that Mrs. Pruszko is lonely, but nothing in paragraph 1 shows that the mother has this in mind.
       - text: has just had a bad scare.
         correct: true
         rationale: She has gripped the door handle so hard that she must unbend her fingers one at a time, and she never gives another lesson.
@@ -41,19 +41,19 @@ questions:
     difficulty: 1
     stem: 'The passage most strongly suggests that Mrs. Pruszko once drove:'
     choices:
-      - text: a school bus.
-        rationale: A school bus has passengers, but they do not ride standing or carry transfers.
-      - text: a city bus.
+      - text: a bakery van.
+        rationale: This builds on the trays alone. A baker would not reach for a box with a flag.
+      - text: a mail truck.
         correct: true
-        rationale: She speaks of standing passengers, transfers, and the step to the curb.
-      - text: an ambulance.
-        rationale: This builds on the cane alone. Patients do not ride standing up.
+        rationale: She speaks of trays sorted by street and of reaching a roadside box with a little flag.
+      - text: a city bus.
+        rationale: A bus follows a route and pulls over often, but it carries no trays sorted by street.
       - text: a taxicab.
-        rationale: A taxi pulls up to the curb, but it has no standing passengers.
+        rationale: A taxi driver knows the streets but has no reason to reach out the window for a box.
     explanation: |
       1. Her old job is never named, so listen to how she talks in paragraph 2.
-      2. She imagines "standing passengers" and a rider with "a transfer," which is a ticket for changing from one route to another.
-      3. Choose the answer that fits every clue. Several vehicles carry passengers, but only a city bus has both standing riders and transfers.
+      2. She imagines trays arranged by street, and she wants the car close enough to "reach the box" and "put the little flag down."
+      3. Choose the answer that fits every clue. Several vehicles follow routes, but only a mail truck stops at boxes with flags.
   - id: drill-reading-inference-1-03
     conceptId: inference
     difficulty: 1
@@ -112,18 +112,18 @@ questions:
   - id: drill-reading-inference-1-06
     conceptId: inference
     difficulty: 2
-    stem: 'In the last paragraph, the narrator most likely mentions the examiner in order to:'
+    stem: 'In the last paragraph, the narrator most likely speaks of the examiner in order to:'
     choices:
-      - text: give Mrs. Pruszko credit for his success.
-        rationale: The perfect score would do that, and he keeps it hidden.
-      - text: break some disappointing news to Mrs. Pruszko gently.
-        rationale: This believes what he says about the examiner. The sheet has a "column of perfect marks."
-      - text: get Mrs. Pruszko to give him another lesson.
+      - text: give Mrs. Pruszko credit for teaching him well.
+        rationale: He has passed, but his remark concerns where the examiner grew up and includes no praise.
+      - text: prepare Mrs. Pruszko for some disappointing news.
+        rationale: He has no bad news to break. He got his license on Friday.
+      - text: learn whether Mrs. Pruszko has done him a favor.
         correct: true
-        rationale: He invents a fault in the one skill that they always practice in Section 14.
-      - text: coax Mrs. Pruszko into taking the wheel again herself.
-        rationale: He does want her back in the car, but a fault in his parking is a reason for him to drive, not for her to.
+        rationale: He suspects that she arranged his early test, so he drops a hint and watches her reaction.
+      - text: draw Mrs. Pruszko into talking about her youth.
+        rationale: Alder Street belongs to her working past, but the sudden opening and the angel are what he wants explained.
     explanation: |
-      1. Put the last two sentences together. He says that the examiner was "very concerned" about his parallel parking, yet his marks are perfect. His report is untrue.
-      2. Ask why he picks that skill. Parallel parking is what takes them to the grave in Section 14.
-      3. He has just seen her in her slippers, expecting no more Sunday drives. The fib gives her a reason to continue them.
+      1. Collect the two oddities. A test date appears "out of nowhere," and the examiner knows about the angel from the cemetery lessons.
+      2. The examiner grew up on a street that Mrs. Pruszko names in paragraph 2, so she may have called an old acquaintance.
+      3. The narrator only pretends that his remark is casual and then watches her face "very closely." He is testing a suspicion.

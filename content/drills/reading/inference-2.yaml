@@ -6,17 +6,17 @@ passage:
   body: |
     I clerked eleven years for Lyman Stroh, and at the Tidwell sale, as at every other, I sat below him on the hay wagon and wrote down the lot, the price, and the buyer's number. We had given out eighty-three numbers that morning. Lyman had told the church women to make sandwiches for two hundred, and he kept glancing from the empty end of the pasture to the sky, which was cloudless for the first time in nine days. On every side of us, far off, you could hear combines running.
 
-    Orpha Tidwell had been advised, as sellers always were, to spend the day elsewhere. She brought out a kitchen chair and sat in front. Her son had flown in to help, and it was he who had written the tags. She listened to Lyman read off "metal tool" and "large metal tool" and "part of something," and each time she said, not loudly, "Fence stretcher," or "Hay knife," and Lyman said, "Fence stretcher, I beg your pardon."
+    Orpha Tidwell had been advised, as sellers always were, to spend the day elsewhere. She brought out a kitchen chair and sat in front. Her son had flown in to help, and he had told everyone that a city apartment was no place for any of it. But the hay knife and the fence stretcher kept working their way to the back of the pile he was in charge of, and at noon I came upon him behind the granary, measuring the knife against his suitcase.
 
-    She watched the bedroom set go without a flicker. She watched the wedding china go, and the piano, and remarked to a neighbor that she had dusted that piano for fifty years. When the boys carried up the platform scale from the egg house, where she had run her own business and kept her own accounts, she became interested in a button on her cuff.
+    She watched the bedroom set go without a flicker. She watched the wedding china go, and the piano, and remarked to a neighbor that she had dusted that piano for fifty years. When the boys carried up the platform scale from the egg house, she became interested in a button on her cuff. It had weighed a great deal of chicken feed, but the figures penciled on its post were something else: one to a year, each dated the ninth of March, beginning at twenty-one pounds and ending, seventeen lines later, at a hundred and fifty.
 
     Gaskill, the dealer, was leaning on the fence with his back to us. He had faced the wagon all morning, chatting, and bought nothing. I had seen that back at a good many sales, and I had his number half written before the bidding opened.
 
     He lifted one finger at twenty dollars. "Thirty," said Lyman, nodding toward the lilacs. Gaskill went forty. The lilacs went fifty. At a hundred and ten Gaskill turned all the way around to see who was over there, and Lyman, who could ordinarily spin out a last call for a full minute, said, "Sold, number ninety," and was halfway through a box of canning jars before I had lifted my pencil.
 
-    I looked up at him. "Ninety, Renny," he said. "Nine, zero."
+    I looked up at him. "Ninety, Renny," he said. "Nine, zero." I supposed that some people had come late.
 
-    We settled up that evening at her kitchen table. Lyman's commission was ten percent, and I had known him to drive back twelve miles over an error of two dollars. He looked at my total, said that I had overpaid him by a hundred and ten, and pushed that much across to her side. [I had never been out a nickel in my life.](#q5) I said I was sorry and would be more careful.
+    We settled up that evening at her kitchen table. Lyman's commission was ten percent, and I had known him to drive back twelve miles over an error of two dollars. He looked at my total, said that I had overpaid him by a hundred and ten, and pushed that much across to her side. [I had never been out a nickel in my life.](#q5) I added that column three more times, with my ears burning, and I was home in bed before it came to me where else I had written that sum.
 
     "That ninety never came for his scale," Lyman said, finding his hat. "It happens. You'd oblige me by keeping it until he does."
 
@@ -48,34 +48,34 @@ questions:
       - text: pressed his mother to hold the sale.
         rationale: He came "to help." Nothing shows whose idea the sale was.
       - text: has overestimated what the goods will bring.
-        rationale: The tags quoted in the passage give descriptions, not prices or hopes.
-      - text: is embarrassed that his mother attends the sale.
-        rationale: She was advised to stay away, but so are all sellers. His feelings about her presence are never shown.
-      - text: is unfamiliar with some of the goods for sale.
+        rationale: He holds two tools back, but the suitcase shows that he is not waiting for a better price.
+      - text: is impatient to get back to the city.
+        rationale: The suitcase may suggest leaving, but he is using it to measure a hay knife.
+      - text: would like to hold on to some of the goods.
         correct: true
-        rationale: He labels a fence stretcher and a hay knife with phrases such as "metal tool."
+        rationale: He keeps two tools from coming up for sale and checks whether one would fit in his suitcase.
     explanation: |
-      1. Collect everything that the passage says about the son. It is all in paragraph 2: he flew in, and he wrote the tags.
-      2. The tags read "metal tool" and "part of something," and his mother has to supply the real names.
-      3. Someone who cannot name the tools is not familiar with them. Guesses about his motives or feelings go beyond the evidence.
+      1. Collect everything that paragraph 2 says about the son, and separate his words from his actions.
+      2. He says that he has no place for anything. Yet two tools keep moving to the back of his pile, and he measures one "against his suitcase."
+      3. Someone who privately checks whether a thing will fit in his luggage wants to take it home.
   - id: drill-reading-inference-2-03
     conceptId: inference
     difficulty: 3
     stem: 'The passage suggests that the possession Mrs. Tidwell finds hardest to give up is one that she associates with:'
     choices:
-      - text: a way in which she once earned money.
+      - text: the years when she was raising a child.
         correct: true
-        rationale: She looks away only from the scale, from the place "where she had run her own business and kept her own accounts."
-      - text: the early years of her marriage.
+        rationale: The figures on the scale record one person's weight on the same date each year, from infancy to adulthood.
+      - text: the early days of her marriage.
         rationale: She watches both the bedroom set and the wedding china go without any sign of distress.
       - text: a talent that she had to set aside.
         rationale: She speaks up about the piano, but only to recall dusting it. Nothing suggests that she played.
-      - text: the daily work of her husband.
-        rationale: She knows the old tools by name, but the scale belonged to "her own business," not to anyone else's work.
+      - text: a business that she once ran on her own.
+        rationale: The scale did weigh chicken feed, but the narrator says that the penciled figures "were something else."
     explanation: |
-      1. Paragraph 3 sets up a pattern: she *watched* the bedroom set go, and she *watched* the china and the piano go.
-      2. Find the break in the pattern. When the scale comes up, she studies a button. It is the one thing that she cannot bear to watch.
-      3. The sentence tells you what the scale stands for by repeating a phrase: "her own business" and "her own accounts."
+      1. Paragraph 3 sets up a pattern: she *watched* the bedroom set, the china, and the piano go. The scale is the one thing that she cannot watch.
+      2. Interpret the figures on its post. They were taken once a year on the same date and rise from twenty-one pounds to a hundred and fifty.
+      3. That is a child being weighed on each birthday, most likely her son.
   - id: drill-reading-inference-2-04
     conceptId: inference
     difficulty: 3
@@ -101,18 +101,18 @@ questions:
     stem: 'In context, the highlighted sentence and the one after it most strongly suggest that the narrator:'
     choices:
       - text: has miscounted on purpose, out of sympathy.
-        rationale: The narrator's total is correct. The kindly deception is Lyman's idea.
-      - text: is stung by an accusation but too proud to show it.
-        rationale: The narrator knows that there was no number ninety and can see what the money is for, so there is no real accusation.
-      - text: is loyally taking the blame for Lyman's carelessness.
-        rationale: The narrator does take the blame, but Lyman has not been careless. The sum that he names is exactly the price of the scale.
-      - text: is willing to go along with another person's deception.
+        rationale: Someone who had miscounted on purpose would not add the column three more times.
+      - text: has played this part for Lyman at other sales.
+        rationale: The burning ears are real embarrassment, and the narrator does not understand until bedtime.
+      - text: is loyally covering for Lyman's carelessness.
+        rationale: Lyman has not been careless. The sum that he names is exactly the price of the scale.
+      - text: is slow to recognize what Lyman is doing.
         correct: true
-        rationale: The narrator knows that the total is right but apologizes so that Lyman can pay for the scale without admitting it.
+        rationale: The narrator rechecks the column in embarrassment and only later connects the sum with the price of the scale.
     explanation: |
-      1. Connect the numbers. Only eighty-three bidders registered, so "number ninety" is Lyman's invention, as the clerk well knows.
-      2. The supposed error of a hundred and ten dollars equals the winning bid. Lyman is paying for the scale out of his commission.
-      3. The highlighted sentence tells you that the books are right. By apologizing anyway, the narrator takes the hint and joins in the cover story.
+      1. Connect the numbers. The supposed error of a hundred and ten dollars equals the winning bid, so Lyman is secretly paying for the scale himself.
+      2. Look at the narrator's reaction. Adding the column again "with my ears burning" shows that the narrator takes the accusation seriously.
+      3. Only at home does the narrator recall "where else I had written that sum." Understanding comes hours late.
   - id: drill-reading-inference-2-06
     conceptId: inference
     difficulty: 3

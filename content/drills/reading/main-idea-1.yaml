@@ -4,73 +4,73 @@ passage:
   title: Behind the Lanes
   passageType: literary-narrative
   body: |
-    The summer she was sixteen, Dovie was hired for the front counter of her uncle's bowling alley, and everyone warned her that she would be bored. She had a stool, a fan, and a great many shoes to spray. But the whole town came past that counter. The morning league showed her pictures of its grandchildren. Her friends leaned there all afternoon, trading news. Even the man who filled the soda machine stayed to talk, and she was always surprised when it was time to go home.
+    The summer she was sixteen, Dovie was hired for the front counter of her uncle's bowling alley. She had a stool, a fan, and a great many shoes to spray, and she expected to get some reading done. But the morning league could not work the scoring screens without her. Small boys brought her their knotted laces. One old gentleman, who never remembered his shoe size, simply looked at her and waited. She had not been necessary to anyone before, and she walked home each evening a little taller.
 
     In July the mechanic's helper quit, and Uncle Fermin sent her to the back. "Two weeks," he promised. "Just until I find somebody." She went like a person going to the dentist.
 
-    Twelve pinsetting machines stood in a row back there, great iron brutes, and it took almost nothing to upset them. Number three quit over a gum wrapper. Number eight dropped pins if the air was a little damp. Eleven once sat out a whole league night on account of one loose screw. Five, which groaned so terribly that she kept running to check, turned out to want a single drop of oil.
+    Twelve pinsetting machines stood in a row back there, great iron brutes, and not one of them could suffer alone. When number three jammed, its shuddering shook a screw out of number four. A pin flung from eight would land in the gears of nine. Eleven once overheated on a league night and cut off the power to twelve. Whenever she had finished with five, she carried the toolbox straight on to six.
 
-    The first week she counted the days. The second week she forgot to. She found that she liked switching off a stalled machine, following the trouble backward from belt to pulley, and putting her finger on the exact spot. She liked the moment when the whole contraption shuddered and went on. She began coming in early, and she took the greasy manual home to read at supper.
+    She counted the days. Still, she was thorough, and she learned to follow the trouble backward from belt to pulley until she could put her finger on the exact spot.
 
-    In August her uncle put his head through the door and shouted that he had good news. He had found somebody. She could have her stool back on Monday.
+    In August her uncle found somebody, and on Monday she was back on her stool, glad to be clean. Everything was where she had left it. But the noise from the far end of the lanes, which all through June had been only noise, had come apart into belts and rollers and chains. She could not watch a strike without picturing all the hurry behind the wall.
 
-    Dovie went on tightening a bolt. "Can he make change?" she shouted.
+    Halfway through counting out a woman's change, she lifted her head. "Listen to number seven," she said. "Isn't that smooth?"
 
-    "I suppose so."
+    "It all sounds alike to me," said the woman.
 
-    "Then he'll love the counter."
+    "I know," said Dovie. "I remember."
 questions:
   - id: drill-reading-main-idea-1-01
     conceptId: main-idea
     difficulty: 1
     stem: 'The main idea of paragraph 1 is that Dovie finds working at the counter:'
     choices:
-      - text: comfortable, because she can sit in a cool spot.
-        rationale: The stool and fan get only part of one sentence. They are details, not the point.
-      - text: dull, because the hours seem to go by so slowly.
-        rationale: Other people predict boredom, but she is "always surprised" that the day is over.
+      - text: restful, because she has time to herself.
+        rationale: She expects to get some reading done, but the paragraph turns away from that idea at *But*.
+      - text: awkward, because everyone knows her.
+        rationale: The regular customers do know her, but their attention makes her proud.
       - text: tiring, because the small chores never end.
-        rationale: There are many shoes to spray, but the paragraph turns away from the chores at *But*.
-      - text: pleasant, because she has plenty of company.
+        rationale: There are many small chores, but she ends each day feeling taller, not worn out.
+      - text: satisfying, because people depend on her.
         correct: true
-        rationale: The bowlers, her friends, and the man who fills the soda machine all stop to talk, and the time flies.
+        rationale: The league, the boys, and the old gentleman all need her help, and she walks home "a little taller."
     explanation: |
-      1. Watch for the turn. The paragraph begins with a warning about boredom and then says, "But the whole town came past that counter."
-      2. Ask what the details after the turn have in common. Sharing pictures, trading news, and staying to talk are all ways of keeping her company.
-      3. The main idea is the statement that covers all of those details.
+      1. Watch for the turn. The paragraph begins with the quiet job that Dovie expects and changes direction at *But*.
+      2. Ask what the details after the turn have in common. The screens, the laces, and the shoe size are all things that people need her for.
+      3. The last sentence gives the point: she enjoys being "necessary."
   - id: drill-reading-main-idea-1-02
     conceptId: main-idea
     difficulty: 1
     stem: 'The main idea of paragraph 3 is that the pinsetting machines:'
     choices:
       - text: give warning before they break down.
-        rationale: This stretches the groaning of number five. The other machines give no warning.
+        rationale: Number three shudders after it has jammed, not before. No warnings are described.
       - text: tend to fail when the alley is busiest.
         rationale: This stretches one example. Only number eleven fails on a league night.
-      - text: are sensitive to very small things.
+      - text: pass their troubles to one another.
         correct: true
-        rationale: The paragraph says that "it took almost nothing to upset them" and then gives four examples.
-      - text: can be told apart by their sounds.
-        rationale: Only number five is described by its sound.
+        rationale: The paragraph says that none "could suffer alone" and then gives four examples.
+      - text: are kept running with makeshift parts.
+        rationale: A screw and a toolbox are mentioned, but nothing is said about where parts come from.
     explanation: |
-      1. Check the paragraph's first sentence for a general statement. It ends with one: "it took almost nothing to upset them."
-      2. Test it against the rest. A gum wrapper, damp air, one screw, and a drop of oil are all tiny causes of trouble, so every sentence supports it.
+      1. Check the paragraph's first sentence for a general statement. It ends with one: "not one of them could suffer alone."
+      2. Test it against the rest. Trouble moves from three to four, from eight to nine, from eleven to twelve, and from five to six.
       3. Reject any choice that fits only one machine. A main idea has to cover the whole paragraph.
   - id: drill-reading-main-idea-1-03
     conceptId: main-idea
     difficulty: 1
     stem: Which statement best summarizes the passage as a whole?
     choices:
+      - text: A teenager finds a way to make a temporary job permanent.
+        rationale: The job in the back is temporary, but Dovie counts the days and is glad to leave it.
       - text: A teenager wins the respect of a relative who had doubted her.
         rationale: Uncle Fermin neither doubts nor praises her. He only needs a position filled.
-      - text: A teenager discovers a talent with the help of a patient mechanic.
-        rationale: The mechanic never appears. Dovie learns from the machines and the manual.
-      - text: A teenager returns to an easy job with new respect for a hard one.
-        rationale: She is offered her stool back, but her last line gives the counter to the new worker.
-      - text: A teenager gives up a job that she likes for one that she likes more.
+      - text: A teenager learns that an unwelcome job was meant as a favor to her.
+        rationale: The job is unwelcome, but she is sent to it only because the mechanic's helper quit.
+      - text: A teenager goes back to a job and notices more than she used to.
         correct: true
-        rationale: She enjoys the counter and leaves it unwillingly, but in the end she chooses the machines.
+        rationale: After working on the machines, Dovie returns to the counter and hears separate parts in what had been "only noise."
     explanation: |
       1. To summarize a story, compare the main character at the beginning and at the end.
-      2. At first Dovie is happy at the counter and goes to the back "like a person going to the dentist." In the last line she gives away the counter job so that she can stay.
-      3. The best summary names that change. She has found work that she likes even more.
+      2. Dovie begins and ends on the same stool. The difference is that what "had been only noise" has "come apart into belts and rollers and chains."
+      3. The best summary names that change. Her weeks with the machines have sharpened what she notices.

@@ -4,13 +4,13 @@ passage:
   title: The Leaves That Stay
   passageType: natural-science
   body: |
-    We say that leaves fall, as though the tree had nothing to do with it. In fact a maple spends weeks preparing. It withdraws nutrients from each leaf, seals the base of the stalk, and releases enzymes that loosen a thin layer of cells there. A branch killed in midsummer can do none of this, which is why its withered leaves may still be hanging when the living branches are bare.
+    We speak of bare trees as though they had been robbed, but consider what a maple would face in full leaf. Broad leaves give off water, which roots cannot easily replace from frozen ground. They catch the wind. Worst of all, they catch snow: when a heavy storm arrives in October, limbs that have stood through fifty Januaries can break under the load. By sealing the base of each stalk and letting go, the tree takes in its sails.
 
     Young beeches, though perfectly healthy, leave the job unfinished until spring. All winter their dead leaves hang on, pale and rattling. Botanists call the habit marcescence, and they have been generous in supplying it with purposes. Perhaps a mouthful of dry leaves discourages deer from eating the buds. Perhaps the leaves trap snow, and so water the roots. Perhaps, by dropping late, they deliver compost just when growth resumes.
 
     Each proposal has an observation or two in its favor. Yet a study showing that deer prefer bare twigs has not shown that leafy saplings go on to produce more offspring, and that is the measure that counts in evolution. A beech may take forty years to bear its first good crop of nuts. An experiment that followed the matter to its end would outlast the funding, and quite possibly the experimenter.
 
-    Meanwhile, a plainer possibility gets little attention. Beeches belong to a family with many evergreen members. Their slowness to shed may be merely an inheritance, one that costs too little to have been eliminated. That would be no easier to prove, and I do not insist on it. But I notice how reluctant we are even to put it on the list. Shown any feature of a living thing, we ask what it is for, and the question has already assumed that it must be for something.
+    There is a humbler way to begin. Here and there in a beech wood stands a sapling that has gone bare with the maples. It is easy to walk past, since it does not display the thing one came to study. I would go straight to it. Is it more bitten than its neighbors, or thirstier, or slower in spring? Much of what we know about genes was learned from flies in which one was broken, and much of what we know about vitamins, from people who went without. The rattling trees have had our attention long enough.
 questions:
   - id: drill-reading-main-idea-3-01
     conceptId: main-idea
@@ -18,25 +18,25 @@ questions:
     stem: Which statement best expresses the main idea of paragraph 1?
     choices:
       - text: A tree wastes little of what it puts into its leaves.
-        rationale: This stretches one detail. Withdrawing nutrients is only the first of three steps in a larger process.
-      - text: A tree is safer in winter without its leaves.
-        rationale: This may be true of trees, but the paragraph explains how leaves are shed and never discusses the dangers of winter.
-      - text: A tree may keep its leaves after its neighbors are bare.
-        rationale: This is the subject of paragraph 2. Paragraph 1 mentions one dead branch, and only as evidence for a different point.
+        rationale: The paragraph mentions losing water but says nothing about recovering what the leaves contain.
+      - text: A tree starts preparing for winter well before the cold.
+        rationale: October appears only as the date of an early storm. The paragraph explains why leaves are shed, not when.
       - text: A tree has to do work in order to get rid of its leaves.
+        rationale: This stretches one detail, the sealing of each stalk. The other sentences concern what leaves would cost in winter.
+      - text: A tree avoids several dangers by shedding its leaves.
         correct: true
-        rationale: The tree withdraws, seals, and releases, and a dead branch that cannot do so keeps its leaves.
+        rationale: Leaves would expose the tree to drying, wind, and the weight of snow.
     explanation: |
-      1. The paragraph opens with a common impression, that the tree has "nothing to do with it," and corrects it with *In fact*.
-      2. The verbs that follow all belong to the tree: it *withdraws*, *seals*, and *releases*.
-      3. The dead branch supports the same point from the other side. Where the tree cannot act, the leaves stay on.
+      1. The first sentence sets the topic: "what a maple would face in full leaf."
+      2. The next three sentences list the hazards, which are water loss, wind, and snow.
+      3. The closing image sums them up. A ship "takes in its sails" to get safely through a storm, and a tree drops its leaves for the same reason.
   - id: drill-reading-main-idea-3-02
     conceptId: main-idea
     difficulty: 2
     stem: 'The main point of paragraph 3 is that the botanists'' proposals:'
     choices:
       - text: count a habit's benefits while ignoring its costs.
-        rationale: Cost comes up only in paragraph 4. The complaint here is that the benefits have not been followed far enough.
+        rationale: The costs of keeping leaves come up only in paragraph 1. The complaint here is that the benefits have not been followed far enough.
       - text: would take an impractically long time to confirm.
         correct: true
         rationale: A real test would have to count offspring, which would take longer than a researcher's career.
@@ -53,16 +53,16 @@ questions:
     difficulty: 3
     stem: Which general statement best expresses the central idea of the passage?
     choices:
-      - text: A trait that looks like a failure may prove to be an advantage.
-        rationale: This is the hope behind the botanists' proposals in paragraph 2, which the author goes on to question.
-      - text: The simplest explanation of a trait is the likeliest to be correct.
-        rationale: The author calls inheritance "plainer" but not likelier, and adds, "I do not insist on it."
       - text: A trait that has lasted for ages is not necessarily a useful one.
+        rationale: The author doubts that any purpose has been proved but goes on to suggest a way of finding one.
+      - text: A trait may serve different purposes in different surroundings.
+        rationale: Paragraph 2 lists several possible purposes but never ties them to different locations.
+      - text: A trait may be best understood by studying cases that lack it.
         correct: true
-        rationale: The passage builds to the complaint that we assume any feature "must be for something."
-      - text: An explanation of a trait has little value until it can be tested.
-        rationale: The author wants the inheritance idea "on the list" even though it "would be no easier to prove."
+        rationale: The passage builds to the proposal that bare saplings could show what the leafy ones gain.
+      - text: An explanation of a trait may win favor by making a good story.
+        rationale: The author says that each proposal has some evidence and never attributes its appeal to storytelling.
     explanation: |
-      1. Separate the views that the author reports from the view that the author holds. The three purposes in paragraph 2 belong to botanists.
-      2. The author's own voice is clearest in paragraph 4. Even the inheritance idea is offered only as something that belongs "on the list."
-      3. What the author does insist on comes last: asking what a feature is for assumes "that it must be for something." The passage questions that assumption.
+      1. Follow the argument. Paragraph 2 presents a puzzling habit, and paragraph 3 explains why a full test is impractical.
+      2. Paragraph 4 gives the author's own proposal: go to the sapling that "has gone bare" and see what it suffers.
+      3. The flies and the vitamins turn that proposal into a general principle. We learn what something does from cases in which it is missing.

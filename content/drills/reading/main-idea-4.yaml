@@ -8,11 +8,11 @@ passage:
 
     People who learn that I write indexes ask whether a computer couldn't do it, and I have stopped arguing. Perhaps it could. I would rather tell them what the work has shown me about books.
 
-    A book reaches me last, after the editor and the proofreader, when the pages are numbered and the printer is booked. I have found a duke who dies in chapter four and attends a wedding in chapter nine. I have found the same anecdote told of two different sopranos. I send my little note, and the publisher thanks me warmly and explains that nothing can be moved now. I am like a building inspector who is always called on the day after the sale.
+    A book reaches me when the pages are numbered, and I go through it three times with a ruler under the line. I have found a duke who dies in chapter four and attends a wedding in chapter nine. I once worked through a farewell scene that made reviewers weep, and what I felt was that the ship's name had been spelled two ways. Friends tell me how lucky I am to be paid to read, and I dimly remember what they mean. I am like a piano tuner at a recital.
 
     Prose is a great smoother. A graceful writer can carry you from one page to the next on rhythm alone, and you close the book feeling that something has been established. Then I take it apart. I gather every mention of the announced subject, *liberty*, say, and try to sort the pile into subheadings: *defined*; *origins of*; *objections to*. With some books the pile sorts itself, and an author I had thought plodding turns out to have built a cathedral. With others I am left holding sixty page numbers and no way to divide them, since the same thing has been said sixty times.
 
-    Authors, when they see the result, seldom look at those large entries. They write to ask why a beloved teacher, thanked once in passing, has been omitted, or why a rival has three more lines than a friend. One historian accepted without a murmur an entry that laid bare the hole in his thesis, then fought me for a week over his dog.
+    Authors have their own way of appraising the result. A biographer wrote to ask why she had been given nine pages when a rival had fourteen. A philosopher who was sent the same index twice, the second time in larger type, thanked me for the improvements. One historian accepted without a murmur an entry that laid bare the hole in his thesis; it ran to a column and a half, and he had it framed.
 
     In bookshops, naturally, I begin at the back. Two minutes there, with the music switched off, and I know whether there is anything in front worth reading.
 questions:
@@ -40,18 +40,18 @@ questions:
     stem: 'The main point of paragraph 2 is that the narrator:'
     choices:
       - text: is given too little time to do a book justice.
-        rationale: The printer is booked, but the narrator never complains of haste and evidently reads very carefully.
-      - text: comes to a book too late to be able to improve it.
+        rationale: The narrator has time to go through each book three times and never complains of haste.
+      - text: reads a book too closely to take pleasure in it.
         correct: true
-        rationale: The narrator finds errors when "nothing can be moved," like an inspector called after the sale.
-      - text: works too far behind the scenes to be thanked.
-        rationale: The publisher thanks the narrator "warmly." What is missing is a chance to act on the note.
-      - text: reads a book too closely to be able to enjoy it.
-        rationale: The duke and the sopranos show close reading, but the complaint is that the errors cannot be fixed, not that they spoil any pleasure.
+        rationale: Where others are moved, the narrator notices spelling, like a tuner who hears only the piano's faults.
+      - text: comes to a book too late to be able to improve it.
+        rationale: The pages are already numbered, but the paragraph never says whether the errors get corrected.
+      - text: knows a book better than its own author does.
+        rationale: The duke suggests this, but it does not account for the farewell scene, the friends, or the recital.
     explanation: |
-      1. The paragraph has no sentence that states its point, so follow its shape: the book arrives last, the narrator finds errors, and "nothing can be moved now."
-      2. Interpret the closing comparison. An inspector called "the day after the sale" may find real faults, but the findings can no longer change anything.
-      3. The opening and the comparison both stress lateness, so the main point must include it.
+      1. No sentence states the point, so follow the details: a ruler under every line, a moving scene that leaves the narrator thinking about spelling, and a pleasure only "dimly" remembered.
+      2. Interpret the closing comparison. A tuner at a recital listens for faulty notes while everyone else enjoys the music.
+      3. The main point must include both the close attention and what it costs.
   - id: drill-reading-main-idea-4-03
     conceptId: main-idea
     difficulty: 3
@@ -59,14 +59,14 @@ questions:
     choices:
       - text: object to entries that expose weak reasoning.
         rationale: The historian accepted just such an entry "without a murmur."
-      - text: give their attention to the lesser entries.
+      - text: treat quantity as the measure of merit.
         correct: true
-        rationale: They ignore the major entries and argue about a teacher, a rival, a friend, and a dog.
+        rationale: All three authors respond to how much space an index or an entry fills.
       - text: notice themes that they had not known were there.
         rationale: It is the narrator who makes discoveries. The authors overlook what the index shows.
       - text: accept unflattering entries with good grace.
-        rationale: This misreads "without a murmur." The historian was not being gracious; his attention was on his dog.
+        rationale: This misreads "without a murmur." The historian was not being gracious; he was pleased by the entry's length.
     explanation: |
-      1. List what authors care about in the paragraph: a beloved teacher, a rival, a friend, a dog. All are personal attachments, and all are minor in the book.
-      2. List what they pass over: the "large entries" and a hole in a thesis.
-      3. The historian's story puts the two side by side. His silence is an example of misplaced attention, so do not read it apart from the rest of its sentence.
+      1. The paragraph gives three examples and leaves you to find what they share.
+      2. The biographer counts pages. The philosopher thinks that larger type, which fills more pages, is an improvement. The historian prizes a damaging entry because it runs "to a column and a half."
+      3. Each judges by size and ignores the content.

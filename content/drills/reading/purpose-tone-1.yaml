@@ -4,56 +4,56 @@ passage:
   title: To the Next Catfish
   passageType: literary-narrative
   body: |
-    If you are reading this, you have found the pocket inside the left fin, which means you have been hired and it is too late to warn you. I was the Catfish for the past three summers. I leave for college on Tuesday, and since nobody told me anything when I started, I am writing down what you will need to know.
+    If you are reading this, you have found the pocket inside the left fin, which means you have been hired and it is too late to back out. I was the Catfish for the past three summers. I leave for college on Tuesday, and since nobody told me anything when I started, I am writing down what you will need to know.
 
-    You see out through the mouth. You cannot see your feet, so count the dugout steps now; there are five. Drink a quart of water before the first inning and another in the fourth. Hang the body upside down overnight. The spare whiskers are in the blue bin, and they screw in counterclockwise.
+    You see out through the mouth, when you see at all. The suit weighs nineteen pounds dry, and it is never dry. The tail catches in every door. The whiskers fall off, and you screw them back in, and they fall off. I asked for a fan in the head three years running, and three years running I was told that it was being looked into. My neck aches just from writing this down.
 
     Mr. Dubicki, who owns the team, will call you into his office to explain the Catfish's personality. [He has prepared eleven pages on the subject, and they have footnotes.](#q5) You will learn that the Catfish is "mischievous but never sarcastic" and has a sister in Tulsa. Nod. He has lost money on this ballpark for twenty years, he knows every usher's birthday, and he once drove me home in a thunderstorm at fifteen miles an hour, explaining the sister. I would not trade him for a sensible man.
 
-    In the sixth inning you will race a child around the bases, and you will lose. People will ask whether this gets you down, and you should know that my record is zero and one hundred ninety-four. But anybody can lose by a mile. To lose by half a step, to a four-year-old who has stopped at second base to look at a bug, takes timing that I have never seen our shortstop equal. Not one of those children ever suspected a thing. I'd like you to keep that streak going.
+    In the sixth inning you will race a child around the bases, and you will lose. The running is easy, and the children hardly care; one stopped at second base to look at a bug. The ones to watch are the parents. I have seen a father bring a stopwatch. I have seen a mother walk the base path beforehand, checking for soft spots, and another ask whether her four-year-old's time would be kept on file. It is a good thing the head is padded, because nobody can hear you laughing.
 
     You may have heard that wearing the suit sets a shy person free, and that you will discover your true self in there. A reporter once tried for half an hour to get me to say so, and I told her that I mostly felt damp. Between you and me, she had it exactly. I knew by the end of my first week, when I caught myself dancing on the dugout roof. I just didn't see why it should be in the newspaper, where my relatives could read it.
 
     As for the players, they will mostly ignore you. They are all hoping to be somewhere else by August, and that's their business; I never learned half their names, and I don't expect they learned mine. The person to know is Lorna at the snow cone stand. She controls the ice.
 
-    That's everything, I think. The zipper sticks at the gills. Pull down before you pull up, and don't let anybody see you with your head off.
+    One last thing. On Thursdays fans may bring their dogs, and there is a beagle behind third base who has waited all his life for a six-foot fish. He looks asleep. He is not asleep. The patch on the tail marks the day I believed otherwise. Go around by the ticket booth, however late it makes you.
 questions:
   - id: drill-reading-purpose-tone-1-01
     conceptId: purpose-tone
     difficulty: 1
-    stem: 'The narrator''s main purpose in writing is to:'
+    stem: 'The narrator''s main purpose in the last paragraph is to:'
     choices:
-      - text: explain a decision to leave a job.
-        rationale: Leaving for college is mentioned once, as the occasion for the note. It is not the subject.
-      - text: reflect on the personal rewards of a job.
-        rationale: Rewards come up along the way, but the stated aim is to tell the reader "what you will need to know."
-      - text: give instructions for doing a job.
+      - text: apologize for a past mistake.
+        rationale: The patch records a mistake, but the narrator offers it as evidence and does not apologize.
+      - text: ask the reader for a favor.
+        rationale: Going around by the ticket booth is for the reader's benefit, not the narrator's.
+      - text: alert the reader to a hazard.
         correct: true
-        rationale: The narrator tells the next mascot, "I am writing down what you will need to know."
-      - text: defend a job that others look down on.
-        rationale: The reader has already "been hired" and needs no convincing that the job is worthwhile.
+        rationale: The narrator describes a dog that attacks the costume and tells the reader how to avoid it.
+      - text: offer the reader future help.
+        rationale: The narrator gives advice now and says nothing about staying in touch.
     explanation: |
-      1. Identify the audience. The first sentence shows that *you* is the person who has just been hired to wear the costume.
-      2. Look for a stated purpose. Paragraph 1 ends with one: "I am writing down what you will need to know."
-      3. Confirm that it covers the whole passage. Nearly every later paragraph gives advice about some part of the job.
+      1. Sum up the paragraph: a beagle that only looks asleep has already torn the costume once.
+      2. See what the reader is asked to do about it: "Go around by the ticket booth."
+      3. Describing a danger and explaining how to avoid it is giving a warning.
   - id: drill-reading-purpose-tone-1-02
     conceptId: purpose-tone
     difficulty: 1
     stem: 'The tone of paragraph 2 is best described as:'
     choices:
+      - text: stern and urgent.
+        rationale: The paragraph gives no orders and describes nuisances, not emergencies.
       - text: weary and complaining.
-        rationale: The suit sounds uncomfortable, but this paragraph never says how it felt to wear it.
-      - text: direct and unemotional.
         correct: true
-        rationale: The paragraph is a quick series of facts and instructions.
+        rationale: The paragraph lists one discomfort after another and ends with an aching neck.
       - text: wistful and reflective.
-        rationale: The narrator is leaving, but this paragraph contains no memories or regrets.
+        rationale: The narrator looks back on three years but misses nothing that this paragraph describes.
       - text: warm and reassuring.
-        rationale: The advice is useful, but the paragraph offers no words of comfort or encouragement.
+        rationale: The paragraph speaks to the reader but offers no comfort or encouragement.
     explanation: |
-      1. Tone comes from the kinds of words and sentences that a writer uses. These sentences are short, and many are commands: *count*, *drink*, *hang*.
-      2. Look for words of feeling. There are none, only steps, quarts, and a blue bin.
-      3. Plain commands and facts, with no feelings attached, make a direct, unemotional tone.
+      1. Tone comes from the details and the sentences that a writer chooses. Every detail here is a grievance: the weight, the damp, the tail, the whiskers.
+      2. Listen to the repetition in "they fall off" and "three years running." It sounds like someone worn down by the same problems.
+      3. A tired list of grievances makes a weary, complaining tone.
   - id: drill-reading-purpose-tone-1-03
     conceptId: purpose-tone
     difficulty: 1
@@ -77,19 +77,19 @@ questions:
     difficulty: 2
     stem: 'The narrator looks back on the sixth-inning races mainly with:'
     choices:
-      - text: pride in an athletic skill.
+      - text: amusement at how seriously they were taken.
         correct: true
-        rationale: The narrator boasts that losing convincingly takes better timing than the shortstop has.
-      - text: relief at being done with an indignity.
-        rationale: Other people assume that losing is an indignity. The narrator rejects that view at *But* and treats it as a feat.
-      - text: guilt at having misled small children.
-        rationale: The children were fooled, but the narrator counts that as a "streak" worth continuing.
-      - text: gratitude for having been cheered by a crowd.
-        rationale: The paragraph never mentions the crowd's reaction.
+        rationale: The parents bring a stopwatch and inspect the base path, and the narrator laughs inside the costume.
+      - text: relief at being done with an exhausting chore.
+        rationale: The narrator complains about the suit elsewhere but says that "the running is easy."
+      - text: admiration for the determination of the children.
+        rationale: The children "hardly care," and one stops to look at a bug.
+      - text: regret over the way that one of them turned out.
+        rationale: The narrator always loses but expresses no regret about any race.
     explanation: |
-      1. The record of no wins sounds humiliating, but a fact does not tell you the narrator's attitude. Read on past *But*.
-      2. Losing by half a step "takes timing that I have never seen our shortstop equal." That is a boast about skill.
-      3. No child "ever suspected a thing," and the narrator wants that "streak" kept up, which confirms the pride.
+      1. Find the races in paragraph 4, and notice where the narrator directs your attention: "The ones to watch are the parents."
+      2. The examples show adults treating a small child's race as a championship.
+      3. The last sentence gives the narrator's reaction: "nobody can hear you laughing."
   - id: drill-reading-purpose-tone-1-05
     conceptId: purpose-tone
     difficulty: 2

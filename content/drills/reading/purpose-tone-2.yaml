@@ -8,15 +8,17 @@ passage:
 
     Thirty years ago, in my first month at this newspaper, I described the new Canal Street bus terminal as "a filing cabinet for people." The phrase has had a better career than I have. It has appeared in two guidebooks and on a tote bag, and last week a council member read it aloud in support of tearing the building down. It seemed time to go and look again.
 
-    Readers who enjoy a conversion will be disappointed. The terminal is still ugly. The concrete has aged like a bruise, the entrance is still impossible to find, and the ceiling still presses on the back of the neck. The young man who wrote that review had good eyes. What I notice now is how pleased he was to have found something so bad. He spent twenty minutes on the premises, and I believe he had the filing cabinet ready before he got off the bus.
+    Readers who enjoy a conversion will be disappointed. The terminal is still ugly. The concrete has aged like a bruise, the entrance is still impossible to find, and the ceiling still presses on the back of the neck. The young man who wrote that review named all three faults and left the architect out of it. He also left out that he had toured the building at the elbow of the paper's senior critic, who sighed at the concrete, the entrance, and the ceiling, in that order. Had she sighed at the benches, he would have hated the benches. Only the filing cabinet was his.
 
-    The architect, Ansel Ferreby, never answered me. He had been given half the budget he was promised and a site shaped like a slice of pie, and he might have said so. I have since known many architects with better excuses for worse buildings, and have heard every one of the excuses. Ferreby went on to design eleven schools, none distinguished, all dry. I have come to think his silence the best-made thing in the whole affair.
+    The architect, Ansel Ferreby, never answered me, for the simple reason that he did not read reviews. He went on to design eleven schools, none distinguished, all dry. I met him once, at a dinner, where he described a gymnasium roof with such contentment that I lost my appetite. He can drive across this county and point to what he did with his life, and children are running in and out of it. I have some boxes of clippings.
 
-    The terminal now has defenders, most of them under thirty, who photograph it in black and white and call it "uncompromising." [They are quite right; I have watched it refuse to compromise with a woman pushing a stroller.](#q3) They would like it declared a landmark, with every discomfort protected by law.
+    The terminal now has defenders, most of them under thirty, who come on weekends to photograph its bare walls and praise their "fearless refusal of ornament." [It was certainly a refusal; I have seen the letter in which the city treasurer declined to pay for Ferreby's tiles.](#q3) They would like it declared a landmark, with every discomfort protected by law.
 
-    The council, for its part, proposes a "mobility plaza." I have studied the drawings, in which slender people stroll among saplings on what is evidently the only day of the year. There are to be six glass canopies, open at the sides. I looked for the waiting room for some time before I understood that there is none. Four thousand people a day change buses at Canal Street, many before dawn, many old, and the persons who approved these drawings all have parking spaces. I can usually find something funny to say. They ought to be ashamed.
+    The council prefers a "mobility plaza," and the way it decided is a disgrace. Four thousand people a day change buses at Canal Street, and not one was asked. The hearing was held on a weekday morning, in a building that no bus goes to! But I have sat through thirty years of hearings, and they were all on weekday mornings, and I suppose they always will be. The votes are there. One may as well argue with November. Let the old thing come down.
 
-    On the morning of my visit it was nine degrees outside. Inside, under that dreadful ceiling, some two hundred people were sitting on benches with their coats unbuttoned. I do not ask anyone to admire this. Build a better warm room, and I will swing the first hammer myself. But until then the council member will kindly find some other author to quote. A filing cabinet, whatever else may be said of it, keeps things out of the rain.
+    The plaza, however, is still only a drawing. It shows six glass canopies, open at the sides. On the morning of my visit it was nine degrees outside, and under that dreadful ceiling some two hundred people were sitting with their coats unbuttoned. Find room in the drawing for four walls and a furnace, and I will swing the first hammer myself.
+
+    Friends tell me that none of this is my affair, since a writer cannot help who quotes him. But I sharpened that phrase and left it lying about, and if it serves to turn people out into the cold, some of the cold is my doing. A filing cabinet, whatever else may be said of it, keeps things out of the rain.
 questions:
   - id: drill-reading-purpose-tone-2-01
     conceptId: purpose-tone
@@ -24,36 +26,36 @@ questions:
     stem: 'The author''s attitude toward Ansel Ferreby is best described as:'
     choices:
       - text: guilt over the harm done to his career.
-        rationale: No harm is reported. He went on to design eleven schools.
-      - text: belated appreciation of his talent.
-        rationale: The author still finds the terminal ugly and calls none of the schools distinguished.
-      - text: approval of the way that he behaved.
+        rationale: No harm is reported. He never read the review and went on to design eleven schools.
+      - text: irritation at his high opinion of himself.
+        rationale: The lost appetite may suggest annoyance, but the next sentences show that the author wishes he had as much to point to.
+      - text: envy of the satisfaction that he has found.
         correct: true
-        rationale: The author calls Ferreby's refusal to make excuses "the best-made thing in the whole affair."
+        rationale: Ferreby's contentment spoils the author's appetite, and the author sets Ferreby's schools against his own "boxes of clippings."
       - text: puzzlement at his failure to defend himself.
-        rationale: Ferreby did stay silent, but the author admires the silence instead of wondering about it.
+        rationale: Ferreby did stay silent, but the author knows the "simple reason."
     explanation: |
-      1. Paragraph 3 judges two things, Ferreby's buildings and his behavior. Keep them apart.
-      2. The buildings get faint praise at best: "none distinguished, all dry."
-      3. His behavior gets real praise. He had good excuses and did not use them, and the author calls that silence "the best-made thing in the whole affair."
+      1. Paragraph 3 never names a feeling, so look at the author's reaction. Ferreby's "contentment" makes him lose his appetite.
+      2. The next two sentences explain why. Ferreby can "point to what he did with his life," while the author has "some boxes of clippings."
+      3. Being pained by a comparison with another person's happiness is envy.
   - id: drill-reading-purpose-tone-2-02
     conceptId: purpose-tone
     difficulty: 2
     stem: 'Over the course of paragraph 5, the author''s tone shifts from:'
     choices:
-      - text: mocking to angry.
-        correct: true
-        rationale: The author begins by making fun of the drawings and ends with "They ought to be ashamed."
-      - text: hopeful to disappointed.
-        rationale: The strolling people and saplings sound pleasant, but "the only day of the year" shows that the author is scoffing from the start.
-      - text: amused to remorseful.
-        rationale: The shame at the end belongs to the people who approved the plan, not to the author.
       - text: indignant to resigned.
-        rationale: The indignation comes last, not first, and giving up on jokes is not giving up the fight.
+        correct: true
+        rationale: The author begins by calling the decision "a disgrace" and ends with "Let the old thing come down."
+      - text: hopeful to disappointed.
+        rationale: The ending is downcast, but the first sentence already condemns the council.
+      - text: amused to remorseful.
+        rationale: The opening is angry, and the author does not take any blame until the last paragraph.
+      - text: puzzled to alarmed.
+        rationale: The author understands the council all too well, and he grows calmer as the paragraph goes on.
     explanation: |
-      1. Sample the beginning. Calling the fine weather in the drawings "the only day of the year" is a joke at the planners' expense.
-      2. Find the turn. "I can usually find something funny to say" announces that the joking has stopped.
-      3. Sample the end. "They ought to be ashamed" is a blunt accusation, so the tone has moved from mockery to anger.
+      1. Sample the beginning. "A disgrace," "not one was asked," and an exclamation point all express anger at unfairness.
+      2. Find the turn. At *But*, the author recalls thirty years of similar hearings.
+      3. Sample the end. "One may as well argue with November" means that protest is useless, so anger has given way to acceptance.
   - id: drill-reading-purpose-tone-2-03
     conceptId: purpose-tone
     difficulty: 3
@@ -61,69 +63,69 @@ questions:
     stem: 'In the highlighted sentence, the author most likely means to suggest that the people described in paragraph 4:'
     choices:
       - text: have noticed a strength that older observers missed.
-        rationale: This takes "They are quite right" literally. The rest of the sentence turns the supposed strength into a fault.
+        rationale: This takes "It was certainly a refusal" as agreement. The rest of the sentence changes who did the refusing.
       - text: know the building only from pictures of it.
-        rationale: They take the photographs themselves, so they have been there. The author doubts their judgment.
+        rationale: They take the photographs themselves, so they have been there.
       - text: admire the building mainly because others dislike it.
-        rationale: The author mocks their word for the building but never suggests that they chose it to be contrary.
-      - text: are paying too little attention to everyday convenience.
+        rationale: The author mocks their phrase but never suggests that they chose it to be contrary.
+      - text: are giving credit for something that was unplanned.
         correct: true
-        rationale: The quality that they praise is the one that makes the building hard for a parent with a stroller to use.
+        rationale: They praise the bare walls as a bold choice, but the architect wanted tiles and was denied the money.
     explanation: |
-      1. Be suspicious when a sharp-tongued writer agrees too readily. "They are quite right" may be ironic.
-      2. The defenders use "uncompromising" to praise the design. The author applies the word to a woman struggling with a stroller, where it means unhelpful.
-      3. The next sentence confirms the criticism. They would have "every discomfort protected by law," because they look at the building instead of thinking about its users.
+      1. Be suspicious when a sharp-tongued writer agrees too readily. "It was certainly a refusal" may be ironic.
+      2. The defenders mean that the architect bravely rejected decoration. The author means that a treasurer would not pay for it.
+      3. If Ferreby wanted tiles, the bare walls were never his design. The defenders are admiring a budget cut.
   - id: drill-reading-purpose-tone-2-04
     conceptId: purpose-tone
     difficulty: 3
     stem: 'The author now regards the review that he wrote thirty years ago as:'
     choices:
-      - text: correct in its verdict but written with too much pleasure.
+      - text: original in its wording but borrowed in its opinions.
         correct: true
-        rationale: The young critic "had good eyes" but was "pleased" to have found something so bad.
-      - text: mistaken in its verdict but written with real wit.
-        rationale: The author warns that there has been no conversion. "The terminal is still ugly."
-      - text: mistaken in its verdict and too swayed by fashion.
-        rationale: He stands by the verdict. He suspects that he reached it early, but he blames his love of a phrase, not fashion.
-      - text: correct in its verdict but too personal about the architect.
-        rationale: He now respects Ferreby, but the only words quoted from the review attack the building, not the man.
+        rationale: He criticized exactly what the senior critic sighed at, and "only the filing cabinet was his."
+      - text: sound in its verdict but aimed at the wrong faults.
+        rationale: The review named the same three faults that the author finds today.
+      - text: harsh in its reputation but too gentle in its content.
+        rationale: He finds the terminal as ugly as before but never says that the review should have gone further.
+      - text: fair to the building but too hard on the architect.
+        rationale: The review "left the architect out of it."
     explanation: |
       1. Recognize that "the young man who wrote that review" in paragraph 2 is the author himself.
-      2. He stands by the judgment. The terminal "is still ugly," and the young man "had good eyes."
-      3. What he faults is the spirit: "how pleased he was to have found something so bad." A writer who criticizes his younger self is not necessarily taking back his opinion.
+      2. His three complaints were the three things that a senior critic sighed at. Had she disliked the benches, "he would have hated the benches."
+      3. "Only the filing cabinet was his" separates the phrase, which he invented, from the judgments, which he took from her.
   - id: drill-reading-purpose-tone-2-05
     conceptId: purpose-tone
     difficulty: 3
-    stem: 'The author''s primary purpose in the passage is to:'
+    stem: 'The author''s primary purpose in the passage is to argue that officials should:'
     choices:
-      - text: make amends to a person whom he once treated harshly.
-        rationale: Ferreby gets one respectful paragraph, but the column begins and ends with a different matter.
-      - text: argue against a project that officials have proposed.
+      - text: put off a decision until they have visited a site.
+        rationale: The author makes a visit himself, but he asks for no delay and accepts the demolition.
+      - text: alter the design of a planned project.
         correct: true
-        rationale: A council member quoted him in favor of demolition, and he writes to oppose the replacement.
-      - text: win permanent protection for a building that is out of favor.
-        rationale: That is the young defenders' goal. The author would "swing the first hammer" if something better were built.
-      - text: withdraw a judgment that others have continued to quote.
-        rationale: He objects to the use made of his phrase, but he stands by the judgment and repeats the phrase in his last sentence.
+        rationale: He asks that "four walls and a furnace" be added to the drawing of the plaza.
+      - text: repair a building instead of replacing it.
+        rationale: He values the terminal's warmth but says, "Let the old thing come down."
+      - text: let a building's users determine its future.
+        rationale: He is angry that riders were not asked, but he gives up on changing how the council decides.
     explanation: |
-      1. Find what prompted the column. In paragraph 1, a council member quotes the author's old phrase "in support of tearing the building down."
-      2. Find what the author asks for at the end: no demolition without "a better warm room," and "some other author to quote."
-      3. The primary purpose connects the occasion with the request. His reflections on the review and the architect are steps along the way.
+      1. Find what prompted the column. In paragraph 1, a council member quotes the author in support of demolition.
+      2. Separate what he gives up on from what he asks for. Paragraph 5 accepts both the demolition and the way that it was decided.
+      3. His one request is in paragraph 6. The plaza is "still only a drawing," and he wants a heated room added to it.
   - id: drill-reading-purpose-tone-2-06
     conceptId: purpose-tone
     difficulty: 3
-    stem: Which statement about public buildings best reflects the author's present point of view?
+    stem: Which statement about critics best reflects the author's present point of view?
     choices:
-      - text: One that is heavily used acquires a beauty of its own.
-        rationale: He sees the terminal full of people and still calls the ceiling "dreadful."
-      - text: One that serves people well deserves lasting protection.
-        rationale: He wants the terminal kept only until something better is built, and he makes fun of the campaign for landmark status.
-      - text: One should be judged in light of its architect's constraints.
-        rationale: He reports the halved budget, but he does not soften his judgment of the building because of it.
-      - text: One may fairly be torn down once another does its job better.
+      - text: They should judge a building only after years of use.
+        rationale: He returns after thirty years, but his judgment of the building is unchanged.
+      - text: They have less influence than they like to believe.
+        rationale: He despairs of changing the hearings, but what troubles him is how much influence one phrase has had.
+      - text: They do their best work before they know any architects.
+        rationale: He has met Ferreby, but he never says that this affected his work, and he takes little pride in his early review.
+      - text: They share the blame for what others do with their words.
         correct: true
-        rationale: He defends the terminal only because it is warm, and he would "swing the first hammer" if a better warm room were built.
+        rationale: If his phrase helps to leave riders in the cold, he says, "some of the cold is my doing."
     explanation: |
-      1. Gather the author's two judgments. The terminal is badly designed, and he says, "I do not ask anyone to admire this." Yet it keeps people warm, and the plaza would not.
-      2. Note the condition. He would gladly see it torn down for "a better warm room."
-      3. His support is only a comparison between two options. Reject any choice that has him finding beauty, historical worth, or an excuse.
+      1. Look for a passage in which the author rejects someone else's view of his profession. In the last paragraph, friends say that "a writer cannot help who quotes him."
+      2. His own view follows *But*. He compares his phrase to a blade that he "sharpened" and then left where anyone could pick it up.
+      3. "Some of the cold is my doing" accepts part of the responsibility for the council's use of it.

@@ -6,17 +6,17 @@ passage:
   body: |
     > *Savings circles are real. The laundry and its workers are fictional.*
 
-    Every Friday, in the laundry of a downtown hotel, twelve workers each hand Mrs. Quiambao fifty dollars. She counts the bills on top of a dryer, puts all six hundred dollars into an envelope, and gives the envelope to one of the twelve. Next Friday it will be someone else's turn. After twelve weeks, everyone will have paid in exactly what she has taken out, and the circle will begin again.
+    Mrs. Quiambao has never been late, and she does not quite believe in other people's traffic. She irons her dollar bills. In twenty years at the laundry of a downtown hotel, she has corrected the arithmetic of four managers and sat up all night with at least as many sick coworkers, scolding the whole time. People are a little afraid of her, and they give her their spare keys.
 
-    Economists call this a rotating savings and credit association. [In Mexico it is a *tanda*, in much of West Africa a *susu*, in the Philippines a *paluwagan*.](#q2) The laundry's workers come from all three places, and for the first month they could not agree on which word to use. They settled on "the envelope."
+    Every Friday she collects fifty dollars from each of twelve workers, herself included, and hands the whole envelope to one of them. The turn rotates until everyone has had it. [The pressers are farmers' daughters from Mexico, raised on the *tanda*; the folders learned the *susu* as market traders in Ghana; Mrs. Quiambao ran her first *paluwagan* as a schoolteacher in the Philippines.](#q2) They have come by very different roads to the same basement.
 
-    On paper, the arrangement makes little sense. The member who collects first gets a loan without interest, but the member who collects last has merely waited twelve weeks for her own money, and has run the risk that someone will quit in the meantime. [There is a bank directly across the street.](#q4) Its accounts are free, and most of the twelve already have one. Whatever keeps the circle going, it is not a lack of alternatives.
+    Economists call such a circle a rotating savings and credit association, and it has its hazards. One is that a woman may find herself carrying six hundred dollars onto a late bus. The members have thought of that. [There is a bank directly across the street.](#q4) Whoever has the envelope is walked there at the end of the shift, a coworker on each side, and in nine years not a dollar has gone astray.
 
-    The members themselves see no mystery. A bank, they point out, does not notice if you skip a week. Eleven coworkers do. And money in a bank can be asked for, by a cousin or a landlord or one's own weaker self, while money promised to the circle is out of reach. ["I can't say no to my brother,"](#q3) one presser explains, "but I can tell him it's in the envelope."
+    The money seldom stays there long. Fifty dollars a week would melt away unnoticed, but six hundred at once can accomplish something, and it often does so in a household thousands of miles away. ["My last turn is the roof over my father,"](#q3) one presser explains, "and my next is a year of school for my niece."
 
-    Lately, several companies have built phone apps that organize such circles among strangers. The apps send reminders, keep perfect records, and guarantee the payout if a member disappears. Mrs. Quiambao's daughter uses one and has bought a car with it. Circles like hers can be far larger than any laundry could support, and some report payments to credit bureaus, which helps members qualify for ordinary loans. The old idea appears to have plenty of life ahead of it.
+    Lately, several companies have built phone apps that organize such circles among strangers. Mrs. Quiambao's daughter uses one, and every payment has arrived on time. But she knows the other members only as initials. Nobody asked what she was saving for, and when her turn came, nobody demanded to see a picture of the sofa. The app has copied the arithmetic exactly and left out the company.
 
-    Mrs. Quiambao has looked at the app and thinks it very nice. Then Friday comes, and she wipes the lint off the top of the dryer. This week the envelope goes to the newest member, who needs a deposit for an apartment. She has been told that there is no need to count it, and that everyone does.
+    This Friday, as always, Mrs. Quiambao wipes the lint off the top of a dryer, counts the bills twice, and seals the flap. Then she announces that she has been thinking. In January there will be a second envelope, which no one will take home. The owner of a coin laundry on her street is getting old, and in four years, by her arithmetic, the twelve of them can make him an offer.
 questions:
   - id: drill-reading-structure-function-1-01
     conceptId: structure-function
@@ -24,37 +24,37 @@ questions:
     stem: 'The main function of paragraph 1 is to:'
     choices:
       - text: pose a question that the passage goes on to answer.
-        rationale: The puzzle of why anyone joins is not raised until paragraph 3. Paragraph 1 presents a smooth routine.
+        rationale: The paragraph raises no question or puzzle. It describes a person.
       - text: recount how a custom first got started.
-        rationale: The paragraph tells what happens "every Friday," not how the circle began.
+        rationale: The paragraph covers twenty years but never mentions the circle or its beginning.
+      - text: describe the workplace where a group meets.
+        rationale: The laundry is named, but nothing is said about what it is like.
       - text: portray the personality of a group's leader.
-        rationale: Mrs. Quiambao handles the money, but nothing is said about her character.
-      - text: lay out the rules of an arrangement.
         correct: true
-        rationale: The paragraph follows the money as it is collected, handed over, and rotated.
+        rationale: 'Every sentence shows a trait of the woman who runs the circle: she is punctual, exact, stern, and trusted.'
     explanation: |
-      1. Sum up what the paragraph says: twelve people pay in, one takes the total, and the turn rotates.
-      2. Then ask what that does for the reader. It explains how the circle works, which you need to know before the author can discuss why people join.
+      1. Sum up what the paragraph says: Mrs. Quiambao is never late, corrects managers, nurses coworkers, and is trusted with keys.
+      2. Then ask what that does for the reader. It shows what kind of person she is before you see her handling everyone's money.
       3. In a function question, check each choice's whole description against the paragraph.
   - id: drill-reading-structure-function-1-02
     conceptId: structure-function
     difficulty: 1
     anchorId: q2
-    stem: 'Within paragraph 2, the highlighted list of terms mainly serves to:'
+    stem: 'Within paragraph 2, the highlighted sentence mainly serves to:'
     choices:
       - text: trace the route by which a practice spread.
-        rationale: Three places are named, but the author never says that the practice traveled from one to another.
-      - text: distinguish among three forms of a practice.
-        rationale: The terms are three names for the same thing. No differences are described.
-      - text: set up an account of a disagreement within a group.
+        rationale: Three countries are named, but the author never says that the practice traveled from one to another.
+      - text: compare the rules of three forms of a practice.
+        rationale: The sentence gives three names for the practice but describes no rules.
+      - text: sketch the earlier lives of a group's members.
         correct: true
-        rationale: The next sentence says that the workers could not agree on which of these words to use.
-      - text: define words used in the rest of the passage.
-        rationale: None of the three words appears again. The workers say "the envelope."
+        rationale: The sentence tells where the workers came from and what they were before they joined the laundry.
+      - text: explain the source of a misunderstanding.
+        rationale: The workers know different words for the circle, but no confusion results.
     explanation: |
-      1. To find what a sentence does, read the sentence after it.
-      2. That sentence depends on the list. The workers come from "all three places" and "could not agree on which word to use."
-      3. Without the three terms, you would not know what the workers were disagreeing about. The list prepares for that little story.
+      1. Notice what each part of the sentence supplies: farmers' daughters from Mexico, market traders in Ghana, a schoolteacher in the Philippines.
+      2. Read the next sentence for the point. The workers "have come by very different roads to the same basement."
+      3. The highlighted sentence describes those roads, which are the members' backgrounds.
   - id: drill-reading-structure-function-1-03
     conceptId: structure-function
     difficulty: 1
@@ -62,70 +62,70 @@ questions:
     stem: 'The quotation in paragraph 4 is included mainly to illustrate the point that the arrangement:'
     choices:
       - text: makes members ashamed to miss a payment.
-        rationale: The paragraph makes this point earlier, but the quotation says nothing about missing a week.
-      - text: puts money where it cannot be touched.
-        correct: true
-        rationale: Her brother is one example of a person who might ask for money that the circle keeps "out of reach."
+        rationale: The quotation concerns how the money is spent and says nothing about missing a week.
       - text: helps members provide for their relatives.
-        rationale: This stops at "I can't say no to my brother." The rest of the quotation shows her turning him down.
-      - text: depends on trust instead of contracts.
-        rationale: The circle may run on trust, but the quotation is about a brother who is outside it.
+        correct: true
+        rationale: The presser's turns pay for her father's roof and her niece's schooling.
+      - text: gives members a reason to know one another.
+        rationale: Companionship comes up in paragraph 5. The people in the quotation are outside the circle.
+      - text: can be adjusted to meet an emergency.
+        rationale: A roof may sound urgent, but the presser takes her turns as they come.
     explanation: |
       1. A quotation usually illustrates the claim just before it, so read that sentence.
-      2. It says that relatives and others can ask for money in a bank, but the circle's money is "out of reach."
-      3. Check the match. The presser uses the envelope in just that way when her brother asks for money.
+      2. It says that the money often accomplishes something "in a household thousands of miles away."
+      3. Check the match. The presser names two such uses, one for her father and one for her niece.
   - id: drill-reading-structure-function-1-04
     conceptId: structure-function
     difficulty: 2
     anchorId: q4
     stem: 'The author includes the highlighted sentence in paragraph 3 primarily to:'
     choices:
-      - text: establish that the workers have a choice.
-        correct: true
-        rationale: A nearby bank shows that the workers do not use the circle for "lack of alternatives."
-      - text: suggest that the workers have been overlooked.
-        rationale: The bank has not shut them out. Its accounts are free, and most of the workers have one.
       - text: explain how the workers guard against a risk.
-        rationale: The sentence before mentions a risk, but the bank does nothing to protect the circle from it.
-      - text: show why the workers distrust an institution.
-        rationale: Most of the workers have accounts at the bank, and nothing suggests that they distrust it.
+        correct: true
+        rationale: A nearby bank lets a member deposit the cash instead of carrying it onto a late bus.
+      - text: suggest that the workers have been overlooked.
+        rationale: The bank has not shut the workers out. One of them uses it every Friday.
+      - text: establish that the workers have another option.
+        rationale: A bank could replace the circle, but the paragraph presents it as a step in the circle's routine.
+      - text: introduce an estimate of what the workers give up.
+        rationale: The paragraph never mentions interest or any other cost of belonging to the circle.
     explanation: |
-      1. A plain fact often gets its purpose from the conclusion that it leads to. Read to the end of the paragraph.
-      2. The conclusion is "Whatever keeps the circle going, it is not a lack of alternatives."
-      3. A reader might have guessed that the workers have no access to a bank. The highlighted sentence removes that guess.
+      1. A plain fact gets its purpose from the sentences around it.
+      2. Before it comes a hazard, carrying six hundred dollars at night, and "The members have thought of that."
+      3. After it, the member is walked to the bank, and "not a dollar has gone astray." The sentence begins the solution to the problem.
   - id: drill-reading-structure-function-1-05
     conceptId: structure-function
     difficulty: 2
     stem: 'In relation to the paragraphs before it, paragraph 5 mainly serves to:'
     choices:
-      - text: extend the discussion to a promising development.
-        correct: true
-        rationale: The paragraph moves beyond the laundry to apps and lists only their advantages.
       - text: show what is lost when a custom is imitated.
-        rationale: You might expect the author to find fault with the apps, but the paragraph names no drawback.
+        correct: true
+        rationale: The app "has copied the arithmetic exactly and left out the company."
+      - text: extend the discussion to a promising development.
+        rationale: The apps are new and reliable, but everything after *But* describes a shortcoming.
       - text: concede that an arrangement sometimes fails.
-        rationale: A disappearing member is mentioned only as something that the apps guard against. No failure is reported.
-      - text: confirm the workers' views with wider research.
-        rationale: The paragraph widens the view, but it describes products and cites no research.
+        rationale: No circle collapses. In the daughter's, "every payment has arrived on time."
+      - text: place a local custom within a longer history.
+        rationale: The paragraph turns to something recent and says nothing about the custom's past.
     explanation: |
-      1. Note the transition. *Lately* moves the passage from one laundry to something new, phone apps.
-      2. Check whether the details are favorable. Perfect records, guaranteed payouts, a car, and better credit all are.
-      3. The last sentence states the paragraph's job: to show that the idea has "plenty of life ahead of it."
+      1. Note the transition. *Lately* moves the passage from one laundry to phone apps that copy its kind of circle.
+      2. Find the turn. The payments arrive, *but* the members are only initials, and nobody takes an interest in anyone else.
+      3. The last sentence states the paragraph's job: to show what the copy has "left out."
   - id: drill-reading-structure-function-1-06
     conceptId: structure-function
     difficulty: 2
-    stem: Which choice best describes the shift from paragraph 3 to paragraph 4?
+    stem: Which choice best describes the shift that occurs within the last paragraph?
     choices:
-      - text: From a practice's main risk to a case in which it was overcome
-        rationale: Paragraph 3 mentions the risk that someone will quit, but paragraph 4 tells of no one who quit. It explains why members join.
-      - text: From a practice's financial rewards to its social pleasures
-        rationale: Paragraph 3 argues that the circle "makes little sense" financially, and paragraph 4 is about saving money, not enjoying company.
-      - text: From a practice's drawbacks to its advantages
+      - text: From a present scene to an early memory
+        rationale: The paragraph does leave the present, but it moves forward to January and beyond.
+      - text: From one member's view to another's doubts
+        rationale: Only Mrs. Quiambao speaks, and no one objects.
+      - text: From a familiar routine to a new proposal
         correct: true
-        rationale: Paragraph 3 says why the circle "makes little sense" on paper, and paragraph 4 says why members value it.
-      - text: From outsiders' praise of a practice to members' doubts
-        rationale: This reverses the attitudes. The doubts come first, and the members "see no mystery."
+        rationale: Mrs. Quiambao counts the money "as always" and then announces a second envelope.
+      - text: From a small mishap to its quick solution
+        rationale: Wiping off lint and counting twice are her habits. Nothing has gone wrong.
     explanation: |
-      1. Compare the two opening sentences, which usually signal a shift: "On paper, the arrangement makes little sense" and "The members themselves see no mystery."
-      2. Label each paragraph. The first lists drawbacks, waiting and risk. The second lists benefits, pressure to save and protection from requests.
+      1. Find the word that divides the paragraph. Here it is *Then*.
+      2. Label each part. Before it, Mrs. Quiambao does what she does every Friday, "as always." After it, she describes a plan to save for a coin laundry.
       3. Choose the description in which both halves match your labels.

@@ -10,50 +10,50 @@ passage:
 
     Nakagawa has spent thirty-four years sketching trials in courtrooms where cameras are not allowed. [He carries sixty pastels, a pair of opera glasses, and a cushion.](#q3) Younger artists, he says, ask him about the first two. But a trial is mostly waiting, and the people who have lasted in his profession are not the most gifted ones; they are the ones who were still in their seats at ten past four, when something finally happened.
 
-    [It is often said that a drawing can capture a truth that a photograph misses.](#q4) Nakagawa has heard this at every gallery opening he has ever attended, usually from someone who means it kindly, and it makes him wince. He moves the witness closer to the judge so that both will fit. He combines a gesture from the morning with a glare from the afternoon. These are not higher truths, in his view, but the compromises of a man with one sheet of paper, and he would give them all up for a faster hand.
+    [It is often said that a drawing can capture a truth that a photograph misses.](#q4) Nakagawa has heard this at every gallery opening he has ever attended. Drawing a jury, he gathers a yawn from the morning and a frown from the afternoon, until the sheet holds the mood of a whole day as no click of a shutter could. Drawing a single face, he chases one instant, and he gets less of it than the cheapest camera would. The saying, he suspects, was made up by someone who drew crowds.
 
-    Early in his career he drew an accountant, charged with fraud, whom he had privately decided was guilty. Nothing in the picture was false. The man did have narrow eyes; he did glance sideways. The sketch ran on the evening news for a week, and then the real embezzler confessed. The accountant never complained. [He wrote, in fact, to ask whether he could buy it.](#q5) Nakagawa, who could have borne an angry letter, was unable to answer this one, and he keeps it in the lid of his pastel box.
+    Early in his career he drew an accountant, charged with fraud, whom he had privately decided was guilty. Then the real embezzler confessed. Nakagawa was certain that his opinion had leaked into the sketch, into the narrow eyes and the sideways glance, and he still calls it a slander in chalk. He may be the only one who can see it. [The accountant's wife wrote to ask whether she could buy the picture.](#q5) It was the only one from that whole year, she said, in which her husband looked like himself.
 
-    Since then he has worn earplugs during testimony. He reads nothing about a case until it is over, and he asks the reporters to tap his shoulder when someone important stands up. Colleagues consider this eccentric, and one or two consider it irresponsible: how can he know what matters in a scene he cannot hear? He admits that he has missed things. He once spent a famous cross-examination drawing the stenographer.
+    Nevertheless, he has worn earplugs in court ever since, and he asks the reporters to tap his shoulder when someone important stands up. Colleagues consider this irresponsible. An artist who follows the testimony, they insist, is bound to get the truer likeness. At one recent trial two of them, following every word, drew the same defendant as a wolf during the prosecution's case and as a lamb during the defense's.
 
-    Now the jurors file in. A reporter taps his shoulder. The foreman's lips move, and all around the room people are turning to one another, but Nakagawa is looking through the opera glasses at one face, which has gone slack, as faces do at very good news and at very bad. He has perhaps four seconds. He fills in the oval, and then he takes out an earplug and asks what happened.
+    On the night of the verdict, Nakagawa props the sheet against the teapot on his kitchen table. The oval is filled. He had perhaps four seconds, and afterward he left by the side stairs with his earplugs still in. The face above the necktie has gone slack, as faces do at very good news and at very bad. He studies it through most of a bowl of soup. Then he calls to his wife, who has the radio on in the next room, and asks what happened.
 questions:
   - id: drill-reading-structure-function-2-01
     conceptId: structure-function
     difficulty: 2
     stem: Which choice best describes the overall structure of the passage?
     choices:
-      - text: An account of one brief event is interrupted by a much longer stretch of background.
+      - text: A scene at work and a later scene at home are separated by background.
         correct: true
-        rationale: The wait for a verdict opens the passage, four paragraphs explain the artist's methods, and the verdict closes it.
-      - text: A recent success is described and then traced, step by step, to an early failure.
-        rationale: An early failure is recalled in the middle, but the opening shows an unfinished drawing, and the passage closes in the present.
-      - text: A common belief is stated at the outset and then tested against one person's career.
-        rationale: The saying about drawings does not appear until paragraph 3, and only that paragraph discusses it.
+        rationale: The passage opens in a courtroom, explains the artist's methods for four paragraphs, and closes in his kitchen.
+      - text: A single scene is broken off for background and resumed where it stopped.
+        rationale: The same drawing returns, but hours have passed and the setting has changed. The verdict itself is skipped.
+      - text: A scene is presented twice, the second time from another person's viewpoint.
+        rationale: Nakagawa's wife appears at the end, but the courtroom scene is never retold through her eyes or anyone else's.
       - text: Two similar scenes, years apart, are placed on either side of a career summary.
-        rationale: The first and last paragraphs are one scene. The oval left blank in the first is filled in the last.
+        rationale: The two scenes fall on the same day. The oval left blank in the first has been filled by the second.
     explanation: |
-      1. Compare the first and last paragraphs. Both are in the present tense and concern the same jury and the same blank oval.
-      2. Label the middle. Paragraphs 2 through 5 leave that moment to explain Nakagawa's career and habits.
-      3. *Now*, at the start of paragraph 6, resumes the action where it stopped. One scene frames the background.
+      1. Compare the first and last paragraphs. The first is in a courtroom before a verdict, and the last is at Nakagawa's "kitchen table" that night.
+      2. Label the middle. Paragraphs 2 through 5 leave that day to explain his career and habits.
+      3. Choose the description that fits all three parts: work, background, home.
   - id: drill-reading-structure-function-2-02
     conceptId: structure-function
     difficulty: 2
     stem: 'The last sentence of paragraph 5 functions mainly as:'
     choices:
       - text: an illustration of Nakagawa's eye for overlooked subjects.
-        rationale: This turns a blunder into a virtue. The sentence follows his admission that "he has missed things."
-      - text: a reply that exposes a weakness in his colleagues' view.
-        rationale: The sentence supports the colleagues' objection instead of answering it.
-      - text: an indication of how tedious most of his working days are.
-        rationale: Tedium is the subject of paragraph 2. This cross-examination was "famous," not dull.
+        rationale: The drawings in the sentence are by two colleagues, not by Nakagawa.
       - text: a piece of evidence that Nakagawa's critics have a fair point.
+        rationale: The sentence follows the critics' claim, but two opposite pictures of one person cannot both be true likenesses.
+      - text: a sign that his colleagues have begun to adopt his methods.
+        rationale: The two colleagues are "following every word," which is the opposite of his method.
+      - text: a reply that exposes a weakness in his colleagues' view.
         correct: true
-        rationale: Colleagues doubt that he can tell what matters, and here he drew the wrong person at a key moment.
+        rationale: The colleagues say that listening gives a truer likeness, yet what they heard changed how they drew one face.
     explanation: |
-      1. Trace the steps that lead to the sentence. Colleagues ask how he can "know what matters," and he "admits that he has missed things."
-      2. Drawing the stenographer during a famous cross-examination is one of the things that he missed.
-      3. An example takes its function from the claim it follows. This one backs up a concession to the critics.
+      1. Read the claim just before the sentence: an artist who follows the testimony gets "the truer likeness."
+      2. Test the example against it. Artists who followed every word drew one defendant as a wolf and then as a lamb, depending on which side was speaking.
+      3. Listening distorted their drawings. Although no *but* announces it, the example undercuts the claim.
   - id: drill-reading-structure-function-2-03
     conceptId: structure-function
     difficulty: 3
@@ -79,19 +79,19 @@ questions:
     anchorId: q4
     stem: 'The two examples of Nakagawa''s technique in paragraph 3 relate to the highlighted sentence by:'
     choices:
-      - text: demonstrating the skill that has earned the praise it reports.
-        rationale: The examples might look like artistry, but the praise makes Nakagawa "wince."
-      - text: giving practical reasons to doubt the view it reports.
+      - text: supporting the view it reports on unexpected grounds.
+        rationale: This fits the jury alone. In the second example, he captures less than "the cheapest camera would."
+      - text: restricting the view it reports to one kind of subject.
         correct: true
-        rationale: What admirers call a special truth, he calls "the compromises of a man with one sheet of paper."
-      - text: showing how small inaccuracies can serve the goal it names.
-        rationale: This is how an admirer would read the examples. The paragraph says that they are "not higher truths."
-      - text: marking rare exceptions to the general rule that it states.
-        rationale: The examples are his regular practice, and he rejects the saying itself instead of limiting it.
+        rationale: Drawing outdoes a camera for a jury but falls short of one for a single face.
+      - text: showing that the view it reports has become outdated.
+        rationale: Both examples describe his present practice, and neither contrasts the past with today.
+      - text: giving two practical reasons to reject the view it reports.
+        rationale: This fits the single face alone. His drawing of a jury does what "no click of a shutter could."
     explanation: |
-      1. "It is often said" introduces other people's view, that drawings have a special truthfulness.
-      2. The examples, moving a witness and combining two moments, could support that view, so look at how the paragraph frames them.
-      3. Before them, Nakagawa winces. After them, they are called "not higher truths" but "compromises." The examples recast a supposed strength as something that he is forced to do.
+      1. "It is often said" introduces other people's view, that drawings capture something that photographs miss.
+      2. Check each example separately. The jury supports the view, and the single face contradicts it.
+      3. The last sentence combines them. The saying must come from "someone who drew crowds," so it holds for groups only.
   - id: drill-reading-structure-function-2-05
     conceptId: structure-function
     difficulty: 3
@@ -99,18 +99,18 @@ questions:
     stem: 'In the context of paragraph 4, the highlighted detail mainly serves to:'
     choices:
       - text: reveal the resentment behind a show of politeness.
-        rationale: The accountant "never complained," and his letter is contrasted with an angry one.
-      - text: suggest that Nakagawa had judged a work too harshly.
-        rationale: The man's wish to own the sketch does not clear it. Nakagawa changed his whole method because of that picture.
+        rationale: The wife has cause for resentment, but the reason that she gives is sincere praise.
+      - text: explain how a work came to leave Nakagawa's hands.
+        rationale: She asks to buy the picture, but the passage never says whether he sold it.
       - text: mark the moment when Nakagawa learned of an error.
-        rationale: The error came to light when "the real embezzler confessed." The letter came afterward.
-      - text: identify what Nakagawa found hardest to bear.
+        rationale: He learned that he had been wrong when "the real embezzler confessed," not from the letter.
+      - text: suggest that Nakagawa has judged a work too harshly.
         correct: true
-        rationale: He "could have borne an angry letter," but the man's courtesy left him unable to reply, and he still keeps the letter.
+        rationale: He calls the sketch a slander, but the person who knows the face best finds it faithful and wants to own it.
     explanation: |
-      1. Establish the situation. Nakagawa made an innocent man look guilty, and the man responded with a polite request.
-      2. Read the next sentence for the effect. Nakagawa "could have borne an angry letter" but could not answer this one, and he carries it to this day.
-      3. The detail shows why the mistake still hurts. The victim's goodwill made it harder to bear.
+      1. Establish Nakagawa's view. He believes that he made an innocent man look guilty.
+      2. Read the sentence just before the detail: "He may be the only one who can see it." The detail is evidence for that claim.
+      3. The man's wife would hardly want a slanderous picture, and she says that in this one he "looked like himself."
   - id: drill-reading-structure-function-2-06
     conceptId: structure-function
     difficulty: 3
@@ -118,14 +118,14 @@ questions:
     choices:
       - text: show how expertly Nakagawa has learned to read emotion.
         rationale: The remark says that the expression could mean opposite things, and he has to ask what happened.
-      - text: explain why Nakagawa has so little time to finish.
-        rationale: The "four seconds" come in the next sentence. The remark concerns what the look means, not how long it lasts.
+      - text: explain why Nakagawa had so little time to finish.
+        rationale: The "four seconds" come in the previous sentence. The remark concerns what the look means, not how long it lasts.
       - text: show that Nakagawa cannot tell how an event turned out.
         correct: true
         rationale: The look fits "very good news" and "very bad" alike, so he draws it without knowing the verdict.
-      - text: link the person Nakagawa is drawing to an earlier subject.
+      - text: link the person Nakagawa has drawn to an earlier subject.
         rationale: The accountant was described by his narrow eyes and sideways glance. No resemblance is suggested.
     explanation: |
       1. Read the whole remark. Faces go slack "at very good news and at very bad," so this face does not reveal the verdict.
-      2. Recall that Nakagawa cannot hear the foreman. The face was his only clue.
+      2. Recall that Nakagawa left with his earplugs still in. The face is his only clue.
       3. The remark sets up the last line, in which he draws first and "asks what happened" afterward. He has drawn only what he saw, with no opinion to slant it.

@@ -8,23 +8,23 @@ passage:
 
     The scale house stood between the two lanes, a plywood box with a sliding window on each side. Noreen took the outbound window because it faced away from the wind. From eight at night until eight in the morning we sat back to back, and in the first week I doubt we traded fifty words that weren't numbers. She knew every truck's empty weight by heart. She would say it aloud while the truck was still rolling onto the platform, and the red digits would flutter and settle and, give or take some mud, agree with her.
 
-    On the ninth night, a little before three, they didn't. Mr. Halbakken's green truck went out a hundred and sixty pounds heavy. On its next trip it was back to normal. The following night, at the same hour, the same thing happened.
+    On the ninth night, a little before three, they didn't. Mr. Halbakken's green truck went out a hundred and sixty pounds heavy. Noreen struck the figure from his ticket and wrote in the one she had called. On its next trip the truck was back to normal. The following night, at the same hour, the same thing happened.
 
     "Mud," I suggested.
 
     "Mud doesn't keep appointments," said Noreen.
 
-    I knew perfectly well it wasn't mud. My window looked toward the pile, and both nights I had seen my cousin Ysidro, who shoveled spilled beets there, start his break by climbing into Mr. Halbakken's cab and sliding down below the dash. Riders were against company rules. But the Halbakken field lay along the only rise in the township, where a phone could find a signal, and Ysidro was in love with someone who started work at a bakery at three. He rode out, talked for ten minutes, and rode back in with the next load. [Whatever he cost Mr. Halbakken going, he repaid coming.](#q3)
+    I knew perfectly well it wasn't mud. My window looked toward the pile, and both nights I had seen my cousin Ysidro, who shoveled spilled beets there, start his break by climbing into Mr. Halbakken's cab and sliding down below the dash. Riders were against company rules. But the Halbakken field lay along the only rise in the township, where a phone could find a signal, and Ysidro was in love with someone who started work at three, at a bakery or possibly a dairy; I have lost that part. He rode out, talked for ten minutes, and jogged back along the ditch.
 
     I have sometimes told this story as though I kept quiet to protect him. It goes over well that way. But Ysidro never asked me to, and the foreman, who was short six workers, would not have fired him for anything less than arson. The truth is that I had been shown twice how to tear a piece of paper, and it was delicious to sit eighteen inches from Noreen Tvedt knowing something she didn't.
 
-    She went after it methodically. She would end up hauling the old ticket books down from the rafters, a decade at a time, but not until she had exhausted the equipment. She crawled along the edge of the platform with a flashlight, looking for a wedged beet. She brought a thermometer from home, on the theory that the cold did something to the cables at that hour. She had me go out and stand on the scale at five-minute intervals. The one thing she would not do was ask Mr. Halbakken. That, she said, would be like looking in the back of the book.
+    She went after it methodically. She would end up hauling the old ticket books down from the rafters, a decade at a time, but not until she had exhausted the equipment. She crawled along the edge of the platform with a flashlight, looking for a wedged beet. She [fixed](#q7) a thermometer to the window frame, on the theory that the cold did something to the cables at that hour. She had me go out and stand on the scale at five-minute intervals. The one thing she would not do was ask Mr. Halbakken. That, she said, would be like looking in the back of the book.
 
-    And she talked. She swiveled her chair [clear](#q7) around to try theories on me, and the theories had things stuck to them, [the way beets come up with half the field attached](#q9). I learned that she had once been accepted to a surveying program and had gone so far as to buy the boots. I learned that she didn't care for sugar. She began arriving early, with graph paper, and with two sandwiches instead of one.
+    And she talked. She swiveled her chair clear around to try theories on me, and her talk went [the way a country road goes, from blacktop to gravel to somebody's own yard](#q9). She would start with cables. By midnight she would have reached the surveying program that once accepted her, and by four, the boots she had bought for it and still could not give away. She began arriving early, with graph paper, and with two sandwiches instead of one.
 
     It was the sandwiches that did it. I could have gone on fooling a woman who thought I was an idiot, but not one who had remembered that I didn't like mustard. On the sixteenth night, when the green truck had pulled away, I told her, addressing most of it to the printer.
 
-    I had braced for anger. I had also thought she might be relieved, since it meant her scale had been right all along. But she only sat over her graph, with its eight neat spikes, looking [like someone who has been given a ride home from the middle of a good walk](#q6).
+    I had braced for anger. I had also thought she might be relieved, since it meant her scale had been right all along. But she only looked from her graph, with its eight neat spikes, to the clock, [like someone who has finished her only book an hour into a long train ride](#q6).
 
     "A hundred and sixty," she said finally. "I'd have guessed he was lighter." She squared the sheets of graph paper, slid them into the drawer, and turned to face her own window. A truck came, and she said its weight. Another came, and she said that one.
 
@@ -37,19 +37,19 @@ questions:
     difficulty: 2
     stem: 'The passage is told from the point of view of a narrator who:'
     choices:
-      - text: has related these events to other people before.
+      - text: is no longer sure of one detail of these events.
         correct: true
-        rationale: In paragraph 7, the narrator mentions having "sometimes told this story" and knows how it goes over.
-      - text: learned the cause of these events only long afterward.
-        rationale: The narrator is looking back but knew the cause of the extra weight as soon as it appeared.
-      - text: admits to inventing details that time has erased.
-        rationale: The narrator admits to having claimed a nobler motive, but never to having forgotten anything.
+        rationale: 'In paragraph 6, the narrator cannot say whether the workplace was a bakery or a dairy: "I have lost that part."'
+      - text: has since taken over the job of a former coworker.
+        rationale: The narrator works beside Noreen for a harvest but never mentions succeeding her.
+      - text: kept a written record of these events at the time.
+        rationale: The only records in the story are Noreen's graph and the station's tickets.
       - text: remembers these events differently than a relative does.
         rationale: Paragraph 7 contrasts two versions of the story, but both are the narrator's. Ysidro gives none.
     explanation: |
-      1. For point of view, look for a moment when the narrator steps outside the story to comment on telling it.
-      2. Paragraph 7 begins, "I have sometimes told this story as though I kept quiet to protect him."
-      3. The next sentence, "It goes over well that way," confirms that other people have heard the story, though in a more flattering form.
+      1. For point of view, look for moments when the narrator steps outside the story to comment on telling it.
+      2. In paragraph 6, the person Ysidro calls works "at a bakery or possibly a dairy; I have lost that part."
+      3. The shift to *have lost* shows a narrator who is looking back and has forgotten a detail.
   - id: classic-1-reading-02
     conceptId: stated-details
     difficulty: 1
@@ -71,22 +71,21 @@ questions:
   - id: classic-1-reading-03
     conceptId: inference
     difficulty: 3
-    anchorId: q3
-    stem: 'The highlighted sentence in paragraph 6 most nearly means that Mr. Halbakken was credited with:'
+    stem: 'It can reasonably be inferred that, for the load delivered just before three on the ninth night and for the load after it, Mr. Halbakken was credited with:'
     choices:
-      - text: too many beets on one load and too few on the next.
-        rationale: This reverses the order. Extra weight on the way out shrinks the difference for which the farmer is paid.
-      - text: too few beets on one load and given free labor on the next.
-        rationale: This takes *repaid* as returning a favor, but Ysidro spends his time at the field talking.
-      - text: too few beets on one load and too many on the next.
+      - text: too few beets the first time and too many beets the second.
+        rationale: This would follow only if the heavy reading had stayed on the ticket and Ysidro had ridden back in.
+      - text: too few beets the first time and the right amount the second.
+        rationale: A heavy empty truck would shrink the first load, but Noreen replaced that reading with the usual weight.
+      - text: the right amount the first time and the right amount the second.
         correct: true
-        rationale: Ysidro's weight is subtracted as part of the empty truck and then added as part of the next full one.
-      - text: too many beets on one load and charged a fee on the next.
-        rationale: This assumes that a heavy empty truck helps the farmer, and the passage mentions no fee.
+        rationale: Noreen corrected the first ticket, and Ysidro returned on foot, so his weight affected neither load.
+      - text: the right amount the first time and too many beets the second.
+        rationale: This assumes that Ysidro rode back in with the next load. He "jogged back along the ditch."
     explanation: |
       1. Paragraph 1 gives the rule: a farmer is paid for the weight going in minus the weight going out.
-      2. When Ysidro rides out, the empty truck is 160 pounds heavier, so that load seems 160 pounds smaller. That is the cost.
-      3. When he rides back in, the full truck is 160 pounds heavier, so the next load seems 160 pounds larger. That is the repayment.
+      2. With Ysidro aboard, the empty truck is 160 pounds heavy, which would shrink the first load. But in paragraph 3 Noreen replaces that figure with the truck's usual weight.
+      3. Riding back in would inflate the next load, but paragraph 6 says that Ysidro "jogged back." Neither ticket includes his weight.
   - id: classic-1-reading-04
     conceptId: sequence-cause
     difficulty: 2
@@ -129,38 +128,38 @@ questions:
     anchorId: q6
     stem: 'The highlighted comparison in paragraph 11 most strongly suggests that Noreen feels:'
     choices:
-      - text: tired now that she is finally free to rest.
-        rationale: A ride can rescue a weary walker, but this one interrupts a *good* walk that is only half over.
-      - text: foolish for having taken the long way to a simple answer.
+      - text: let down by how ordinary the answer has proved.
+        rationale: The comparison says that the book has ended too soon, not that its ending was a poor one.
+      - text: embarrassed to think of how her efforts looked.
         rationale: Nothing in the comparison suggests shame, and she later volunteers her oddest theory.
-      - text: touched by a kindness that she would not have asked for.
-        rationale: A ride is usually a kindness, but Noreen responds by turning her back and speaking only numbers.
-      - text: unhappy about having to stop what she was doing.
+      - text: hurt at being left out of what others knew.
+        rationale: She was left out, but the traveler in the comparison has been wronged by no one.
+      - text: uncertain about what to do with herself next.
         correct: true
-        rationale: Like a walker who is driven home, she has reached the end and lost the part that she enjoyed.
+        rationale: Like a traveler with nothing left to read, she has hours ahead of her and has lost what was filling them.
     explanation: |
-      1. Work out the comparison by itself. Someone on a good walk wants the walking, so a ride home takes away the pleasure.
-      2. Match the parts: the walk is Noreen's investigation, and the ride is being handed the answer.
-      3. Confirm with paragraph 13, where she says wistfully, "I hadn't got to the moon yet."
+      1. Work out the comparison by itself. Someone who finishes her only book early in a long trip has nothing to occupy the remaining hours.
+      2. Match the parts: the book is Noreen's investigation, and the ride is her time in the scale house.
+      3. Confirm with her glance, which moves from the graph "to the clock."
   - id: classic-1-reading-07
     conceptId: words-in-context
     difficulty: 1
     anchorId: q7
-    stem: 'As it is used in paragraph 9, the highlighted word most nearly means:'
+    stem: 'As it is used in paragraph 8, the highlighted word most nearly means:'
     choices:
-      - text: openly.
-        rationale: This draws on *clear* as easy to see, but the word tells how far the chair turned.
-      - text: promptly.
-        rationale: Noreen is eager to talk, but the word tells how far she turned and not how soon.
-      - text: easily.
-        rationale: This draws on *clear* as free of obstacles, but the point is the extent of the turn.
-      - text: fully.
+      - text: repaired.
+        rationale: This is the most common meaning, but nothing is wrong with the thermometer.
+      - text: prepared.
+        rationale: This is the sense in *fixed a sandwich*, which does not fit before *to the window frame*.
+      - text: determined.
+        rationale: This is the sense in *fixed a date*. Noreen wants to determine the temperature, but the word tells what she did with the instrument.
+      - text: fastened.
         correct: true
-        rationale: The two sit back to back, so Noreen must turn all the way around to talk.
+        rationale: Noreen attaches the thermometer to the window frame.
     explanation: |
-      1. Cover the word and supply your own: she swiveled her chair *all the way* around.
-      2. Check it against the scene. Paragraph 2 says that the two sit "back to back," so Noreen must turn all the way around to face the narrator.
-      3. *Fully* is closest to *all the way*.
+      1. Read the word with what follows it: she "fixed a thermometer to the window frame."
+      2. Cover the word and supply your own. She *attached* the thermometer to the frame so that she could keep track of the cold.
+      3. *Fastened* is closest to *attached*.
   - id: classic-1-reading-08
     conceptId: stated-details
     difficulty: 1
@@ -185,19 +184,19 @@ questions:
     anchorId: q9
     stem: 'The highlighted comparison in paragraph 9 mainly serves to convey that Noreen''s remarks:'
     choices:
-      - text: contain sound ideas beneath a rough surface.
-        rationale: This takes the soil for poor wording, but the paragraph judges neither her wording nor her ideas.
-      - text: are brought into the open only with effort.
-        rationale: Harvesting suggests digging, but Noreen turns around on her own and talks freely.
-      - text: include information that is off the subject.
+      - text: arrive in bursts separated by long pauses.
+        rationale: Gravel may suggest a jolting ride, but the paragraph mentions no pauses.
+      - text: keep returning to the point where they began.
+        rationale: A yard may suggest coming home, but this road ends far from its start, and so does her talk.
+      - text: move toward subjects that are more private.
         correct: true
-        rationale: Personal facts come along with her theories about the scale, as soil comes along with beets.
-      - text: are shaped by a lifetime spent around farms.
-        rationale: The farm image is the narrator's. Noreen's theories involve such things as cables and the moon.
+        rationale: The road runs from a public highway to a person's yard, as her talk runs from cables to a lasting regret.
+      - text: give equal weight to large and small matters.
+        rationale: She does mention both, but the comparison describes a direction of travel, not a balance.
     explanation: |
-      1. Match the parts of the comparison. The beets are what Noreen means to bring up, her theories. The soil is whatever comes along with them.
-      2. Read on to learn what that is: the surveying program, the boots and her dislike of sugar.
-      3. These personal details have nothing to do with the heavy truck. They slip out while she is talking about it.
+      1. Ask what changes along the road. Blacktop belongs to everyone, gravel serves a few, and a yard is "somebody's own."
+      2. Read on for three matching stages: cables, the surveying program, and the boots that she "still could not give away."
+      3. Both sequences begin with something impersonal and end with something that belongs to one person.
   - id: classic-1-reading-10
     conceptId: inference
     difficulty: 2

@@ -15,17 +15,19 @@ passage:
 
     So now I choose one recording of one speaker, and the entire cast learns from it. I look for someone who is explaining how to can peaches or hang a gate, because people telling their life stories tend to perform, whereas people concentrating on the next step forget the microphone. We listen together, never at home. After the second week I take the recording away, and the actors have only one another to copy. The accent begins to wander, of course. By opening night it is spoken nowhere else on earth. But it has wandered as a flock does, all together, and that is how real accents came about in the first place.
 
-    The actor I worry about is never the one with the poor ear. He will be carried along by the others, like a weak singer in a good choir. I worry about the gifted mimic, who goes on privately improving after the rest have settled, until she stands out among them like a visitor. More than once I have had to take such a person aside and ask her to be a little less right.
+    The actor I worry about is never the one with the poor ear. His vowels may slip when he is tired, but he will be carried along by the others, like a weak singer in a good choir. I worry about the gifted mimic, who goes on privately improving after the rest have settled, until she stands out among them like a visitor. More than once I have had to take such a person aside and ask her to be a little less right.
 
     ## Passage B
 
     I grew up on an island of nine hundred people, and I have heard our accent mangled by enough television actors to have grown fond of the mangling. So when a city theater staged a play about our oyster fleet, I bought a ticket in anticipation of a comfortable evening of feeling superior. The lights rose. A young woman walked on and remarked that it looked like rain, and the hair stood up on my arms. It was perfect. Then her father answered, and he was perfect too, and so was the minister, and by the time the schoolteacher came in I had realized that they were all Harmon Scull.
 
-    Mr. Scull repaired engines at our boatyard. Some folklorist must have taped him once, and the tape must have found its way to a library. The actors had his vowels, which were the island's. [They also had his way of stopping for breath in the middle of a phrase, which was asthma.](#q26)
+    Mr. Scull repaired engines at our boatyard. Nobody at home ever knew that a folklorist had taped him. Yet by the end of intermission, without leaving my seat or speaking to a soul, I could have told you the year of the tape and the library where the director found it; I had only to put on my glasses. The microphone had evidently made him careful, for the whole cast spoke a shade more slowly than he did among friends. The actors had his vowels, which were the island's. [They also had his way of stopping for breath in the middle of a phrase, which was asthma.](#q26)
 
-    I don't say it was badly done. My companion, who is from Ohio, wept, and said she had never seen so convincing a community. But I could not follow the story, because I could not tell who anyone was. At home, nobody has "the accent." The north end talks faster than the harbor. People who went away to school sharpen their consonants, and soften them again when they want a favor. A minister would no more borrow a mechanic's speech than his overalls. When that young woman spoke exactly like her father, I took it for part of the plot, since no island girl would do so except to be insolent. I waited two acts for him to notice.
+    I don't say it was badly done. My companion, who is from Ohio, wept, and said she had never seen so convincing a community. But I could not follow the story, because I could not tell who anyone was. At home, nobody has "the accent." The harbor, from shouting over engines, talks louder than the north end. People who went away to school sharpen their consonants. A girl does not talk like her father, nor a minister like a mechanic. So when that young woman, supposedly home from four years of mainland waitressing, sounded as old-fashioned as her father, I decided that she was overdoing it on purpose. I waited two acts for someone to find the diploma.
 
-    Outsiders suppose that a way of speaking is a kind of uniform. To those inside, it is more like a seating chart. I don't expect a theater to reproduce the whole chart for the sake of one islander in Row M; it had four hundred other customers, and it served them well. Still, I went back alone for the closing performance, and that time I shut my eyes and let the plot go. Mr. Scull has been dead for twenty years, and he was always kind to me. It was good to hear him get so many lines.
+    Outsiders suppose that a way of speaking is a kind of uniform. To those inside, it is more like a seating chart. I don't expect a theater to reproduce the whole chart for the sake of one islander in Row M; it had four hundred other customers, and it served them well.
+
+    Still, I went back alone for the closing performance. Nobody, I reasoned, could go on being Harmon Scull for six weeks; by now the actors must have drifted, and I wanted to catch them at it. Not a vowel had budged. So I shut my eyes and let the plot go. Mr. Scull has been dead for twenty years, and it was good to hear him get so many lines.
 questions:
   - id: classic-1-reading-21
     conceptId: inference
@@ -86,37 +88,37 @@ questions:
     difficulty: 2
     stem: 'In Passage B, the author''s account of where the actors got their accent is most likely based on:'
     choices:
-      - text: an impression formed in the theater.
-        correct: true
-        rationale: The author recognizes Mr. Scull's voice onstage and reasons backward to what "must have" happened.
       - text: a note printed in the program.
-        rationale: No program is mentioned, and a reader of such a note would not need to say "must have."
+        correct: true
+        rationale: The author learns the facts while seated in the theater, in silence, by putting on a pair of glasses.
+      - text: a conversation with a cast member.
+        rationale: The author learns the facts without "speaking to a soul."
       - text: a memory of a researcher's visit.
-        rationale: The words "Some folklorist must have taped him" show that the author only supposes that there was a visit.
-      - text: a recording heard years earlier.
-        rationale: The author knew Mr. Scull's voice in person and never claims to have heard a tape.
+        rationale: The author remembers Mr. Scull, but "nobody at home ever knew" about the folklorist.
+      - text: a letter from a relative on the island.
+        rationale: The glasses do suggest reading, but no islander knew of the tape, much less where the director found it.
     explanation: |
-      1. The account is in paragraph 6: "Some folklorist must have taped him once, and the tape must have found its way to a library."
-      2. *Some* and *must have* signal a guess, so the author has no direct knowledge of a folklorist or a tape.
-      3. The only evidence is in paragraph 5, where the author listens to the actors and realizes that "they were all Harmon Scull."
+      1. The account is in paragraph 6, which never names its source. Collect the clues.
+      2. The author gets the information during intermission, "without leaving my seat or speaking to a soul," and needs only "to put on my glasses."
+      3. The author must be reading, and what a playgoer has at hand to read about a production is the program.
   - id: classic-1-reading-25
     conceptId: stated-details
     difficulty: 2
     stem: 'The author of Passage B mistakenly assumed that the young woman in the play was:'
     choices:
-      - text: concealing that she had been away at school.
-        rationale: Going away to school is a separate example of how island speech varies.
+      - text: preparing to ask her father for a favor.
+        rationale: The author does think that her speech is deliberate, but the diploma points to a secret and not to a request.
       - text: meant to be much older than she looked.
-        rationale: She does talk like her father, but the author takes this as a sign of her attitude and not of her age.
-      - text: behaving rudely toward another character.
+        rationale: She sounds old-fashioned, but the author takes this for an act and not for a sign of her age.
+      - text: concealing that she had been away at school.
         correct: true
-        rationale: An island girl would speak exactly like her father only "to be insolent."
-      - text: being played by someone from the island.
-        rationale: Her accent is perfect, but the author never supposes that the performer is from the island.
+        rationale: The author thinks that she is exaggerating her island speech and expects someone "to find the diploma."
+      - text: taking her father's side in a quarrel.
+        rationale: She shares her father's way of speaking, but no quarrel is mentioned.
     explanation: |
-      1. The young woman appears in paragraphs 5 and 7. The mistake is in paragraph 7, at "I took it for part of the plot."
-      2. She speaks exactly like her father, which "no island girl would do" except "to be insolent."
-      3. *Insolent* means rude, which is why the author keeps waiting for the father to notice.
+      1. The mistake is at the end of paragraph 7. Just before it, the author explains that going away to school changes an islander's speech.
+      2. The young woman has "supposedly" been waitressing, and the author decides that she is "overdoing" her accent on purpose.
+      3. Waiting for someone "to find the diploma" shows what the author thought she was hiding.
   - id: classic-1-reading-26
     conceptId: structure-function
     difficulty: 3
@@ -141,37 +143,37 @@ questions:
     difficulty: 1
     stem: 'The author of Passage B attends the closing performance mainly in order to:'
     choices:
-      - text: give the story a fairer hearing.
+      - text: give the play's story a fairer hearing.
         rationale: On the second visit, the author chooses to "let the plot go."
-      - text: be reminded of an acquaintance.
+      - text: learn whether the cast had changed its speech.
         correct: true
-        rationale: With eyes shut, the author listens to the voice of Mr. Scull, who died twenty years ago.
-      - text: hear a voice like that of a parent.
-        rationale: The father is a character in the play. The voice that the author misses belonged to a boatyard mechanic.
-      - text: recover an accent lost at school.
-        rationale: School is said to change some islanders' speech, but the author never mentions losing an accent.
+        rationale: The author expects that the actors "must have drifted" and wants "to catch them at it."
+      - text: let another islander hear a familiar voice.
+        rationale: The voice is familiar, but the author goes back "alone."
+      - text: settle a disagreement with a friend about the play.
+        rationale: The companion reacted differently to the first performance, but the two are never said to argue.
     explanation: |
-      1. Find *closing performance* in the last paragraph. The author listens with closed eyes and ignores the plot.
-      2. The next sentences give the reason: Mr. Scull is dead, "he was always kind to me," and "it was good to hear him."
-      3. The author returns for the sound of a remembered person.
+      1. Find *closing performance* in the last paragraph, and read the next sentence for the reason.
+      2. The author supposes that after six weeks "the actors must have drifted" from Mr. Scull's way of talking and wants "to catch them at it."
+      3. Enjoying his voice is a result of the visit. The purpose was to check for a change.
   - id: classic-1-reading-28
     conceptId: paired-passages
     difficulty: 2
-    stem: 'Both passages support the idea that most theatergoers:'
+    stem: 'Both passages support the idea that the way a person speaks can be affected by:'
     choices:
-      - text: stop noticing an accent once the story takes hold.
-        rationale: Neither passage says this. In Passage A, the accents shape how a playgoer understands the whole story.
-      - text: respond well to a cast whose speech has little variety.
+      - text: a need to be heard over noise.
+        rationale: Only Passage B mentions this, in describing the harbor and its engines.
+      - text: an awareness of being recorded.
         correct: true
-        rationale: Passage A says that audiences accept sounds that everyone onstage shares, and in Passage B a cast with one voice serves them well.
-      - text: find a familiar imitation more convincing than the real thing.
-        rationale: Television imitations appear only in Passage B, where the companion is convinced by an accurate accent.
-      - text: can sense that an accent is inaccurate without knowing why.
-        rationale: The mother in Passage A senses a mismatch among accurate accents. Audiences, the author says, do not know how a region talks.
+        rationale: In Passage A, people perform unless they "forget the microphone." In Passage B, the microphone made Mr. Scull careful.
+      - text: a period of formal schooling.
+        rationale: Only Passage B mentions people who went away to school.
+      - text: a feeling of physical fatigue.
+        rationale: Only Passage A mentions this, in describing the actor with the poor ear.
     explanation: |
-      1. Find Passage A's claim about audiences. They accept "nearly any set of sounds" that everyone onstage uses.
-      2. Find the ordinary playgoers in Passage B. The actors all sound like one man, yet the companion has "never seen so convincing a community," and the other customers are served well.
-      3. In both, sameness persuades people who do not know the accent.
+      1. An answer to a *both* question needs evidence from each passage, so test every choice twice.
+      2. In paragraph 3, the coach prefers speakers who "forget the microphone," because others "tend to perform."
+      3. In paragraph 6, the islander concludes that "the microphone had evidently made him careful." Noise, schooling and tiredness each appear in just one passage.
   - id: classic-1-reading-29
     conceptId: paired-passages
     difficulty: 3

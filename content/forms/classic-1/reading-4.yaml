@@ -6,21 +6,21 @@ passage:
   body: |
     > *Caddisflies are real insects, but the study described in this passage is hypothetical.*
 
-    Look into a cold stream for long enough and you may see a bit of debris get up and walk away. It is the larva of a caddisfly, a mothlike insect that spends its youth underwater. Many caddisfly larvae build portable cases, binding sand or scraps of plants with silk, and they are so [particular](#q34) about materials and design that a specialist can often identify the builder from the building. Some add a feature that looks like a blunder. Along a neat tube of sand they fasten one or two twigs, far longer than the tube itself, and then haul this lumber wherever they go.
+    Look into a cold stream for long enough and you may see a bit of debris get up and walk away. It is the larva of a caddisfly, a mothlike insect that spends its youth underwater. Many caddisfly larvae build portable cases, binding sand or scraps of plants with silk, and a specialist, alert to [fine](#q34) differences that the rest of us would overlook, can often identify the builder from the building. Some add a feature that looks like a blunder. Along a neat tube of sand they fasten one or two twigs, far longer than the tube itself, and then haul this lumber wherever they go.
 
-    A stream ecologist and her students, working with one such population in a mountain creek, began by measuring the inconvenience. They snipped the overhanging ends from the twigs of some larvae and left others intact. To their surprise, the trimmed animals walked no faster than the others and ate no more. But the twigs were expensive to install: lashing a single one in place took a third as much silk as building the entire tube. Silk is protein, and since adult caddisflies eat little, protein spent in youth cannot be spent later on eggs. Something, the team reasoned, must be worth the price.
+    A stream ecologist and her students, working in a mountain creek, began by measuring the inconvenience. They snipped the overhanging ends from the twigs of some larvae and left others intact. The trimmed animals walked no faster and ate no more. But lashing a single twig in place took a third as much silk as building the entire tube, and the expense recurred: long before it could rot or be outgrown, a twig usually jammed against a rock and broke. Silk is protein, and since adult caddisflies eat little, protein spent in youth cannot be spent later on eggs. Something, the team reasoned, must be worth the price.
 
-    The leading candidate was defense. A long twig might make a larva too awkward a mouthful for a trout. In laboratory tanks, however, trout spat out trimmed and intact larvae equally often; it was evidently the sand they objected to. Stonefly nymphs, the creek's other main predators, did better against the intact larvae, whose twigs they used as handles. A second idea was that the twigs work like the tail of a weather vane, swinging the case into line with the current so that it is less easily swept away. The twigs did swing the cases. But when the team turned up the flow in an artificial channel, both groups lost their footing at the same speed.
+    The leading candidate was defense. A long twig might make a larva too awkward a mouthful for a trout. In pens set in the creek, however, wild trout spat out trimmed and intact larvae equally often; it was evidently the sand they objected to. Stonefly nymphs, the creek's other main predators, did better against the intact larvae, whose twigs they used as handles. A second idea was that the twigs work like the tail of a weather vane, swinging the case into line with the current so that it is less easily swept away. The twigs did swing the cases. But when the team turned up the flow in an artificial channel, both groups lost their footing at the same speed.
 
     The answer emerged from a chore. After each trial in the channel, someone had to retrieve the dislodged larvae from the bed of loose stones at its downstream end, and a student complained that the trimmed ones took her all afternoon. The intact larvae lay on top. The trimmed ones had slipped into the gaps and had to be excavated stone by stone.
 
     A streambed, the ecologist realized, is less a floor than a grate. A larva weighted with sand sinks readily into the spaces between stones, where no light reaches and the algae it grazes on cannot grow. Climbing out is slow work: in later trials, a buried larva needed an average of two days to regain the surface. But a twig that is longer than a gap is wide catches on the rim, much as a pole carried by a traveler on thin ice catches on the edges of a hole. The twigs do nothing to prevent [an accident](#q39). They limit its consequences.
 
-    If so, twig length should suit the local streambed. The team sampled eighteen sites and found that the wider the gaps, the longer the twigs. By itself this proved little, because large stones and swift water usually occur together, and either might have been responsible. The creek, however, offered a lucky exception: a nearly still pool below an old rockslide, floored with coarse rubble. The larvae there carried some of the longest twigs of all.
+    If so, twig length should suit the local streambed. The team sampled eighteen sites and found that the wider the gaps, the longer the twigs. By itself this proved little, because the sites with the coarsest stones also tended to grow the heftiest animals, and either might have been responsible. The creek, however, offered a lucky exception: a deep, cold pool below an old rockslide, floored with coarse rubble. Its inhabitants were the runts of the survey, and they carried some of the longest twigs of all.
 
-    How does a larva know what length to choose? The ecologist supposed that it gauged the gaps with its legs as it walked. Her students wagered that the preference was fixed at birth. To settle the matter, they gathered eggs from the rubble pool and reared the larvae in quiet tanks, some on sand and some on widely spaced stones set firmly in plaster. Both groups chose short twigs. Only when the team began lifting larvae and letting them drop through the water, once a day, did the animals switch to long ones, and they did so on either surface. The cue appears to be the experience of falling. [Nobody collected on the bet.](#q35)
+    How does a larva know what length to choose? The ecologist supposed that it gauged the gaps with its legs as it walked. Her students bet her a pie that the preference was fixed at birth. They gathered eggs from the rubble pool and reared the larvae in quiet tanks, some on sand and some on widely spaced stones set firmly in plaster. Both groups chose short twigs. Only when the team began lifting larvae and letting them drop through the water, once a day, did the animals switch to long ones, and they did so on either surface. The cue appears to be the experience of falling. [On Monday the ecologist, carrying a pie, met her students, carrying another.](#q35)
 
-    The ecologist is careful not to claim too much. Caddisflies in other waters may well use their twigs to foil fish, and she has no quarrel with researchers who say so. What she would like to know next is why her larvae, in the last days before they seal their cases and begin changing into adults, chew the twigs off. Her guess is that an animal about to spend weeks motionless, with no need to eat, may for once be better off slipping through the cracks.
+    Other researchers maintain that twigs foil fish, and the ecologist does not doubt their counts. But their fish, she points out, were raised on pellets and met their first larvae on bare glass; she wonders what that can reveal about a creek. What she would like to know next is why her larvae, in the last days before they seal their cases and begin changing into adults, chew the twigs off. Her guess is that an animal about to spend weeks motionless, with no need to eat, may for once be better off slipping through the cracks.
 questions:
   - id: classic-1-reading-31
     conceptId: main-idea
@@ -46,7 +46,7 @@ questions:
     stem: 'The team''s first measurements showed that having twigs causes a larva to:'
     choices:
       - text: walk more slowly.
-        rationale: The team expected this, but trimmed larvae "walked no faster."
+        rationale: Hauling twigs might be expected to do this, but trimmed larvae "walked no faster."
       - text: eat less food.
         rationale: Trimmed larvae "ate no more" than those with whole twigs.
       - text: need more oxygen.
@@ -61,77 +61,77 @@ questions:
   - id: classic-1-reading-33
     conceptId: sequence-cause
     difficulty: 2
-    stem: 'According to the passage, compared with trimmed larvae, larvae with intact twigs were:'
+    stem: 'According to the passage, a larva in the creek most often has to replace a twig because the twig has been:'
     choices:
-      - text: more likely to be eaten by trout.
-        rationale: Trout spat out both kinds equally often.
-      - text: more likely to be caught by stonefly nymphs.
+      - text: softened by decay.
+        rationale: A twig usually breaks "long before it could rot."
+      - text: snapped against a stone.
         correct: true
-        rationale: The nymphs "did better against the intact larvae," using the twigs as handles.
-      - text: less likely to be eaten by trout.
-        rationale: This is what the defense idea predicted, but the test showed no difference.
-      - text: less likely to be caught by stonefly nymphs.
-        rationale: This misreads who "did better." It was the predators and not the larvae.
+        rationale: Paragraph 2 says that a twig "usually jammed against a rock and broke."
+      - text: taken by another larva.
+        rationale: Stonefly nymphs grab the twigs, but larvae are never said to take them from one another.
+      - text: outgrown by its owner.
+        rationale: The passage raises this possibility only to say that breakage comes first.
     explanation: |
-      1. Both predators are discussed in paragraph 3. Keep the prediction apart from the results.
-      2. Trout rejected the two groups "equally often," so there is no difference to report for trout.
-      3. Stonefly nymphs "did better against the intact larvae." Success for a predator means that those larvae were caught more often.
+      1. The cost of twigs is discussed in paragraph 2. "The expense recurred" means that twigs have to be replaced.
+      2. The rest of that sentence names three possible causes, and "long before" rules out two of them, rotting and being outgrown.
+      3. The usual cause is that a twig "jammed against a rock and broke."
   - id: classic-1-reading-34
     conceptId: words-in-context
     difficulty: 1
     anchorId: q34
     stem: 'As it is used in paragraph 1, the highlighted word most nearly means:'
     choices:
-      - text: inventive.
-        rationale: The cases may seem ingenious, but a builder that kept trying new designs would be hard to identify.
-      - text: economical.
-        rationale: The larvae do use scraps, but the point is which materials they pick and not how little they use.
-      - text: selective.
+      - text: slender.
+        rationale: This sense fits a strand of silk, but the word describes differences.
+      - text: excellent.
+        rationale: The cases may be well made, but the sentence does not praise the differences among them.
+      - text: subtle.
         correct: true
-        rationale: Each kind of larva insists on certain materials and a certain design.
-      - text: skillful.
-        rationale: Building a case takes skill, but skill alone would not make each builder's case recognizable.
+        rationale: The differences are so slight that only a specialist notices them.
+      - text: acceptable.
+        rationale: This is the sense in *that will be fine*, but no one is approving anything.
     explanation: |
-      1. Read the word with what follows it: the larvae are "particular about materials and design."
-      2. The result is that a specialist can tell the builder from the case, so each kind must keep choosing the same things.
-      3. Someone who accepts only certain things is *selective*.
+      1. Read the word with what follows it: "fine differences that the rest of us would overlook."
+      2. Supply your own word. Differences that only a specialist notices are *slight* or *hard to see*.
+      3. *Subtle* has that meaning, and it fits when you put it back into the sentence.
   - id: classic-1-reading-35
     conceptId: inference
     difficulty: 3
     anchorId: q35
     stem: 'In context, the highlighted sentence in paragraph 7 most strongly implies that:'
     choices:
-      - text: the results were too mixed to settle the disagreement.
-        rationale: The results were clear, since dropped larvae switched to long twigs on either surface.
-      - text: each side had predicted one part of the outcome.
-        rationale: The surface made no difference and the preference could change, so neither prediction held.
-      - text: the students' prediction had proved to be wrong.
+      - text: the ecologist thought that the result was still in doubt.
+        rationale: Two pies may suggest a draw, but a person who doubted the result would not yet pay the bet.
+      - text: the students believed that their prediction had held.
+        rationale: The students also bring a pie, which is what the loser of the bet owes.
+      - text: the ecologist accepted that her prediction had failed.
         correct: true
-        rationale: The preference was not fixed at birth, so the students had no more claim to the bet than the ecologist did.
-      - text: the students were too tactful to claim a victory.
-        rationale: If the students had been right, larvae from the rubble pool would have chosen long twigs from the start.
+        rationale: She brings the pie that the loser owes. So do the students, since neither prediction held.
+      - text: the students hoped to try again for higher stakes.
+        rationale: The second pie is a payment on the first bet, not an offer of a new one.
     explanation: |
-      1. The ecologist's idea predicts long twigs on widely spaced stones and short ones on sand. Both groups chose short twigs, so she was wrong.
-      2. The students' idea predicts that larvae from the rubble pool will always choose long twigs. They began with short ones and later switched, so the students were wrong too.
-      3. Nobody collected because nobody won.
+      1. Earlier in the paragraph, the students "bet her a pie," so bringing a pie is an admission of losing.
+      2. The ecologist predicted that larvae measure gaps with their legs, but the surface made no difference. The students predicted a preference fixed at birth, but the preference changed.
+      3. Each side saw that it had been wrong, and each arrived ready to pay.
   - id: classic-1-reading-36
     conceptId: claims-evidence
     difficulty: 3
     stem: 'The site singled out at the end of paragraph 6 helps the team rule out the possibility that twig length is determined by the:'
     choices:
-      - text: speed of the water.
+      - text: size of the larva.
         correct: true
-        rationale: The pool had wide gaps without swift water, so the current could not account for its long twigs.
-      - text: size of the stones.
-        rationale: The pool had coarse rubble and very long twigs, so it supports this explanation instead of ruling it out.
-      - text: number of predators.
-        rationale: Predators were tested in paragraph 3, and the passage does not say whether any live in the pool.
+        rationale: The pool had wide gaps but small larvae, so body size could not account for its long twigs.
+      - text: depth of the water.
+        rationale: The pool is deep, but the passage gives no depths for the other sites, so no comparison is possible.
+      - text: temperature of the water.
+        rationale: The pool is cold, but temperature is not one of the two explanations that the team needed to separate.
       - text: kind of wood available.
         rationale: A rockslide may suggest bare ground, but the supply of twigs is never discussed.
     explanation: |
-      1. Find the problem that the pool solves: "large stones and swift water usually occur together," so either might explain long twigs.
-      2. The pool separates the two. It has coarse rubble but is "nearly still."
-      3. Its larvae had very long twigs without a strong current, which leaves the wide gaps as the explanation.
+      1. Find the problem that the pool solves: sites with coarse stones also grew "the heftiest animals," so either might explain long twigs.
+      2. The pool separates the two. It has coarse rubble, but its larvae are "runts."
+      3. Those small larvae carried very long twigs, which leaves the wide gaps as the explanation.
   - id: classic-1-reading-37
     conceptId: sequence-cause
     difficulty: 1
@@ -155,19 +155,19 @@ questions:
     difficulty: 2
     stem: 'The ecologist regards the explanation favored by the researchers mentioned in the last paragraph as:'
     choices:
-      - text: plausible for populations that she did not study.
+      - text: resting on tests that were too artificial.
         correct: true
-        rationale: She grants that caddisflies "in other waters may well use their twigs to foil fish."
-      - text: a lesser benefit that works alongside the one she found.
-        rationale: In her own creek, the twigs gave no protection from trout at all.
-      - text: reasonable but too dependent on laboratory tests.
-        rationale: She offers no criticism of their methods, and her own tests used laboratory tanks.
+        rationale: Their fish were raised on pellets and tested on bare glass, and she doubts that this reveals much about a creek.
+      - text: more likely true of the larvae's ancestors.
+        rationale: She never discusses what twigs may have done for earlier generations.
+      - text: accepted mainly because it is often repeated.
+        rationale: She grants that the researchers have evidence and "does not doubt their counts."
       - text: likely to hold for just one stage of a larva's life.
         rationale: The stage of life matters to her next question and not to her view of the other researchers.
     explanation: |
-      1. The researchers in the last paragraph say that twigs "foil fish."
-      2. The ecologist has "no quarrel" with them, although her own trout test found no such effect.
-      3. The words "in other waters" reconcile the two. She thinks that the explanation may be right for caddisflies elsewhere.
+      1. The researchers in the last paragraph say that "twigs foil fish."
+      2. The ecologist accepts their counts. Her objection follows *But*: the fish "were raised on pellets and met their first larvae on bare glass."
+      3. By wondering "what that can reveal about a creek," she suggests that the conditions were too unlike nature.
   - id: classic-1-reading-39
     conceptId: words-in-context
     difficulty: 3
