@@ -128,4 +128,4 @@ questions:
     explanation: |
       1. Read the whole remark. Faces go slack "at very good news and at very bad," so this face does not reveal the verdict.
       2. Recall that Nakagawa left with his earplugs still in. The face is his only clue.
-      3. The remark sets up the last line, in which he draws first and "asks what happened" afterward. He has drawn only what he saw, with no opinion to slant it.
+      3. The remark sets up the last line, in which he finally "asks what happened." He has drawn only what he saw, with no opinion to slant it.
