@@ -1,13 +1,12 @@
 import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { ScrollView, type LayoutRectangle } from 'react-native';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createStylesHook, sizes, spacing, useBreakpoint } from '../../theme';
 import type { Passage } from '../../types/content';
 import { AppText } from '../atoms/AppText';
 import { Column, Row } from '../atoms/Flex';
-import { BlockView } from '../content/BlockView';
 import { parseMarkdown } from '../content/parseMarkdown';
-import { getLineHeight } from '../content/textOptions';
+import { PassageBlock } from './PassageBlock';
 import { getPassageTextOptions, locateAnchor, numberParagraphs } from './passageLayout';
 
 interface PassagePaneProps {
@@ -53,7 +52,17 @@ export const PassagePane = memo(
     const paragraphNumbers = ['english', 'reading'].includes(passage.subject)
       ? numberParagraphs(blocks)
       : [];
-    const options = getPassageTextOptions(passage, activeAnchorId, questionNumbers, fontScale);
+    const activeOptions = getPassageTextOptions(
+      passage,
+      activeAnchorId,
+      questionNumbers,
+      fontScale,
+    );
+    // Blocks without the active anchor keep the same options, so the next question skips them.
+    const inactiveOptions = useMemo(
+      () => getPassageTextOptions(passage, null, questionNumbers, fontScale),
+      [fontScale, passage, questionNumbers],
+    );
 
     // Nested `Text` reports no layout, so the anchor's position is estimated within its paragraph.
     const scrollToAnchor = useCallback(
@@ -112,27 +121,13 @@ export const PassagePane = memo(
           {accessory}
         </Row>
         {blocks.map((block, index) => (
-          <Row
-            key={index}
-            gap="xs"
-            align="flex-start"
-            onLayout={event => recordLayout(index, event.nativeEvent.layout)}
-          >
-            {paragraphNumbers[index] !== undefined && (
-              <AppText
-                variant="caption"
-                font="semiBold"
-                color="textSecondary"
-                aria-label={`Paragraph ${paragraphNumbers[index]}`}
-                style={[styles.paragraphNumber, { lineHeight: getLineHeight(options.fontSize) }]}
-              >
-                {paragraphNumbers[index]}
-              </AppText>
-            )}
-            <Column grows>
-              <BlockView block={block} options={options} />
-            </Column>
-          </Row>
+          <View key={index} onLayout={event => recordLayout(index, event.nativeEvent.layout)}>
+            <PassageBlock
+              block={block}
+              paragraphNumber={paragraphNumbers[index]}
+              options={index === anchorLocation?.blockIndex ? activeOptions : inactiveOptions}
+            />
+          </View>
         ))}
       </ScrollView>
     );
@@ -149,5 +144,4 @@ const useStyles = createStylesHook(colors => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.xl,
   },
-  paragraphNumber: { minWidth: spacing.lg, flexShrink: 0 },
 }));

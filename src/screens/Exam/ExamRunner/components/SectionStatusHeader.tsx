@@ -19,6 +19,20 @@ function AnsweredCount({ session }: { session: SectionSession }) {
   );
 }
 
+function PositionBar({ session }: { session: SectionSession }) {
+  const position = useStore(session, state =>
+    state.phase === 'directions' ? 0 : state.questionIndex + 1,
+  );
+  return (
+    <ProgressBar
+      fraction={position / session.exam.items.length}
+      color="accent"
+      trackColor="brandMuted"
+      height={4}
+    />
+  );
+}
+
 export function SectionStatusHeader({
   session,
   onExit,
@@ -29,8 +43,7 @@ export function SectionStatusHeader({
   const styles = useStyles();
   const { isWide } = useBreakpoint();
   const phase = useStore(session, state => state.phase);
-  const questionIndex = useStore(session, state => state.questionIndex);
-  const { attempt, form, sections, items } = session.exam;
+  const { attempt, form, sections } = session.exam;
   const hasStarted = phase !== 'directions';
 
   const actions = hasStarted && (
@@ -60,12 +73,7 @@ export function SectionStatusHeader({
           actions={actions}
         />
       </PageColumn>
-      <ProgressBar
-        fraction={hasStarted ? (questionIndex + 1) / items.length : 0}
-        color="accent"
-        trackColor="brandMuted"
-        height={4}
-      />
+      <PositionBar session={session} />
     </View>
   );
 }
