@@ -4,12 +4,12 @@ import { createEmptyChangeSet, listRows } from './change-set.util.js';
 import type { FinalRows } from './conflict.util.js';
 import type { ChangeRange } from './page.util.js';
 import { DELETABLE_ENTITIES, type UserRecord } from './record.dto.js';
-import { type ChangeSet, ENTITIES } from './sync.dto.js';
+import { type ChangeSet, ENTITIES, type Entity } from './sync.dto.js';
 import {
+  buildWriteChanges,
   SELECT_ACCOUNT_STATE,
   SELECT_CHANGES,
   SELECT_USER_RECORD,
-  WRITE_CHANGES,
 } from './sync.statements.js';
 
 interface AccountState extends FinalRows {
@@ -19,6 +19,8 @@ interface AccountState extends FinalRows {
 
 @Injectable()
 export class SyncRepository {
+  private readonly writeStatements = new Map<string, string>();
+
   constructor(private readonly database: DatabaseService) {}
 
   /**
@@ -47,13 +49,15 @@ export class SyncRepository {
     changes: ChangeSet,
     range: ChangeRange,
   ): Promise<boolean> {
+    // PostgreSQL opens every table and index of a statement, even those that receive no row.
+    const entities = ENTITIES.filter(entity => listRows(changes, entity).length > 0);
     let changeNumber = range.start;
-    const rowArraysJson = ENTITIES.map(entity =>
+    const rowArraysJson = entities.map(entity =>
       JSON.stringify(
         listRows(changes, entity).map(record => ({ changeNumber: ++changeNumber, record })),
       ),
     );
-    const rows = await this.database.query(WRITE_CHANGES, [
+    const rows = await this.database.query(this.getWriteStatement(entities), [
       accountId,
       range.start,
       range.end,
@@ -83,5 +87,12 @@ export class SyncRepository {
       accountId,
     ]);
     return row.records.at(0) ?? null;
+  }
+
+  private getWriteStatement(entities: Entity[]): string {
+    const key = entities.join();
+    const sql = this.writeStatements.get(key) ?? buildWriteChanges(entities);
+    this.writeStatements.set(key, sql);
+    return sql;
   }
 }

@@ -1,4 +1,4 @@
-// The statements of SyncRepository that derive from SYNC_TABLES, built once at startup.
+// The statements of SyncRepository that derive from SYNC_TABLES.
 // Every interpolated identifier is a constant; request data is always a bind parameter.
 import { DELETABLE_ENTITIES, type Tombstone } from './record.dto.js';
 import { ENTITIES, type Entity } from './sync.dto.js';
@@ -16,7 +16,7 @@ function buildSelect(table: SyncTable, condition: string): string {
 }
 
 /**
- * Builds the CTE of WRITE_CHANGES that upserts `rowsParameter`, a JSON array of
+ * Builds the CTE that upserts `rowsParameter`, a JSON array of
  * `{ changeNumber, record }`. The typed columns and `record_json` both come from `record`.
  */
 function buildUpsert(table: SyncTable, rowsParameter: string): string {
@@ -35,12 +35,15 @@ function buildUpsert(table: SyncTable, rowsParameter: string): string {
 }
 
 /**
- * Builds the CTE of WRITE_CHANGES that deletes the rows of `entity` with a pushed tombstone.
+ * Builds the CTE that deletes the rows of `entity` with a tombstone in `tombstonesParameter`.
  * EXISTS is evaluated once, so a push without such a tombstone does not scan the table.
  */
-function buildDelete(entity: Tombstone['entity']): string {
+function buildDelete(entity: Tombstone['entity'], tombstonesParameter: string): string {
   const table = SYNC_TABLES[entity];
-  const selectIds = `SELECT id FROM pushed_tombstones WHERE entity = '${entity}'`;
+  const selectIds = `
+    SELECT (record ->> 'id')::uuid
+    FROM json_to_recordset(${tombstonesParameter}) AS pushed (record json)
+    WHERE record ->> 'entity' = '${entity}'`;
   return `
     deleted_${table.name} AS (
       DELETE FROM ${table.name}
@@ -49,8 +52,12 @@ function buildDelete(entity: Tombstone['entity']): string {
     )`;
 }
 
-function getRowsParameter(entity: Entity): string {
-  return `$${4 + ENTITIES.indexOf(entity)}`;
+function buildEntityWrites(entity: Entity, rowsParameter: string): string[] {
+  const deletedEntities = entity === 'tombstones' ? DELETABLE_ENTITIES : [];
+  return [
+    buildUpsert(SYNC_TABLES[entity], rowsParameter),
+    ...deletedEntities.map(deletedEntity => buildDelete(deletedEntity, rowsParameter)),
+  ];
 }
 
 /** Builds the member `entity` of the ChangeSet in SELECT_CHANGES. */
@@ -60,22 +67,20 @@ function buildChangeSetMember(entity: Entity): string {
 }
 
 /**
- * Advances account $1 from change number $2 to $3 under its row lock, and writes one JSON array per
- * entity, from $4 on. If the account is no longer at $2, `locked_account` is empty and nothing is
- * written.
+ * Builds the statement that advances account $1 from change number $2 to $3 under its row lock, and
+ * writes one JSON array for each of `entities`, from $4 on. If the account is no longer at $2,
+ * `locked_account` is empty and nothing is written.
  */
-export const WRITE_CHANGES = `
-  WITH locked_account AS (
-    UPDATE accounts SET last_change_number = $3 WHERE id = $1 AND last_change_number = $2
-    RETURNING id
-  ),
-  pushed_tombstones AS (
-    SELECT record ->> 'entity' AS entity, (record ->> 'id')::uuid AS id
-    FROM json_to_recordset(${getRowsParameter('tombstones')}) AS pushed (record json)
-  ),
-  ${ENTITIES.map(entity => buildUpsert(SYNC_TABLES[entity], getRowsParameter(entity))).join(',')},
-  ${DELETABLE_ENTITIES.map(buildDelete).join(',')}
-  SELECT id FROM locked_account`;
+export function buildWriteChanges(entities: Entity[]): string {
+  const writes = entities.flatMap((entity, index) => buildEntityWrites(entity, `$${4 + index}`));
+  return `
+    WITH locked_account AS (
+      UPDATE accounts SET last_change_number = $3 WHERE id = $1 AND last_change_number = $2
+      RETURNING id
+    ),
+    ${writes.join(',')}
+    SELECT id FROM locked_account`;
+}
 
 /** Selects the ChangeSet of account $1 with the change numbers after $2 and up to $3. */
 export const SELECT_CHANGES = `
