@@ -82,10 +82,13 @@ test.describe('a ready-made deck', () => {
     await app.pressButton(/^Physics/);
   });
 
-  test('has no edit or delete control, and its copy is editable', async ({ app }) => {
+  test('has no edit or delete control', async ({ app }) => {
     await app.getButton('Copy to my decks').waitFor();
-    await expect(app.getButton(/^(Edit|Delete|Add) /)).toHaveCount(0);
 
+    await expect(app.getButton(/^(Edit|Delete|Add) /)).toHaveCount(0);
+  });
+
+  test('is copied as an editable deck', async ({ app }) => {
     await app.pressButton('Copy to my decks');
     await app.addTextCard('Mine', 'Added');
 

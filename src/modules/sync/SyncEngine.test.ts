@@ -120,18 +120,27 @@ describe('decks and cards', () => {
 });
 
 describe('history', () => {
-  it('merges offline reviews into 20 rows and the same schedules', async () => {
-    const { cardIds } = findPackDeck('chemistry');
-    for (const index of createRange(10)) {
-      await phone.reviewCard(cardIds[index], 'knew');
-      await tablet.reviewCard(cardIds[index + 5], 'learning');
-    }
-    await syncBoth();
+  describe('after each device reviews 10 cards offline, 5 of them the same', () => {
+    beforeEach(async () => {
+      const { cardIds } = findPackDeck('chemistry');
+      for (const index of createRange(10)) {
+        await phone.reviewCard(cardIds[index], 'knew');
+        await tablet.reviewCard(cardIds[index + 5], 'learning');
+      }
+      await syncBoth();
+    });
 
-    const listSchedules = ({ scope }: TestClient) =>
-      scope.database.query('SELECT card_id, due_at FROM card_schedules ORDER BY card_id');
-    expect(await cardReviewsTable.findRecords(tablet.scope)).toHaveLength(20);
-    expect(await listSchedules(tablet)).toEqual(await listSchedules(phone));
+    it('both have 20 reviews', async () => {
+      expect(await cardReviewsTable.findRecords(phone.scope)).toHaveLength(20);
+      expect(await cardReviewsTable.findRecords(tablet.scope)).toHaveLength(20);
+    });
+
+    it('both have the same schedules', async () => {
+      const listSchedules = ({ scope }: TestClient) =>
+        scope.database.query('SELECT card_id, due_at FROM card_schedules ORDER BY card_id');
+
+      expect(await listSchedules(tablet)).toEqual(await listSchedules(phone));
+    });
   });
 
   it('uploads nothing of an exam that is in progress', async () => {
