@@ -8,6 +8,7 @@ import { sortBy } from '../../src/utils/collections';
 export const VALID_CODE = '123456';
 
 const PULL_PAGE_SIZE = 1000;
+const DAY_SEC = 86_400;
 
 interface StoredChange {
   key: string;
@@ -17,8 +18,15 @@ interface StoredChange {
 }
 
 function createToken(accountId: string): string {
-  const payload = { sub: accountId, exp: Date.now() / 1000 + 90 * 86_400, jti: randomUUID() };
+  const nowSec = Date.now() / 1000;
+  const payload = { sub: accountId, iat: nowSec, exp: nowSec + 90 * DAY_SEC, jti: randomUUID() };
   return `header.${Buffer.from(JSON.stringify(payload)).toString('base64url')}.signature`;
+}
+
+/** Returns a new token once `token` is a day old, as the server does. */
+function renewTokenIfDue(token: string): string | null {
+  const { sub: accountId, iat: issuedAtSec } = jwtDecode(token);
+  return Date.now() / 1000 - issuedAtSec >= DAY_SEC ? createToken(accountId) : null;
 }
 
 /** An in-memory server. Set `failure`, `losesResponses` or `delayResponses` to inject faults. */
@@ -100,7 +108,7 @@ export class FakeApi implements ApiClient {
       return {
         ...this.readPage(accountId, cursor),
         rejections: invalidCards.map(({ id }) => ({ entity: 'cards', id, reason: 'frontText' })),
-        token: null,
+        token: renewTokenIfDue(token),
       };
     });
   }

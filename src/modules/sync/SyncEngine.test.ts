@@ -1,10 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
-import { setClock } from '../../../test/clock';
+import { setClock, shiftClock } from '../../../test/clock';
 import { FakeApi } from '../../../test/fakes/FakeApi';
 import { TestClient } from '../../../test/TestClient';
 import { cardReviewsTable, cardsTable, decksTable } from '../../services/database/tables';
 import { createRange } from '../../utils/collections';
 import { signOut } from '../account/signIn';
+import { readToken } from '../account/tokens';
 import { updateUserGoals } from '../account/users';
 import { findPackDeck } from '../content/contentPack';
 import { deleteCard } from '../decks/cardRepository';
@@ -219,6 +220,25 @@ describe('media', () => {
     await syncBoth();
 
     expect([...tablet.device.mediaFileNames]).toEqual([]);
+  });
+});
+
+describe('a sync that renews the token', () => {
+  beforeEach(() => shiftClock(2, 'day'));
+
+  it('stores the new token', async () => {
+    const { tokenStore } = phone.device.services;
+    const oldToken = await readToken(tokenStore, phone.user.id);
+    await phone.syncNow();
+
+    expect(await readToken(tokenStore, phone.user.id)).not.toBe(oldToken);
+  });
+
+  it('reports a failed upload as pending', async () => {
+    await phone.addCard(await phone.createDeck('Ions'), { backImageUri: 'photo.jpg' });
+    api.mediaFailure = 'unreachable';
+
+    expect(await phone.syncNow()).toBe('pending');
   });
 });
 

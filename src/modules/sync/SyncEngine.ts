@@ -77,18 +77,16 @@ export class SyncEngine extends Store<SyncStatus> {
     if (token === null) {
       return 'needsSignIn';
     }
+    const run = this.createRun(token);
     try {
-      const { lastBackupAt, isQuotaExceeded, hasRejections } =
-        await this.createRun(token).executeSync();
+      const { lastBackupAt, isQuotaExceeded, hasRejections } = await run.executeSync();
       this.setState({ lastBackupAt });
       if (isQuotaExceeded) {
         return 'quotaExceeded';
       }
       return hasRejections ? 'pending' : 'backedUp';
     } catch (error) {
-      const isCanceled =
-        error instanceof SyncCanceledError ||
-        (await readToken(tokenStore, this.scope.userId)) !== token;
+      const isCanceled = error instanceof SyncCanceledError || (await run.isCanceled());
       return isCanceled ? 'canceled' : this.handleFailure(error, token);
     }
   }

@@ -29,7 +29,11 @@ import { readSyncState, saveSyncState, type SyncState } from './syncState';
 const PUSH_PAGE_SIZE = 499;
 
 /** Thrown when the user who started a sync has signed out or been deleted. */
-export class SyncCanceledError extends Error {}
+export class SyncCanceledError extends Error {
+  constructor(userId: string) {
+    super(`Sync canceled: the token of userId ${userId} was removed or replaced`);
+  }
+}
 
 export interface SyncObserver {
   /** The outbox revisions and media files that the server rejected, which later runs skip. */
@@ -79,11 +83,16 @@ export class SyncRun {
     return { lastBackupAt, isQuotaExceeded, hasRejections: hasRejectedRows || hasRejectedFiles };
   }
 
-  /** Runs `task` exclusively of other writes, unless sign-out or deletion has removed the token. */
+  /** Returns whether a sign-out, sign-in or deletion has removed or replaced this run's token. */
+  async isCanceled(): Promise<boolean> {
+    return (await readToken(this.runtime.services.tokenStore, this.scope.userId)) !== this.token;
+  }
+
+  /** Runs `task` exclusively of other writes, unless this run is canceled. */
   private commitIfActive(task: () => Promise<SqlStatement[] | void>): Promise<void> {
     return this.scope.database.runTransaction(async () => {
-      if ((await readToken(this.runtime.services.tokenStore, this.scope.userId)) !== this.token) {
-        throw new SyncCanceledError();
+      if (await this.isCanceled()) {
+        throw new SyncCanceledError(this.scope.userId);
       }
       return (await task()) ?? [];
     });
