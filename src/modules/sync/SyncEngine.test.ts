@@ -242,6 +242,33 @@ describe('a sync that renews the token', () => {
   });
 });
 
+describe('a token that has expired by the device clock', () => {
+  beforeEach(async () => {
+    await phone.addCard(await phone.createDeck('Ions'), { backImageUri: 'photo.jpg' });
+    shiftClock(1, 'year');
+  });
+
+  it('leaves the backup pending while offline', async () => {
+    api.failure = 'unreachable';
+
+    expect(await phone.syncNow()).toBe('pending');
+  });
+
+  it('sends no file if the server refuses it', async () => {
+    const uploadMedia = jest.spyOn(api, 'uploadMedia');
+    api.failure = 'unauthorized';
+    await phone.syncNow();
+
+    expect(uploadMedia).not.toHaveBeenCalled();
+  });
+
+  it('uploads files if the server accepts it', async () => {
+    await phone.syncNow();
+
+    expect([...api.mediaIds]).toEqual(['photo.jpg']);
+  });
+});
+
 describe('failures', () => {
   it('asks for a sign-in after a 401 and keeps the local data', async () => {
     await phone.createDeck('Ions');

@@ -1,9 +1,9 @@
-import { ApiError, hasErrorCode } from '../../services/api/ApiError';
+import { ApiError } from '../../services/api/ApiError';
 import type { UserScope } from '../../services/database/Table';
 import { SerialQueue } from '../../utils/SerialQueue';
 import { Store } from '../../utils/Store';
 import { wipeLocalUser } from '../account/deletion';
-import { isTokenExpired, readToken } from '../account/tokens';
+import { readToken } from '../account/tokens';
 import type { Runtime } from '../runtime/createRuntime';
 import { SyncCanceledError, SyncRun } from './SyncRun';
 import { readSyncState } from './syncState';
@@ -87,7 +87,7 @@ export class SyncEngine extends Store<SyncStatus> {
       return hasRejections ? 'pending' : 'backedUp';
     } catch (error) {
       const isCanceled = error instanceof SyncCanceledError || (await run.isCanceled());
-      return isCanceled ? 'canceled' : this.handleFailure(error, token);
+      return isCanceled ? 'canceled' : this.handleFailure(error);
     }
   }
 
@@ -108,7 +108,7 @@ export class SyncEngine extends Store<SyncStatus> {
     });
   }
 
-  private async handleFailure(error: unknown, token: string): Promise<SyncOutcome> {
+  private async handleFailure(error: unknown): Promise<SyncOutcome> {
     if (!(error instanceof ApiError)) {
       throw error;
     }
@@ -116,10 +116,6 @@ export class SyncEngine extends Store<SyncStatus> {
       await wipeLocalUser(this.runtime, this.scope.userId);
       return 'accountDeleted';
     }
-    // The expiry is consulted only after a failure, so that a wrong device clock blocks no backup.
-    if (error.code === 'unauthorized' || isTokenExpired(token, Date.now())) {
-      return 'needsSignIn';
-    }
-    return hasErrorCode(error, 'media_quota_exceeded') ? 'quotaExceeded' : 'pending';
+    return error.code === 'unauthorized' ? 'needsSignIn' : 'pending';
   }
 }

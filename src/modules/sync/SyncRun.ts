@@ -4,7 +4,7 @@ import type { UserScope } from '../../services/database/Table';
 import { cardsTable } from '../../services/database/tables';
 import type { SqlStatement } from '../../services/database/types';
 import { getCurrentTimestamp } from '../../utils/time';
-import { readToken, saveToken } from '../account/tokens';
+import { isTokenExpired, readToken, saveToken } from '../account/tokens';
 import { findUser, updateUser, type User } from '../account/users';
 import { deleteUnreferencedMedia } from '../media/mediaCleanup';
 import {
@@ -60,9 +60,14 @@ export class SyncRun {
 
   /** Throws if a request fails. A full media quota and rejected rows are reported in the result. */
   async executeSync() {
-    await this.uploadMedia();
+    // An expired token would send a whole file only to get a 401. The device clock can be wrong,
+    // so the records are still sent, and the files follow if the server accepts them.
+    const isExpired = isTokenExpired(this.token, Date.now());
+    if (!isExpired) {
+      await this.uploadMedia();
+    }
     const isEpochChanged = await this.exchangeRecords();
-    if (isEpochChanged) {
+    if (isExpired || isEpochChanged) {
       await this.uploadMedia();
     }
     await this.downloadMedia();
