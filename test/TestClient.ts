@@ -74,7 +74,7 @@ export class TestClient {
     );
   }
 
-  syncNow(): Promise<SyncOutcome> {
+  syncNow({ retriesTransfers = false } = {}): Promise<SyncOutcome> {
     const { scope } = this;
     if (this.syncEngine?.userId !== scope.userId) {
       this.syncEngine = {
@@ -85,7 +85,7 @@ export class TestClient {
         }),
       };
     }
-    return this.syncEngine.engine.requestSync();
+    return this.syncEngine.engine.requestSync({ retriesTransfers });
   }
 
   createDeck(name: string, frontTexts: string[] = []): Promise<string> {

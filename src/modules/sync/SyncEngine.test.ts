@@ -190,13 +190,13 @@ describe('media', () => {
     expect(await tablet.listFrontTexts()).toEqual(['Front']);
   });
 
-  it('completes a failed transfer in a later sync', async () => {
+  it('completes a failed upload in the next sync', async () => {
     api.mediaFailure = 'unreachable';
-    await syncBoth();
+    await phone.syncNow();
     api.mediaFailure = null;
-    await syncBoth();
+    await phone.syncNow();
 
-    expect([...tablet.device.mediaFileNames]).toEqual(['photo.jpg']);
+    expect([...api.mediaIds]).toEqual(['photo.jpg']);
   });
 
   it('does not upload a refused file again before the next launch', async () => {
@@ -220,6 +220,52 @@ describe('media', () => {
     await syncBoth();
 
     expect([...tablet.device.mediaFileNames]).toEqual([]);
+  });
+
+  describe('after two files exceeded the quota', () => {
+    beforeEach(async () => {
+      await phone.addCard(await phone.createDeck('Acids'), { backAudioUri: 'clip.m4a' });
+      api.mediaFailure = 'media_quota_exceeded';
+      await phone.syncNow();
+      api.mediaFailure = null;
+    });
+
+    it('uploads neither in the next sync', async () => {
+      await phone.syncNow();
+
+      expect([...api.mediaIds]).toEqual([]);
+    });
+
+    it('still reports a full backup', async () => {
+      expect(await phone.syncNow()).toBe('quotaExceeded');
+    });
+
+    it('uploads both in a sync that retries transfers', async () => {
+      await phone.syncNow({ retriesTransfers: true });
+
+      expect([...api.mediaIds].sort()).toEqual(['clip.m4a', 'photo.jpg']);
+    });
+  });
+
+  describe('after a download got a 404 because the upload was unfinished', () => {
+    beforeEach(async () => {
+      api.mediaFailure = 'unreachable';
+      await syncBoth();
+      api.mediaFailure = null;
+      await phone.syncNow();
+    });
+
+    it('skips the file in the next sync', async () => {
+      await tablet.syncNow();
+
+      expect([...tablet.device.mediaFileNames]).toEqual([]);
+    });
+
+    it('downloads the file in a sync that retries transfers', async () => {
+      await tablet.syncNow({ retriesTransfers: true });
+
+      expect([...tablet.device.mediaFileNames]).toEqual(['photo.jpg']);
+    });
   });
 });
 

@@ -37,8 +37,10 @@ export class SyncEngine extends Store<SyncStatus> {
   private readonly queue = new SerialQueue();
   private readonly rejectedRevisions = new Set<number>();
   private readonly rejectedFileNames = new Set<string>();
+  private readonly deferredFileNames = { upload: new Set<string>(), download: new Set<string>() };
   private waitingSync: Promise<SyncOutcome> | null = null;
   private waitingSyncAnnouncesFailure = false;
+  private waitingSyncRetriesTransfers = false;
 
   constructor(
     private readonly runtime: Runtime,
@@ -48,17 +50,26 @@ export class SyncEngine extends Store<SyncStatus> {
     super(INITIAL_SYNC_STATUS);
   }
 
-  /** Never rejects. Requests that arrive during a sync share the next one. */
-  requestSync({ announcesFailure = false } = {}): Promise<SyncOutcome> {
+  /**
+   * Never rejects. Requests that arrive during a sync share the next one. Uploads that exceeded
+   * the quota and downloads that got a 404 are skipped unless `retriesTransfers` is set.
+   */
+  requestSync({ announcesFailure = false, retriesTransfers = false } = {}): Promise<SyncOutcome> {
     this.waitingSyncAnnouncesFailure ||= announcesFailure;
+    this.waitingSyncRetriesTransfers ||= retriesTransfers;
     this.waitingSync ??= this.queue.enqueue(() => this.runWaitingSync());
     return this.waitingSync;
   }
 
   private async runWaitingSync(): Promise<SyncOutcome> {
     const announcesFailure = this.waitingSyncAnnouncesFailure;
+    if (this.waitingSyncRetriesTransfers) {
+      this.deferredFileNames.upload.clear();
+      this.deferredFileNames.download.clear();
+    }
     this.waitingSync = null;
     this.waitingSyncAnnouncesFailure = false;
+    this.waitingSyncRetriesTransfers = false;
 
     const outcome = await this.runSync().catch((error): SyncOutcome => {
       this.runtime.services.reporter.recordError(error);
@@ -95,6 +106,7 @@ export class SyncEngine extends Store<SyncStatus> {
     return new SyncRun(this.runtime, this.scope, token, {
       rejectedRevisions: this.rejectedRevisions,
       rejectedFileNames: this.rejectedFileNames,
+      deferredFileNames: this.deferredFileNames,
       onRecordsPulled: recordCount => {
         if (recordCount > 0) {
           this.setState({ pulledRecordCount: this.getState().pulledRecordCount + recordCount });

@@ -34,10 +34,12 @@ export function SyncProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     engine?.requestSync();
-    return runtime.services.networkStatus.addReconnectListener(() => engine?.requestSync());
+    return runtime.services.networkStatus.addReconnectListener(() =>
+      engine?.requestSync({ retriesTransfers: true }),
+    );
   }, [engine, runtime]);
 
-  useAppStateChange(isActive => isActive && engine?.requestSync());
+  useAppStateChange(isActive => isActive && engine?.requestSync({ retriesTransfers: true }));
 
   return <SyncContext value={engine}>{children}</SyncContext>;
 }

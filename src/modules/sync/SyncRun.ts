@@ -39,6 +39,8 @@ export interface SyncObserver {
   /** The outbox revisions and media files that the server rejected, which later runs skip. */
   rejectedRevisions: Set<number>;
   rejectedFileNames: Set<string>;
+  /** Uploads that exceeded the quota and downloads that got a 404, skipped until a retry. */
+  deferredFileNames: Record<MediaTransfer['direction'], Set<string>>;
   onRecordsPulled(recordCount: number): void;
   onMediaDownloaded(completedCount: number, totalCount: number): void;
 }
@@ -71,8 +73,7 @@ export class SyncRun {
       await this.uploadMedia();
     }
     await this.downloadMedia();
-    const isQuotaExceeded = hasErrorCode(this.transferError, 'media_quota_exceeded');
-    if (this.transferError && !isQuotaExceeded) {
+    if (this.transferError) {
       throw this.transferError;
     }
     const lastBackupAt = getCurrentTimestamp();
@@ -84,6 +85,9 @@ export class SyncRun {
     const remainingUploads = await listMediaTransfers(this.scope, 'upload');
     const hasRejectedFiles = remainingUploads.some(({ fileName }) =>
       this.observer.rejectedFileNames.has(fileName),
+    );
+    const isQuotaExceeded = remainingUploads.some(({ fileName }) =>
+      this.observer.deferredFileNames.upload.has(fileName),
     );
     return { lastBackupAt, isQuotaExceeded, hasRejections: hasRejectedRows || hasRejectedFiles };
   }
@@ -222,14 +226,15 @@ export class SyncRun {
     });
   }
 
-  /** A failed transfer stays queued and does not hold up the records. */
+  /** A failed transfer stays queued and does not block the records. */
   private async runTransfers(
     direction: MediaTransfer['direction'],
     transferFile: (transfer: MediaTransfer, index: number, totalCount: number) => Promise<void>,
   ): Promise<void> {
     const { rejectedFileNames } = this.observer;
+    const deferredFileNames = this.observer.deferredFileNames[direction];
     const transfers = (await listMediaTransfers(this.scope, direction)).filter(
-      ({ fileName }) => !rejectedFileNames.has(fileName),
+      ({ fileName }) => !rejectedFileNames.has(fileName) && !deferredFileNames.has(fileName),
     );
     for (const [index, transfer] of transfers.entries()) {
       try {
@@ -238,8 +243,13 @@ export class SyncRun {
       } catch (error) {
         if (hasErrorCode(error, 'unsupported_media', 'payload_too_large')) {
           rejectedFileNames.add(transfer.fileName);
-        } else if (!hasErrorCode(error, 'not_found')) {
+        } else if (hasErrorCode(error, 'not_found')) {
           // A file that another device has yet to upload is not a failure of this backup.
+          deferredFileNames.add(transfer.fileName);
+        } else if (hasErrorCode(error, 'media_quota_exceeded')) {
+          transfers.slice(index).forEach(({ fileName }) => deferredFileNames.add(fileName));
+          return;
+        } else {
           this.transferError = error;
           return;
         }

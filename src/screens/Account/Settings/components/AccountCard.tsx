@@ -43,7 +43,7 @@ function SignedInCard({ email }: { email: string }) {
           label: 'Sign in',
           onPress: () => navigation.navigate('SignInEmail', { expiredEmail: email }),
         }
-      : { label: 'Retry', onPress: () => syncEngine?.requestSync() };
+      : { label: 'Retry', onPress: () => syncEngine?.requestSync({ retriesTransfers: true }) };
 
   return (
     <ListCard>
