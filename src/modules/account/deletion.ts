@@ -5,8 +5,8 @@ import { readJson } from '../../services/PersistedStore';
 import { readCardDraft, removeCardDraft } from '../decks/cardDraft';
 import { listUserMediaFileNames } from '../media/mediaRepository';
 import type { Runtime } from '../runtime/createRuntime';
-import { DEFAULT_EXAM_SETTINGS } from '../settings/settings';
 import { removeSyncState } from '../sync/syncState';
+import { endSession } from './endSession';
 import { readToken, removeToken } from './tokens';
 import { findUser, removeUser, type User } from './users';
 
@@ -37,15 +37,6 @@ async function setPendingDeletion(
     PENDING_DELETIONS_KEY,
     JSON.stringify(deletion ? [...otherDeletions, deletion] : otherDeletions),
   );
-}
-
-/** Removes what the next user must not inherit. A sync without its token discards its response. */
-export async function endSession(
-  { services, settingsStore }: Runtime,
-  userId: string,
-): Promise<void> {
-  await removeToken(services.tokenStore, userId);
-  await settingsStore.updateState(() => DEFAULT_EXAM_SETTINGS);
 }
 
 /** Erases everything that this device holds for `userId`. Each step can safely run again. */

@@ -10,7 +10,8 @@ import type { Runtime } from '../runtime/createRuntime';
 import { buildMergedSchedules } from '../study/scheduleRepository';
 import { buildFullUpload } from '../sync/outbox';
 import { removeSyncState } from '../sync/syncState';
-import { endSession, resumeDeletion, retryPendingDeletions, wipeLocalUser } from './deletion';
+import { resumeDeletion, retryPendingDeletions, wipeLocalUser } from './deletion';
+import { endSession } from './endSession';
 import { saveToken } from './tokens';
 import { activateUser, createGuestUser, findCurrentUser, type ExamOwner, type User } from './users';
 
