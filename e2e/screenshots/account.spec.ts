@@ -11,6 +11,11 @@ test('sign-in and settings', async ({ app, page, context, email }) => {
   await app.pressButton('Continue as guest');
   await app.pressButton('Settings');
   await captureScreen(app, 'settings-guest');
+  await app.pressButton('Privacy policy');
+  await captureScreen(app, 'privacy');
+  await scrollToText(app, 'Deleting your data');
+  await captureScreen(app, 'privacy-deletion');
+  await app.pressButton('Back');
   await app.pressButton('Sign in to back up');
   await app.fillField('Email', email);
   await captureScreen(app, 'sign-in-email');

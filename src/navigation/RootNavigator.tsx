@@ -6,6 +6,7 @@ import { useStore } from '../hooks/useStore';
 import { UserProvider } from '../modules/account/UserProvider';
 import { findCurrentUser } from '../modules/account/users';
 import { useRuntime } from '../modules/runtime/RuntimeContext';
+import { PrivacyScreen } from '../screens/Account/Privacy';
 import { SettingsScreen } from '../screens/Account/Settings';
 import { SignInCodeScreen } from '../screens/Account/SignInCode';
 import { SignInEmailScreen } from '../screens/Account/SignInEmail';
@@ -48,6 +49,7 @@ const ScreenStack = memo(({ hasUser }: { hasUser: boolean }) => {
           <>
             <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
             <Stack.Screen name="TestDate" getComponent={() => TestDateScreen} />
             <Stack.Screen name="ExamSetup" getComponent={() => ExamSetupScreen} />
             <Stack.Screen

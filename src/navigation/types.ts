@@ -17,6 +17,7 @@ export type RootStackParamList = {
   SignInCode: { email: string; resendAfterSec: number };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Settings: undefined;
+  Privacy: undefined;
   TestDate: undefined;
   ExamSetup: { subject: Subject } | undefined;
   ExamRunner: undefined;

@@ -55,7 +55,9 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Shuffle from 'lucide-react-native/icons/shuffle';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareFunction from 'lucide-react-native/icons/square-function';
@@ -94,6 +96,7 @@ export const ICONS = {
   coffee: Coffee,
   concepts: Lightbulb,
   decks: Layers,
+  device: Smartphone,
   earth: Earth,
   edit: Pencil,
   english: PenLine,
@@ -123,6 +126,7 @@ export const ICONS = {
   physics: Atom,
   play: Play,
   plus: Plus,
+  privacy: ShieldCheck,
   progress: ChartLine,
   reading: BookOpen,
   retry: RotateCcw,

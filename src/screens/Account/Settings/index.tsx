@@ -27,6 +27,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <ListCard>
           <ListRow title="App version" value={appVersion} />
           <ListRow title="Content pack version" value={String(manifest.version)} />
+          <ListRow title="Privacy policy" onPress={() => navigation.navigate('Privacy')} />
         </ListCard>
       </SettingsGroup>
       <AppText variant="caption" color="textSecondary" isCentered>
