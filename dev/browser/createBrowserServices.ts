@@ -26,6 +26,7 @@ export function createBrowserServices(): Services {
   return {
     openDatabaseConnection,
     hideBootSplash: () => {},
+    setNativeAppearance: () => {},
     appVersion: version,
     keyValueStore: createLocalStorageStore(''),
     tokenStore: createLocalStorageStore('encrypted/'),

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { launchApp, pressButton, setAppState } from '../../test/screens';
+import { launchApp, pressButton, selectOption, setAppState } from '../../test/screens';
 import { TestClient } from '../../test/TestClient';
 import { deleteUserData } from '../modules/account/deletion';
 
@@ -57,6 +57,28 @@ it('finishes a sign-in that was interrupted before the guest’s records were me
   await waitFor(() =>
     expect(client.device.api.listRecords('decks')).toMatchObject([{ name: 'Ions' }]),
   );
+});
+
+describe('with the dark appearance saved', () => {
+  let client: TestClient;
+
+  beforeEach(async () => {
+    client = await TestClient.createGuest();
+    await client.runtime.settingsStore.updateState(() => ({ appearance: 'dark' }));
+    await launchApp(client.device);
+  });
+
+  it('applies it to native UI at launch', () => {
+    expect(client.device.nativeAppearance).toBe('dark');
+  });
+
+  it('resets native UI when System is selected', async () => {
+    await pressButton('Settings');
+    await pressButton(/^Appearance/);
+    await selectOption('System');
+
+    expect(client.device.nativeAppearance).toBe('system');
+  });
 });
 
 describe('after a 401', () => {

@@ -19,6 +19,11 @@ function useSystemColorScheme() {
 function RunningApp({ runtime }: { runtime: Runtime }) {
   const systemColorScheme = useSystemColorScheme();
   const appearance = useStore(runtime.settingsStore, settings => settings.appearance);
+
+  useEffect(() => {
+    runtime.services.setNativeAppearance(appearance);
+  }, [appearance, runtime]);
+
   return (
     <RuntimeContext value={runtime}>
       <ThemeContext value={appearance === 'system' ? systemColorScheme : appearance}>

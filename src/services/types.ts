@@ -69,6 +69,8 @@ export interface Reporter {
   recordError(error: unknown): void;
 }
 
+export type AppearanceName = 'system' | 'light' | 'dark';
+
 export type HapticType = 'selection' | 'light' | 'success' | 'warning' | 'error';
 
 export interface Haptics {
@@ -98,6 +100,8 @@ export interface DocumentPicker {
 export interface Services {
   openDatabaseConnection(): Promise<DatabaseConnection>;
   hideBootSplash(): void;
+  /** Sets the color scheme of native UI, such as pickers, the keyboard and the navigation bar. */
+  setNativeAppearance(appearance: AppearanceName): void;
   appVersion: string;
   keyValueStore: KeyValueStore;
   /** Encrypted storage. */

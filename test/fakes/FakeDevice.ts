@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 import type { DatabaseConnection } from '../../src/services/database/types';
 import type {
+  AppearanceName,
   HapticType,
   KeyValueStore,
   MediaStore,
@@ -47,6 +48,7 @@ export class FakeDevice {
   /** Each database write waits for this. */
   writeBarrier = Promise.resolve();
   wakeLockCount = 0;
+  nativeAppearance: AppearanceName = 'system';
   playingUri: string | null = null;
   pickedDocument: PickedDocument | null = null;
   savedFile: { fileName: string; text: string } | null = null;
@@ -61,6 +63,9 @@ export class FakeDevice {
     this.services = {
       openDatabaseConnection: () => this.openConnection(),
       hideBootSplash: () => {},
+      setNativeAppearance: appearance => {
+        this.nativeAppearance = appearance;
+      },
       appVersion: '1.2.3',
       apiClient: api,
       keyValueStore: createMemoryStore(this.storedValues),

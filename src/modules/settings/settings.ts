@@ -1,9 +1,10 @@
+import type { AppearanceName } from '../../services/types';
 import type { ExamFormat } from '../../types/content';
 import type { TimeMultiplier } from '../../types/records';
 
 /** Preferences of this device. They are not backed up. */
 export interface Settings {
-  appearance: 'system' | 'light' | 'dark';
+  appearance: AppearanceName;
   isTimedByDefault: boolean;
   examFormat: ExamFormat;
   includesScience: boolean;

@@ -4,6 +4,7 @@ import { getVersion } from 'react-native-device-info';
 import { API_URL } from '../../config/api';
 import { createApiClient } from '../api/createApiClient';
 import type { Services } from '../types';
+import { setNativeAppearance } from './appearance';
 import { audioPlayer, audioRecorder } from './audio';
 import { openDatabaseConnection } from './databaseConnection';
 import { documentPicker } from './documentPicker';
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
     reporter: createReporter(),
     openDatabaseConnection,
     hideBootSplash: () => BootSplash.hide({ fade: true }),
+    setNativeAppearance,
     appVersion: getVersion(),
     keyValueStore: AsyncStorage,
     tokenStore,
