@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { AppText } from '../../../../components/atoms/AppText';
-import { IconTile } from '../../../../components/atoms/IconTile';
 import { SurfaceCard } from '../../../../components/atoms/SurfaceCard';
 import { Touchable } from '../../../../components/atoms/Touchable';
-import { createStylesHook, fonts, radii, spacing, typography, useColors } from '../../../../theme';
+import { createStylesHook, radii, spacing, useBreakpoint, useColors } from '../../../../theme';
 import { CALENDAR_DATE_FORMAT } from '../../../../utils/time';
+import { MonthHeader } from './MonthHeader';
 
 interface DateCalendarProps {
   selectedDate: string | null;
@@ -49,38 +49,28 @@ function Day({ date, state, marking, onPress }: DayProps) {
   );
 }
 
-function renderArrow(direction: 'left' | 'right') {
-  return (
-    <IconTile icon={direction === 'left' ? 'chevronLeft' : 'chevronRight'} size={44} isRound />
-  );
-}
-
 export function DateCalendar({ selectedDate, onSelect }: DateCalendarProps) {
   const colors = useColors();
   const styles = useStyles();
-  const theme = {
-    calendarBackground: colors.surface,
-    monthTextColor: colors.text,
-    textSectionTitleColor: colors.textSecondary,
-    textMonthFontFamily: fonts.bold,
-    textMonthFontWeight: undefined,
-    textMonthFontSize: typography.heading.fontSize,
-    textDayHeaderFontFamily: fonts.medium,
-    weekVerticalMargin: spacing.xxs,
-  };
+  // On a narrow screen, seven 44-point days fit only if the card extends over the gutters.
+  const { isNarrow, gutter } = useBreakpoint();
+  const theme = { calendarBackground: colors.surface, weekVerticalMargin: spacing.xxs };
   return (
-    <SurfaceCard style={styles.card}>
+    <SurfaceCard
+      style={[styles.card, isNarrow && [styles.fullWidthCard, { marginHorizontal: -gutter }]]}
+    >
       {/* The calendar reads its theme only when it mounts. */}
       <Calendar
         key={colors.surface}
         testID="calendar"
         theme={theme}
+        style={isNarrow && styles.fullWidthCalendar}
         current={selectedDate ?? undefined}
         minDate={dayjs().format(CALENDAR_DATE_FORMAT)}
         markedDates={selectedDate ? { [selectedDate]: { selected: true } } : {}}
         onDayPress={day => onSelect(day.dateString)}
         dayComponent={Day}
-        renderArrow={renderArrow}
+        customHeader={MonthHeader}
         hideExtraDays
       />
     </SurfaceCard>
@@ -89,6 +79,8 @@ export function DateCalendar({ selectedDate, onSelect }: DateCalendarProps) {
 
 const useStyles = createStylesHook(colors => ({
   card: { overflow: 'hidden', paddingHorizontal: 0, paddingTop: 0 },
+  fullWidthCard: { borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
+  fullWidthCalendar: { paddingLeft: 0, paddingRight: 0 },
   day: { borderRadius: radii.pill },
   pastDay: { opacity: 0.35 },
   today: { backgroundColor: colors.surfaceMuted },
