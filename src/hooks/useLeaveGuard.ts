@@ -11,15 +11,16 @@ import { useOverlay } from './useOverlay';
 /**
  * While `isGuarded`, opens `dialog` in place of any back navigation, including Android's back
  * button and the iOS back swipe. `leaveScreen` lifts the guard and then navigates, by default back.
+ * `onBack`, if given, is called instead of opening `dialog`.
  */
-export function useLeaveGuard(isGuarded: boolean) {
+export function useLeaveGuard(isGuarded: boolean, onBack?: () => void) {
   const navigation = useNavigation();
   const dialog = useOverlay();
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isGuarded && leaveAction === null, () => {
     Keyboard.dismiss();
-    dialog.onOpen();
+    (onBack ?? dialog.onOpen)();
   });
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import {
   fillField,
   launchApp,
   openTab,
+  pressAndroidBack,
   pressButton,
   selectOption,
   toggleSwitch,
@@ -76,4 +77,25 @@ it('drops the first row when it is marked as a header', async () => {
   await toggleSwitch('First row is a header');
 
   expect(screen.getByRole('button', { name: 'Import 1 card' })).toBeEnabled();
+});
+
+it('returns from the preview to the pasted text on the header’s back button', async () => {
+  await previewText('a,1');
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Cards to import')).toHaveDisplayValue('a,1');
+});
+
+it('returns from the preview to the pasted text on Android’s back button', async () => {
+  await previewText('a,1');
+  await pressAndroidBack();
+
+  expect(screen.getByLabelText('Cards to import')).toHaveDisplayValue('a,1');
+});
+
+it('asks before Android’s back button discards the pasted text', async () => {
+  await fillField('Cards to import', 'a,1');
+  await pressAndroidBack();
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -18,7 +18,11 @@ export function DeckImportScreen({ navigation }: ScreenProps<'DeckImport'>) {
   const showToast = useShowToast();
   const [pastedText, setPastedText] = useState('');
   const [source, setSource] = useState<ImportSource | null>(null);
-  const guard = useLeaveGuard(pastedText !== '' || source !== null);
+  const closePreview = () => setSource(null);
+  const guard = useLeaveGuard(
+    pastedText !== '' || source !== null,
+    source ? closePreview : undefined,
+  );
 
   const { saveChanges, isSaving } = useSaveMutation(
     (request: { values: DeckFormValues; cards: ImportedCard[] }) =>
@@ -39,7 +43,7 @@ export function DeckImportScreen({ navigation }: ScreenProps<'DeckImport'>) {
           source={source}
           isImporting={isSaving}
           onImport={(values, cards) => saveChanges({ values, cards })}
-          onBack={() => setSource(null)}
+          onBack={closePreview}
         />
       ) : (
         <ImportSourceForm
