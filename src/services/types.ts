@@ -40,7 +40,7 @@ export interface AudioRecorder {
   stopRecording(): Promise<string>;
 }
 
-export interface PlaybackListener {
+interface PlaybackListener {
   onProgress(positionMs: number): void;
   onEnd(): void;
 }
