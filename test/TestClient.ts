@@ -12,9 +12,11 @@ import {
   toCardFormValues,
   type CardContent,
 } from '../src/modules/decks/cardContent';
+import { CardEditSession } from '../src/modules/decks/CardEditSession';
 import { addCard, updateCard } from '../src/modules/decks/cardRepository';
 import { createDeck } from '../src/modules/decks/deckRepository';
 import { listDeckSummaries } from '../src/modules/decks/deckSummaries';
+import { loadInitialDraft } from '../src/modules/decks/loadInitialDraft';
 import { loadOpenSection } from '../src/modules/exam/activeExam';
 import { startAttempt } from '../src/modules/exam/attemptRepository';
 import type { ExamOptions } from '../src/modules/exam/attempts';
@@ -99,9 +101,7 @@ export class TestClient {
   /** Adds a card, and the files that `content` names. */
   async addCard(deckId: string, content: Partial<CardContent>) {
     const fullContent = { ...toCardContent(createTextCardValues('Front', 'Back')), ...content };
-    getCardMediaFileNames(fullContent).forEach(fileName =>
-      this.device.mediaFileNames.add(fileName),
-    );
+    this.addMediaFiles(fullContent);
     await addCard(this.scope, deckId, fullContent, randomUUID());
   }
 
@@ -112,6 +112,15 @@ export class TestClient {
       { ...toCardContent(toCardFormValues(card)), ...changes },
       randomUUID(),
     );
+  }
+
+  /** Stores a draft of `card`, as the editor has done when the process is killed. */
+  async saveDraft(card: Card, changes: Partial<CardContent> = {}) {
+    const { services } = this.device;
+    const content = { ...card, ...changes };
+    this.addMediaFiles(content);
+    const draft = await loadInitialDraft(services.keyValueStore, this.scope, card.deckId, card.id);
+    await new CardEditSession(services, this.scope, draft).saveDraft(toCardFormValues(content));
   }
 
   reviewCard(cardId: string, result: ReviewResult = 'knew', reviewedAt = getCurrentTimestamp()) {
@@ -171,5 +180,9 @@ export class TestClient {
 
   waitForWrites() {
     return this.scope.database.waitForWrites();
+  }
+
+  private addMediaFiles(content: CardContent) {
+    getCardMediaFileNames(content).forEach(fileName => this.device.mediaFileNames.add(fileName));
   }
 }

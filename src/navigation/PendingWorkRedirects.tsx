@@ -2,8 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useCurrentUser } from '../modules/account/UserContext';
-import { hasCardChanges } from '../modules/decks/cardContent';
-import { readCardDraft } from '../modules/decks/cardDraft';
+import { recoverCardDraft } from '../modules/decks/recoverCardDraft';
 import { useActiveExam } from '../modules/exam/examQueries';
 import { useSectionExpiry } from '../modules/exam/useSectionExpiry';
 import { useSnapshotQuery } from '../modules/runtime/queries';
@@ -12,11 +11,11 @@ import { useSyncStatus } from '../modules/sync/useSyncStatus';
 /** Reopens the card that had unsaved changes when the process ended. */
 function useCardDraftRedirect() {
   const navigation = useNavigation();
-  const { keyValueStore } = useServices();
-  const { data: draft } = useSnapshotQuery(scope => readCardDraft(keyValueStore, scope.userId));
+  const services = useServices();
+  const { data: draft } = useSnapshotQuery(scope => recoverCardDraft(services, scope));
 
   useEffect(() => {
-    if (draft && hasCardChanges(draft.baseCard, draft.values) && navigation.isFocused()) {
+    if (draft && navigation.isFocused()) {
       navigation.navigate('CardEditor', { deckId: draft.deckId, cardId: draft.baseCard?.id });
     }
   }, [draft, navigation]);

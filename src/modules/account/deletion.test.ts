@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { FakeApi, VALID_CODE } from '../../../test/fakes/FakeApi';
 import { STUDENT_EMAIL, TestClient } from '../../../test/TestClient';
+import { deleteDeck } from '../decks/deckRepository';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { deleteUserData, wipeLocalUser } from './deletion';
 import { continueAsGuest, signOut, verifySignInCode } from './signIn';
@@ -44,6 +45,27 @@ it('leaves no row, file or address on the device', async () => {
     users: '{"currentUserId":null,"users":[]}',
     settings: JSON.stringify(DEFAULT_SETTINGS),
   });
+});
+
+it('deletes a file that only the card draft references', async () => {
+  const [card] = await client.listAllCards();
+  await client.saveDraft(card);
+  await deleteDeck(client.device.services, client.scope, card.deckId);
+
+  await deleteUserData(client.runtime, client.user);
+
+  expect([...client.device.mediaFileNames]).toEqual([]);
+});
+
+it('removes a card draft that was stored before the guest signed in', async () => {
+  const guest = await TestClient.createGuest(api);
+  await guest.createDeck('Acids', ['HCl']);
+  await guest.saveDraft((await guest.listAllCards())[0]);
+  await guest.signIn();
+
+  await deleteUserData(guest.runtime, guest.user);
+
+  expect([...guest.device.storedValues.keys()]).toEqual(['users', 'settings']);
 });
 
 it('keeps the rows of another account that is signed out', async () => {

@@ -2,7 +2,7 @@ import { hasErrorCode } from '../../services/api/ApiError';
 import { createStatement } from '../../services/database/statements';
 import { USER_TABLE_NAMES } from '../../services/database/tables';
 import { readJson } from '../../services/PersistedStore';
-import { readCardDraft, removeCardDraft } from '../decks/cardDraft';
+import { getDraftFileNames, readCardDraft, removeCardDraft } from '../decks/cardDraft';
 import { listUserMediaFileNames } from '../media/mediaRepository';
 import type { Runtime } from '../runtime/createRuntime';
 import { removeSyncState } from '../sync/syncState';
@@ -55,7 +55,7 @@ export async function wipeLocalUser(runtime: Runtime, userId: string): Promise<v
     const draft = await readCardDraft(keyValueStore, userId);
     const fileNames = [
       ...(await listUserMediaFileNames(database, userId)),
-      ...(draft?.createdFileNames ?? []),
+      ...getDraftFileNames(draft),
     ];
     await Promise.all(fileNames.map(fileName => mediaStore.deleteFile(fileName)));
     return USER_TABLE_NAMES.map(tableName =>

@@ -5,6 +5,7 @@ import { createStatement } from '../../services/database/statements';
 import type { UserScope } from '../../services/database/Table';
 import { USER_TABLE_NAMES } from '../../services/database/tables';
 import type { Attempt } from '../../types/records';
+import { moveGuestDraft } from '../decks/cardDraft';
 import { buildAbandonment, findActiveAttempt } from '../exam/attemptRepository';
 import type { Runtime } from '../runtime/createRuntime';
 import { buildMergedSchedules } from '../study/scheduleRepository';
@@ -129,6 +130,10 @@ export async function finishPendingSignIn(runtime: Runtime): Promise<void> {
 
   if (hasNewAccountId) {
     await removeSyncState(services.keyValueStore, user.id);
+  }
+  if (guest) {
+    // The draft moves first: closing it as a guest without rows would delete its card's files.
+    await moveGuestDraft(services.keyValueStore, guest.id, user.id);
   }
   await database.runTransaction(async () => [
     ...(hasNewAccountId ? buildFullUpload(user.id) : []),

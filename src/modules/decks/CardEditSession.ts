@@ -4,9 +4,8 @@ import type { Services } from '../../services/types';
 import type { MediaExtension } from '../../utils/mediaFiles';
 import { SerialQueue } from '../../utils/SerialQueue';
 import { deleteUnreferencedMedia } from '../media/mediaCleanup';
-import { getCardMediaFileNames } from '../media/mediaRepository';
 import { hasCardChanges, toCardContent, type CardFormValues } from './cardContent';
-import { removeCardDraft, saveCardDraft, type CardDraft } from './cardDraft';
+import { getDraftFileNames, removeCardDraft, saveCardDraft, type CardDraft } from './cardDraft';
 import { addCard, deleteCard, updateCard } from './cardRepository';
 
 /** One visit to the card editor: its stored draft, the media files that it creates, and its result. */
@@ -60,14 +59,10 @@ export class CardEditSession {
   /** Removes the draft, and each file of this edit that no saved card references. Never rejects. */
   async closeSession(): Promise<void> {
     const { keyValueStore, reporter } = this.services;
-    const { baseCard, createdFileNames } = this.draft;
     this.isClosed = true;
     await this.writeQueue
       .enqueue(() => removeCardDraft(keyValueStore, this.scope.userId))
       .catch(reporter.recordError);
-    await deleteUnreferencedMedia(this.services, this.scope, [
-      ...createdFileNames,
-      ...(baseCard ? getCardMediaFileNames(baseCard) : []),
-    ]);
+    await deleteUnreferencedMedia(this.services, this.scope, getDraftFileNames(this.draft));
   }
 }

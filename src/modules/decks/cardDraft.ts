@@ -1,7 +1,8 @@
 import { readJson } from '../../services/PersistedStore';
 import type { KeyValueStore } from '../../services/types';
 import type { Card } from '../../types/records';
-import type { CardFormValues } from './cardContent';
+import { getCardMediaFileNames } from '../media/mediaRepository';
+import { hasCardChanges, toCardContent, type CardFormValues } from './cardContent';
 
 /** The unsaved state of the card editor, which outlives the process. */
 export interface CardDraft {
@@ -11,7 +12,7 @@ export interface CardDraft {
   /** The id that saving will give the card's new version. */
   nextCardId: string;
   values: CardFormValues;
-  /** Media files that the editor has created, including any that were since replaced. */
+  /** Media files that the editor has created, and those of any draft that this one replaced. */
   createdFileNames: string[];
 }
 
@@ -36,4 +37,35 @@ export function saveCardDraft(
 
 export function removeCardDraft(keyValueStore: KeyValueStore, userId: string): Promise<void> {
   return keyValueStore.removeItem(getDraftKey(userId));
+}
+
+/** Returns each file to delete with `draft`, unless a saved card references it. */
+export function getDraftFileNames(draft: CardDraft | null): string[] {
+  if (!draft) {
+    return [];
+  }
+  return [
+    ...draft.createdFileNames,
+    ...getCardMediaFileNames(toCardContent(draft.values)),
+    ...(draft.baseCard ? getCardMediaFileNames(draft.baseCard) : []),
+  ];
+}
+
+/** Moves the guest's draft to the account. It replaces the account's only if it has changes. */
+export async function moveGuestDraft(
+  keyValueStore: KeyValueStore,
+  guestUserId: string,
+  accountUserId: string,
+): Promise<void> {
+  const guestDraft = await readCardDraft(keyValueStore, guestUserId);
+  if (!guestDraft) {
+    return;
+  }
+  const accountDraft = await readCardDraft(keyValueStore, accountUserId);
+  const hasGuestChanges = hasCardChanges(guestDraft.baseCard, guestDraft.values);
+  await saveCardDraft(keyValueStore, accountUserId, {
+    ...(accountDraft && !hasGuestChanges ? accountDraft : guestDraft),
+    createdFileNames: [guestDraft, accountDraft].flatMap(getDraftFileNames),
+  });
+  await removeCardDraft(keyValueStore, guestUserId);
 }

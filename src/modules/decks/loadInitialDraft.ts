@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type { UserScope } from '../../services/database/Table';
 import type { KeyValueStore } from '../../services/types';
 import { getSavedValues } from './cardContent';
-import { readCardDraft, type CardDraft } from './cardDraft';
+import { getDraftFileNames, readCardDraft, type CardDraft } from './cardDraft';
 import { findCard } from './cardRepository';
 
 /** Returns the stored draft if it is for this card, and otherwise a draft without changes. */
@@ -26,6 +26,6 @@ export async function loadInitialDraft(
     baseCard,
     nextCardId: createUuid(),
     values: getSavedValues(baseCard),
-    createdFileNames: [],
+    createdFileNames: getDraftFileNames(storedDraft),
   };
 }
