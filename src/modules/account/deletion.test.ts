@@ -32,6 +32,15 @@ async function restoreOnSecondDevice() {
   return secondClient;
 }
 
+/** Fails the second write of the user directory, which makes the account current. */
+async function failSignInAfterMerge(guest: TestClient) {
+  jest
+    .spyOn(guest.device.services.keyValueStore, 'setItem')
+    .mockResolvedValueOnce()
+    .mockRejectedValueOnce(new Error('write failed'));
+  await expect(guest.signIn()).rejects.toThrow('write failed');
+}
+
 it('leaves no row, file or address on the device', async () => {
   await client.reviewCard('chemistry-001');
   await client.submitSections([1]);
@@ -66,6 +75,26 @@ it('removes a card draft that was stored before the guest signed in', async () =
   await deleteUserData(guest.runtime, guest.user);
 
   expect([...guest.device.storedValues.keys()]).toEqual(['users', 'settings']);
+});
+
+it('leaves no row or file of a guest whose sign-in failed after the merge', async () => {
+  const guest = await TestClient.createGuest(api);
+  await guest.addCard(await guest.createDeck('Acids'), { frontImageUri: 'photo.jpg' });
+  await failSignInAfterMerge(guest);
+
+  await deleteUserData(guest.runtime, guest.user);
+
+  expect([await listNonEmptyTables(guest), [...guest.device.mediaFileNames]]).toEqual([[], []]);
+});
+
+it('keeps the rows of a signed-out account that the guest failed to sign in to', async () => {
+  await signOut(client.runtime);
+  await continueAsGuest(client.runtime);
+  await failSignInAfterMerge(client);
+  await deleteUserData(client.runtime, client.user);
+  await client.signIn();
+
+  expect(await client.listDeckNames()).toEqual(['Ions']);
 });
 
 it('keeps the rows of another account that is signed out', async () => {

@@ -39,18 +39,8 @@ async function setPendingDeletion(
   );
 }
 
-/** Erases everything that this device holds for `userId`. Each step can safely run again. */
-export async function wipeLocalUser(runtime: Runtime, userId: string): Promise<void> {
-  const { database, userStore } = runtime;
-  const { keyValueStore, mediaStore, tokenStore } = runtime.services;
-  const directory = userStore.getState();
-  if (!findUser(directory, userId)) {
-    return;
-  }
-  if (directory.pendingSignIn) {
-    await removeToken(tokenStore, directory.pendingSignIn.user.id);
-  }
-  await endSession(runtime, userId);
+async function eraseStoredData({ database, services }: Runtime, userId: string): Promise<void> {
+  const { keyValueStore, mediaStore } = services;
   await database.runTransaction(async () => {
     const draft = await readCardDraft(keyValueStore, userId);
     const fileNames = [
@@ -64,6 +54,25 @@ export async function wipeLocalUser(runtime: Runtime, userId: string): Promise<v
   });
   await removeCardDraft(keyValueStore, userId);
   await removeSyncState(keyValueStore, userId);
+}
+
+/** Erases everything that this device holds for `userId`. Each step can safely run again. */
+export async function wipeLocalUser(runtime: Runtime, userId: string): Promise<void> {
+  const { services, userStore } = runtime;
+  const directory = userStore.getState();
+  if (!findUser(directory, userId)) {
+    return;
+  }
+  if (directory.pendingSignIn) {
+    const pendingUserId = directory.pendingSignIn.user.id;
+    await removeToken(services.tokenStore, pendingUserId);
+    // An unfinished sign-in may have moved the guest's rows to an id that no stored user has.
+    if (!findUser(directory, pendingUserId)) {
+      await eraseStoredData(runtime, pendingUserId);
+    }
+  }
+  await endSession(runtime, userId);
+  await eraseStoredData(runtime, userId);
   await removeUser(userStore, userId);
 }
 
