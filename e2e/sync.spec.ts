@@ -138,20 +138,31 @@ test('two devices converge with no lost edit, despite lost requests and response
   await fc.assert(property, { seed: 36, numRuns: 25 });
 });
 
-for (const [description, text] of [
-  ['a NUL character', 'a\u0000b'],
-  ['half an emoji', 'a\uD83D'],
+for (const [description, frontText] of [
+  ['a NUL character', 'Sulfate\u0000 ion'],
+  ['a lone surrogate', 'Sulfate\uD83D ion'],
 ]) {
-  test(`a card with ${description} does not keep the others from being backed up`, async ({
-    email,
-  }) => {
+  test(`an edit with ${description} reaches another device without it`, async ({ email }) => {
     const phone = await createClient(email);
-    await phone.createDeck('Ions', [text, 'Sulfate']);
+    await phone.createDeck('Ions', ['Sulfate']);
+    await phone.syncNow();
+    await phone.editCard((await phone.listAllCards())[0], { frontText });
     await phone.syncNow();
 
     const tablet = await createClient(email);
     await tablet.syncNow();
 
-    expect(await tablet.listFrontTexts()).toContain('Sulfate');
+    expect(await tablet.listFrontTexts()).toEqual(['Sulfate ion']);
   });
 }
+
+test('a card that the server rejects does not block the others', async ({ email }) => {
+  const phone = await createClient(email);
+  await phone.createDeck('Ions', ['x'.repeat(501), 'Sulfate']);
+  const outcome = await phone.syncNow();
+
+  const tablet = await createClient(email);
+  await tablet.syncNow();
+
+  expect([outcome, await tablet.listFrontTexts()]).toEqual(['pending', ['Sulfate']]);
+});

@@ -109,7 +109,7 @@ export class TestClient {
     return updateCard(
       this.scope,
       card,
-      { ...toCardContent(toCardFormValues(card)), ...changes },
+      toCardContent(toCardFormValues({ ...card, ...changes })),
       randomUUID(),
     );
   }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_CARD_TEXT_LENGTH } from '../../config/limits';
 import type { Card } from '../../types/records';
+import { sanitizeText } from './sanitizeText';
 
 export const CARD_SIDE_NAMES = ['front', 'back'] as const;
 export type CardSideName = (typeof CARD_SIDE_NAMES)[number];
@@ -14,10 +15,13 @@ const cardSideSchema = z
     audioUri: z.string().nullable(),
     audioSec: z.number().nullable(),
   })
-  .refine(side => side.text.trim() !== '' || side.imageUri !== null || side.audioUri !== null, {
-    path: ['text'],
-    message: EMPTY_SIDE_MESSAGE,
-  });
+  .refine(
+    side => sanitizeText(side.text) !== '' || side.imageUri !== null || side.audioUri !== null,
+    {
+      path: ['text'],
+      message: EMPTY_SIDE_MESSAGE,
+    },
+  );
 
 export const cardFormSchema = z.object({ front: cardSideSchema, back: cardSideSchema });
 
@@ -37,11 +41,11 @@ export function createTextCardValues(frontText: string, backText: string): CardF
 
 export function toCardContent({ front, back }: CardFormValues): CardContent {
   return {
-    frontText: front.text.trim(),
+    frontText: sanitizeText(front.text),
     frontImageUri: front.imageUri,
     frontAudioUri: front.audioUri,
     frontAudioSec: front.audioSec,
-    backText: back.text.trim(),
+    backText: sanitizeText(back.text),
     backImageUri: back.imageUri,
     backAudioUri: back.audioUri,
     backAudioSec: back.audioSec,

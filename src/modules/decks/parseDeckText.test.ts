@@ -121,6 +121,12 @@ it('reports each skipped row with its line number', () => {
   ]);
 });
 
+it('skips a row whose front has only a lone surrogate', () => {
+  expect(parseDeckText('\uD83D,b').skippedRows).toEqual([
+    { lineNumber: 1, skipReason: 'The front is empty' },
+  ]);
+});
+
 it('reports a first card that starts with # instead of dropping it silently', () => {
   expect(parseDeckText('#sides: hexagon\tsix\na\tb').skippedRows).toEqual([
     { lineNumber: 1, skipReason: 'It starts with #, so it is a comment' },

@@ -2,6 +2,7 @@ import { MAX_CARD_TEXT_LENGTH } from '../../config/limits';
 import { convertHtmlToText, expandCloze } from './deckText/anki';
 import { readDeckTable, type DeckTextOptions } from './deckText/readDeckTable';
 import { removeFormulaEscape } from './formatDeckCsv';
+import { sanitizeText } from './sanitizeText';
 
 export interface ImportedCard {
   frontText: string;
@@ -37,9 +38,8 @@ export function parseDeckText(
   const lineNumbersByCard = new Map<string, number>();
 
   function readSide(cell = ''): string {
-    return removeFormulaEscape(
-      table.hasHtml ? convertHtmlToText(cell).replaceAll('\u00A0', ' ').trim() : cell,
-    );
+    const sideText = table.hasHtml ? convertHtmlToText(cell).replaceAll('\u00A0', ' ') : cell;
+    return removeFormulaEscape(sanitizeText(sideText));
   }
 
   for (const { lineNumber, cells } of table.rows) {

@@ -108,6 +108,13 @@ describe('decks and cards', () => {
     expect(await tablet.listAllCards()).toHaveLength(1200);
   });
 
+  it('backs up an edit without its NUL character', async () => {
+    await phone.editCard((await shareDeck()).card, { frontText: 'Sulfate\u0000 ion' });
+    await syncBoth();
+
+    expect(await tablet.listFrontTexts()).toEqual(['Sulfate ion']);
+  });
+
   it('backs up the other changes when one card is rejected', async () => {
     await phone.createDeck('Ions', ['Sulfate', 'Nitrate']);
     api.rejectedIds.add((await phone.listAllCards())[0].id);
