@@ -19,6 +19,14 @@ function getDueParameters(scope: UserScope, nowMs: number): string[] {
   return [scope.userId, getMidnight(nowMs, 1), toTimestamp(nowMs)];
 }
 
+/** The cards that the daily plan has left: due today, and not reviewed since it began at ?4. */
+const PLANNED_CARDS_SQL = `${DUE_CARDS_SQL} AND last_reviewed_at < ?4`;
+
+function getPlannedParameters(scope: UserScope, nowMs: number): string[] {
+  const endOfDay = getMidnight(nowMs, 1);
+  return [scope.userId, endOfDay, endOfDay, getMidnight(nowMs)];
+}
+
 export async function countDueCardsByDeck(
   scope: UserScope,
   nowMs: number,
@@ -39,14 +47,23 @@ export async function listDueCardIds(scope: UserScope, nowMs: number): Promise<s
   return rows.map(row => row.cardId);
 }
 
+/** Returns the ids of the cards that the daily plan has left, the most overdue first. */
+export async function listPlannedCardIds(scope: UserScope, nowMs: number): Promise<string[]> {
+  const rows = await scope.database.query<{ cardId: string }>(
+    `SELECT cardId FROM (${PLANNED_CARDS_SQL}) ORDER BY due_at, cardId`,
+    getPlannedParameters(scope, nowMs),
+  );
+  return rows.map(row => row.cardId);
+}
+
 /** Counts the cards that were due when today began, and how many of them were reviewed since. */
 export async function countTodaysCards(scope: UserScope, nowMs: number) {
   const startOfDay = getMidnight(nowMs);
   const endOfDay = getMidnight(nowMs, 1);
   const [[{ remainingCount }], reviewedCards] = await Promise.all([
     scope.database.query<{ remainingCount: number }>(
-      `SELECT COUNT(*) AS remainingCount FROM (${DUE_CARDS_SQL}) WHERE last_reviewed_at < ?4`,
-      [scope.userId, endOfDay, endOfDay, startOfDay],
+      `SELECT COUNT(*) AS remainingCount FROM (${PLANNED_CARDS_SQL})`,
+      getPlannedParameters(scope, nowMs),
     ),
     scope.database.query<{ cardId: string }>(
       'SELECT card_id AS cardId FROM card_reviews WHERE user_id = ? AND reviewed_at >= ? AND deleted = 0',
