@@ -28,7 +28,8 @@ export async function seedAccount(
     })),
   );
   let cursor: string | null = null;
-  for (const batch of [{ user: history.user }, ...batches]) {
+  // The User record marks the account as seeded, so it is pushed last.
+  for (const batch of [...batches, { user: history.user }]) {
     ({ cursor } = await apiClient.syncChanges(token, {
       cursor,
       changes: { ...createEmptyChangeSet(), ...batch },
