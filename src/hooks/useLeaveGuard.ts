@@ -10,7 +10,7 @@ import { useOverlay } from './useOverlay';
 
 /**
  * While `isGuarded`, opens `dialog` in place of any back navigation, including Android's back
- * button and the iOS back swipe. `leaveScreen` lifts the guard and then navigates, by default back.
+ * button and the iOS back swipe. `leaveScreen` disables the guard and navigates, by default back.
  * `onBack`, if given, is called instead of opening `dialog`.
  */
 export function useLeaveGuard(isGuarded: boolean, onBack?: () => void) {

@@ -33,12 +33,12 @@ async function restoreOnSecondDevice() {
 }
 
 /** Fails the second write of the user directory, which makes the account current. */
-async function failSignInAfterMerge(guest: TestClient) {
+async function failSignInAfterMerge(guestClient: TestClient) {
   jest
-    .spyOn(guest.device.services.keyValueStore, 'setItem')
+    .spyOn(guestClient.device.services.keyValueStore, 'setItem')
     .mockResolvedValueOnce()
     .mockRejectedValueOnce(new Error('write failed'));
-  await expect(guest.signIn()).rejects.toThrow('write failed');
+  await expect(guestClient.signIn()).rejects.toThrow('write failed');
 }
 
 it('leaves no row, file or address on the device', async () => {
@@ -67,24 +67,27 @@ it('deletes a file that only the card draft references', async () => {
 });
 
 it('removes a card draft that was stored before the guest signed in', async () => {
-  const guest = await TestClient.createGuest(api);
-  await guest.createDeck('Acids', ['HCl']);
-  await guest.saveDraft((await guest.listAllCards())[0]);
-  await guest.signIn();
+  const guestClient = await TestClient.createGuest(api);
+  await guestClient.createDeck('Acids', ['HCl']);
+  await guestClient.saveDraft((await guestClient.listAllCards())[0]);
+  await guestClient.signIn();
 
-  await deleteUserData(guest.runtime, guest.user);
+  await deleteUserData(guestClient.runtime, guestClient.user);
 
-  expect([...guest.device.storedValues.keys()]).toEqual(['users', 'settings']);
+  expect([...guestClient.device.storedValues.keys()]).toEqual(['users', 'settings']);
 });
 
 it('leaves no row or file of a guest whose sign-in failed after the merge', async () => {
-  const guest = await TestClient.createGuest(api);
-  await guest.addCard(await guest.createDeck('Acids'), { frontImageUri: 'photo.jpg' });
-  await failSignInAfterMerge(guest);
+  const guestClient = await TestClient.createGuest(api);
+  await guestClient.addCard(await guestClient.createDeck('Acids'), { frontImageUri: 'photo.jpg' });
+  await failSignInAfterMerge(guestClient);
 
-  await deleteUserData(guest.runtime, guest.user);
+  await deleteUserData(guestClient.runtime, guestClient.user);
 
-  expect([await listNonEmptyTables(guest), [...guest.device.mediaFileNames]]).toEqual([[], []]);
+  expect([await listNonEmptyTables(guestClient), [...guestClient.device.mediaFileNames]]).toEqual([
+    [],
+    [],
+  ]);
 });
 
 it('keeps the rows of a signed-out account that the guest failed to sign in to', async () => {

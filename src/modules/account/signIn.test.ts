@@ -5,11 +5,11 @@ import { completeSignIn, continueAsGuest, signOut, verifySignInCode } from './si
 import { updateUserGoals } from './users';
 
 let api: FakeApi;
-let account: TestClient;
+let accountClient: TestClient;
 
 beforeEach(async () => {
   api = new FakeApi();
-  account = await TestClient.createSignedIn(api);
+  accountClient = await TestClient.createSignedIn(api);
 });
 
 async function createDecks(client: TestClient, names: string) {
@@ -19,53 +19,57 @@ async function createDecks(client: TestClient, names: string) {
 }
 
 it('merges 2 guest decks with 5 in the account although the first response is lost', async () => {
-  await createDecks(account, 'abcde');
-  await account.syncNow();
-  const guest = await TestClient.createGuest(api);
-  await createDecks(guest, 'fg');
+  await createDecks(accountClient, 'abcde');
+  await accountClient.syncNow();
+  const guestClient = await TestClient.createGuest(api);
+  await createDecks(guestClient, 'fg');
 
-  await guest.signIn();
+  await guestClient.signIn();
   api.losesResponses = true;
-  await guest.syncNow();
+  await guestClient.syncNow();
   api.losesResponses = false;
-  await guest.syncNow();
-  await account.syncNow();
+  await guestClient.syncNow();
+  await accountClient.syncNow();
 
   expect([
-    (await guest.listDeckNames()).join(''),
-    (await account.listDeckNames()).join(''),
+    (await guestClient.listDeckNames()).join(''),
+    (await accountClient.listDeckNames()).join(''),
   ]).toEqual(['abcdefg', 'abcdefg']);
 });
 
 describe('the guest’s target score', () => {
-  let guest: TestClient;
+  let guestClient: TestClient;
 
   beforeEach(async () => {
-    guest = await TestClient.createGuest(api);
-    await updateUserGoals(guest.runtime.userStore, guest.user.id, () => ({ targetScore: 25 }));
+    guestClient = await TestClient.createGuest(api);
+    await updateUserGoals(guestClient.runtime.userStore, guestClient.user.id, () => ({
+      targetScore: 25,
+    }));
   });
 
   it('becomes that of a new account', async () => {
-    await guest.signIn('new@example.com');
+    await guestClient.signIn('new@example.com');
 
-    expect(guest.user.targetScore).toBe(25);
+    expect(guestClient.user.targetScore).toBe(25);
   });
 
   it('yields to that of an existing account', async () => {
-    await account.syncNow();
-    await guest.signIn();
+    await accountClient.syncNow();
+    await guestClient.signIn();
 
-    expect(guest.user.targetScore).toBe(36);
+    expect(guestClient.user.targetScore).toBe(36);
   });
 });
 
 it('uploads everything again after the server’s database is emptied', async () => {
-  await account.addCard(await account.createDeck('Ions'), { frontImageUri: 'photo.jpg' });
-  await account.syncNow();
+  await accountClient.addCard(await accountClient.createDeck('Ions'), {
+    frontImageUri: 'photo.jpg',
+  });
+  await accountClient.syncNow();
   api.emptyDatabase();
 
-  await account.signIn();
-  await account.syncNow();
+  await accountClient.signIn();
+  await accountClient.syncNow();
 
   expect([
     api.listRecords('decks').length,
@@ -76,26 +80,26 @@ it('uploads everything again after the server’s database is emptied', async ()
 
 describe('after signing out with an unsynced card', () => {
   beforeEach(async () => {
-    await createDecks(account, 'a');
-    await signOut(account.runtime);
+    await createDecks(accountClient, 'a');
+    await signOut(accountClient.runtime);
   });
 
   it('another account neither sees nor uploads it', async () => {
-    await account.signIn('other@example.com');
-    await account.syncNow();
+    await accountClient.signIn('other@example.com');
+    await accountClient.syncNow();
 
-    expect([await account.listFrontTexts(), api.listRecords('cards')]).toEqual([[], []]);
+    expect([await accountClient.listFrontTexts(), api.listRecords('cards')]).toEqual([[], []]);
   });
 
   it('a new guest does not see it', async () => {
-    await continueAsGuest(account.runtime);
+    await continueAsGuest(accountClient.runtime);
 
-    expect(await account.listFrontTexts()).toEqual([]);
+    expect(await accountClient.listFrontTexts()).toEqual([]);
   });
 
   it('it uploads when its owner returns', async () => {
-    await account.signIn();
-    await account.syncNow();
+    await accountClient.signIn();
+    await accountClient.syncNow();
 
     expect(api.listRecords('cards')).toMatchObject([{ frontText: 'a card' }]);
   });
@@ -107,51 +111,53 @@ it.each([
 ])(
   'discarding the %s’s exam in progress keeps the %s exam',
   async (discardedExam, expectedSubject) => {
-    await account.startExam({ subject: 'math' });
-    await signOut(account.runtime);
-    await continueAsGuest(account.runtime);
-    await account.startExam({ subject: 'reading' });
+    await accountClient.startExam({ subject: 'math' });
+    await signOut(accountClient.runtime);
+    await continueAsGuest(accountClient.runtime);
+    await accountClient.startExam({ subject: 'reading' });
 
     await completeSignIn(
-      account.runtime,
-      await verifySignInCode(account.runtime, STUDENT_EMAIL, VALID_CODE),
+      accountClient.runtime,
+      await verifySignInCode(accountClient.runtime, STUDENT_EMAIL, VALID_CODE),
       discardedExam,
     );
 
-    expect(await findActiveAttempt(account.scope)).toMatchObject({ subject: expectedSubject });
+    expect(await findActiveAttempt(accountClient.scope)).toMatchObject({
+      subject: expectedSubject,
+    });
   },
 );
 
 it('keeps the guest’s records when a sign-in fails after the merge and is retried', async () => {
-  const guest = await TestClient.createGuest(api);
-  await createDecks(guest, 'a');
+  const guestClient = await TestClient.createGuest(api);
+  await createDecks(guestClient, 'a');
   jest
-    .spyOn(guest.device.services.keyValueStore, 'setItem')
+    .spyOn(guestClient.device.services.keyValueStore, 'setItem')
     .mockResolvedValueOnce()
     .mockRejectedValueOnce(new Error('write failed'));
-  await expect(guest.signIn()).rejects.toThrow('write failed');
+  await expect(guestClient.signIn()).rejects.toThrow('write failed');
 
-  await guest.signIn();
+  await guestClient.signIn();
 
-  expect(await guest.listDeckNames()).toEqual(['a']);
+  expect(await guestClient.listDeckNames()).toEqual(['a']);
 });
 
 it('resets extended time when another account signs in', async () => {
-  await account.runtime.settingsStore.updateState(() => ({ timeMultiplier: 2 }));
-  await account.signIn('other@example.com');
+  await accountClient.runtime.settingsStore.updateState(() => ({ timeMultiplier: 2 }));
+  await accountClient.signIn('other@example.com');
 
-  expect(account.runtime.settingsStore.getState().timeMultiplier).toBe(1);
+  expect(accountClient.runtime.settingsStore.getState().timeMultiplier).toBe(1);
 });
 
 it('derives one schedule from the guest’s and the account’s reviews of a card', async () => {
-  await account.reviewCard('chemistry-001', 'knew', '2027-01-01T12:00:00.000Z');
-  await signOut(account.runtime);
-  await continueAsGuest(account.runtime);
-  await account.reviewCard('chemistry-001', 'knew', '2027-01-01T12:10:00.000Z');
+  await accountClient.reviewCard('chemistry-001', 'knew', '2027-01-01T12:00:00.000Z');
+  await signOut(accountClient.runtime);
+  await continueAsGuest(accountClient.runtime);
+  await accountClient.reviewCard('chemistry-001', 'knew', '2027-01-01T12:10:00.000Z');
 
-  await account.signIn();
+  await accountClient.signIn();
 
-  expect(await account.scope.database.query('SELECT interval_days FROM card_schedules')).toEqual([
-    { interval_days: 2 },
-  ]);
+  expect(
+    await accountClient.scope.database.query('SELECT interval_days FROM card_schedules'),
+  ).toEqual([{ interval_days: 2 }]);
 });

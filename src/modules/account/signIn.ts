@@ -150,7 +150,7 @@ export async function completeSignIn(
   verification: Verification,
   discardedExam: ExamOwner = 'guest',
 ): Promise<void> {
-  // An earlier try may already have assigned the guest's rows to its user id.
+  // An earlier call may already have assigned the guest's rows to its user id.
   await finishPendingSignIn(runtime);
   const currentUser = findCurrentUser(runtime.userStore.getState());
   if (currentUser?.email && currentUser.email !== verification.email) {

@@ -69,13 +69,13 @@ it.each([
   expect(parsePairs(text)).toEqual(expectedPairs);
 });
 
-it('drops an unfamiliar header on request', () => {
+it('skips an unrecognized header when hasHeader is true', () => {
   expect(parsePairs('Ion;Charge\ncation;positive\nanion;negative', { hasHeader: true })).toEqual(
     ION_PAIRS,
   );
 });
 
-it('keeps a familiar header on request', () => {
+it('reads a recognized header as a card when hasHeader is false', () => {
   expect(parsePairs('Question,Answer', { hasHeader: false })).toEqual([['Question', 'Answer']]);
 });
 

@@ -15,7 +15,7 @@ export interface SkippedRow {
   skipReason: string;
 }
 
-function findSideProblem(sideLabel: string, text: string): string | undefined {
+function getSideSkipReason(sideLabel: string, text: string): string | undefined {
   if (text === '') {
     return `The ${sideLabel} is empty`;
   }
@@ -49,8 +49,8 @@ export function parseDeckText(
     const cardKey = JSON.stringify(card);
     const firstLineNumber = lineNumbersByCard.get(cardKey);
     const skipReason =
-      findSideProblem('front', card.frontText) ??
-      findSideProblem('back', card.backText) ??
+      getSideSkipReason('front', card.frontText) ??
+      getSideSkipReason('back', card.backText) ??
       (firstLineNumber && `It repeats line ${firstLineNumber}`);
     if (skipReason) {
       skippedRows.push({ lineNumber, skipReason });

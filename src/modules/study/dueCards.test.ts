@@ -47,7 +47,7 @@ describe('a card with an interval of two days', () => {
   });
 });
 
-it('forgets the schedule when the only review is undone', async () => {
+it('deletes the schedule when the only review is undone', async () => {
   const review = createCardReview('chemistry-001', 'learning');
   await saveCardReview(client.scope, review);
   await undoCardReview(client.scope, review);

@@ -25,11 +25,11 @@ export function getCurrentCardId(round: StudyRound): string | undefined {
 }
 
 export function gradeCurrentCard(round: StudyRound, review: CardReview): StudyRound {
-  const position = round.grades.length;
-  const cardId = round.queue[position];
+  const currentIndex = round.grades.length;
+  const cardId = round.queue[currentIndex];
   const queue = [...round.queue];
   if (review.result === 'learning') {
-    queue.splice(position + 1 + REQUEUE_DISTANCE, 0, cardId);
+    queue.splice(currentIndex + 1 + REQUEUE_DISTANCE, 0, cardId);
   }
   return { ...round, queue, grades: [...round.grades, { cardId, review }] };
 }
@@ -48,10 +48,13 @@ export function removeCurrentCard(round: StudyRound): StudyRound {
 }
 
 export function shuffleRemainingCards(round: StudyRound): StudyRound {
-  const position = round.grades.length;
+  const currentIndex = round.grades.length;
   return {
     ...round,
-    queue: [...round.queue.slice(0, position), ...shuffleItems(round.queue.slice(position))],
+    queue: [
+      ...round.queue.slice(0, currentIndex),
+      ...shuffleItems(round.queue.slice(currentIndex)),
+    ],
   };
 }
 

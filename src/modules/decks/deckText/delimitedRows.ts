@@ -48,7 +48,7 @@ export function parseRows(
   text: string,
   { separator, rowSeparator = '\n', allowsQuoting = true, firstLineNumber = 1 }: RowFormat,
 ): DelimitedRow[] {
-  // papaparse splits rows only at newlines, so those inside a row are set aside while it parses.
+  // papaparse splits rows only at newlines, so those inside a row become `NEWLINE_PLACEHOLDER`.
   const lines = text
     .split(rowSeparator)
     .map(row => row.replaceAll('\n', NEWLINE_PLACEHOLDER))
