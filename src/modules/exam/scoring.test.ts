@@ -31,7 +31,7 @@ describe('computeCompositeScore', () => {
   });
 
   it('has none for a subject test', () => {
-    expect(computeCompositeScore(enhancedForm, 'subject', buildScores(30))).toBeNull();
+    expect(computeCompositeScore(enhancedForm, 'subject', buildScores(30, 27, 31))).toBeNull();
   });
 });
 

@@ -21,19 +21,16 @@ it('keeps the composites of the two formats in separate series', () => {
   ]);
 });
 
-it('marks retakes and untimed attempts', () => {
-  const history = buildHistory(
-    [{}, {}, { formId: 'enhanced-1', timed: false }].map(attempt => ({
-      ...attempt,
-      scaledScores: SCALED_SCORES,
-    })),
-  );
+it('marks a retake as not test-like', () => {
+  const history = buildHistory([{ scaledScores: SCALED_SCORES }, { scaledScores: SCALED_SCORES }]);
 
-  expect(buildScoreSeries(history)[0].points.map(point => point.isTestLike)).toEqual([
-    true,
-    false,
-    false,
-  ]);
+  expect(buildScoreSeries(history)[0].points.map(point => point.isTestLike)).toEqual([true, false]);
+});
+
+it('marks an untimed attempt as not test-like', () => {
+  const history = buildHistory([{ timed: false, scaledScores: SCALED_SCORES }]);
+
+  expect(buildScoreSeries(history)[0].points[0].isTestLike).toBe(false);
 });
 
 it.each([

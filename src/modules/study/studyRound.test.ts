@@ -36,7 +36,12 @@ it('tallies a card by its first grade', () => {
 });
 
 it('shuffles only the cards that are still to come', () => {
-  const { queue } = shuffleRemainingCards(gradeCards('abcdef', 'knew', 'knew'));
+  const round = gradeCards('abcde', 'knew', 'knew');
+  jest
+    .spyOn(Math, 'random')
+    .mockReturnValueOnce(0.3)
+    .mockReturnValueOnce(0.2)
+    .mockReturnValueOnce(0.1);
 
-  expect([queue.slice(0, 2).join(''), queue.slice(2).sort().join('')]).toEqual(['ab', 'cdef']);
+  expect(shuffleRemainingCards(round).queue.join('')).toBe('abedc');
 });

@@ -143,11 +143,13 @@ describe('history', () => {
       expect(await cardReviewsTable.findRecords(tablet.scope)).toHaveLength(20);
     });
 
-    it('both have the same schedules', async () => {
+    it('both have the same 15 schedules', async () => {
       const listSchedules = ({ scope }: TestClient) =>
         scope.database.query('SELECT card_id, due_at FROM card_schedules ORDER BY card_id');
+      const phoneSchedules = await listSchedules(phone);
 
-      expect(await listSchedules(tablet)).toEqual(await listSchedules(phone));
+      expect(phoneSchedules).toHaveLength(15);
+      expect(await listSchedules(tablet)).toEqual(phoneSchedules);
     });
   });
 
