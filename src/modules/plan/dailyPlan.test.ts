@@ -57,7 +57,6 @@ describe('the exam task', () => {
       kind: 'exam',
       form: { id: 'enhanced-1' },
       daysSinceLastExam: null,
-      estimatedMin: 165,
     });
   });
 

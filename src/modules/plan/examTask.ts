@@ -1,5 +1,5 @@
 import type { ExamForm } from '../../types/content';
-import { sortBy, sumBy } from '../../utils/collections';
+import { sortBy } from '../../utils/collections';
 import { countCalendarDays } from '../../utils/time';
 import { findLatestResult, getEndTime, type ExamResult } from '../exam/history';
 import type { PlanInput, PlanTask } from './planTypes';
@@ -70,7 +70,6 @@ export function planExam({
     kind: 'exam',
     form,
     daysSinceLastExam,
-    estimatedMin: sumBy(form.sections, section => section.timeLimitSec) / 60,
     isComplete: today.results.some(hasComposite),
   };
 }

@@ -24,9 +24,14 @@ export interface PlanInput extends UserGoals {
   };
 }
 
-export type PlanTask = { estimatedMin: number; isComplete: boolean } & (
+export type PlanTask = { isComplete: boolean } & (
   | { kind: 'exam'; form: ExamForm; daysSinceLastExam: number | null }
-  | { kind: 'mistakes'; questionCount: number; dueCount: number }
-  | { kind: 'drill'; mastery: ConceptMastery; pointsBelowTarget: number | null }
-  | { kind: 'cards'; cardCount: number; dueCount: number }
+  | { kind: 'mistakes'; questionCount: number; dueCount: number; estimatedMin: number }
+  | {
+      kind: 'drill';
+      mastery: ConceptMastery;
+      pointsBelowTarget: number | null;
+      estimatedMin: number;
+    }
+  | { kind: 'cards'; cardCount: number; dueCount: number; estimatedMin: number }
 );
