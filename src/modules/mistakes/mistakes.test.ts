@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { toLocalTimestamp } from '../../../test/clock';
 import { TestClient } from '../../../test/TestClient';
-import { listMistakes, selectDueMistakes } from './mistakes';
+import { countDaysUntilDue, listMistakes, selectDueMistakes } from './mistakes';
 
 let client: TestClient;
 
@@ -56,6 +56,13 @@ it('comes due again three days after a correct answer', async () => {
   expect([await countDueAt('2027-01-04T23:59'), await countDueAt('2027-01-05T00:00')]).toEqual([
     0, 1,
   ]);
+});
+
+it('is two days from due on the day after a correct answer', async () => {
+  await answerDaily(false, true);
+  const [mistake] = await listMistakes(client.scope);
+
+  expect(countDaysUntilDue(mistake, dayjs('2027-01-03T08:00').valueOf())).toBe(2);
 });
 
 it('returns the list as it stood at an earlier time', async () => {

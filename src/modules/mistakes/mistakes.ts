@@ -1,7 +1,7 @@
 import type { UserScope } from '../../services/database/Table';
 import type { QuestionItem, Subject } from '../../types/content';
 import { groupBy, sortBy, splitIntoChunks } from '../../utils/collections';
-import { MAX_TIMESTAMP, getMidnight } from '../../utils/time';
+import { MAX_TIMESTAMP, countCalendarDays, getMidnight } from '../../utils/time';
 import { DRILL_QUESTION_COUNT } from '../concepts/drillRepository';
 import { loadQuestionItems } from '../content/contentPack';
 
@@ -45,22 +45,22 @@ export function listMistakes(scope: UserScope, beforeTime = MAX_TIMESTAMP): Prom
   return scope.database.query<Mistake>(MISTAKES_SQL, [scope.userId, beforeTime]);
 }
 
-function getWaitDays(correctCount: number): number {
-  return correctCount === 0 ? DAYS_AFTER_MISS : DAYS_AFTER_CORRECT_ANSWER;
+/** A mistake with `correctCount` is due at `nowMs` if it was last answered before this midnight. */
+function getDueCutoff(correctCount: number, nowMs: number): string {
+  const delayDays = correctCount === 0 ? DAYS_AFTER_MISS : DAYS_AFTER_CORRECT_ANSWER;
+  return getMidnight(nowMs, 1 - delayDays);
 }
 
-/** Returns the local midnight at which `mistake` comes due. */
-export function getDueTime(mistake: Mistake): string {
-  return getMidnight(mistake.lastAnsweredAt, getWaitDays(mistake.correctCount));
+/** Returns 1 for a mistake that comes due tomorrow, and 0 or less for one that is due. */
+export function countDaysUntilDue(mistake: Mistake, nowMs: number): number {
+  return countCalendarDays(getDueCutoff(mistake.correctCount, nowMs), mistake.lastAnsweredAt) + 1;
 }
 
 /** Returns the mistakes that are due, those that have waited longest first. */
 export function selectDueMistakes(mistakes: Mistake[], nowMs: number): Mistake[] {
-  const answeredBeforeTimes = [0, 1].map(correctCount =>
-    getMidnight(nowMs, 1 - getWaitDays(correctCount)),
-  );
+  const dueCutoffs = [0, 1].map(correctCount => getDueCutoff(correctCount, nowMs));
   const dueMistakes = mistakes.filter(
-    mistake => mistake.lastAnsweredAt < answeredBeforeTimes[mistake.correctCount],
+    mistake => mistake.lastAnsweredAt < dueCutoffs[mistake.correctCount],
   );
   return sortBy(
     dueMistakes,

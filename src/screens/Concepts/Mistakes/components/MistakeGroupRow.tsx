@@ -4,15 +4,16 @@ import { IconTile } from '../../../../components/atoms/IconTile';
 import { ListCard } from '../../../../components/molecules/ListCard';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { getConceptName } from '../../../../modules/content/contentPack';
-import { getDueTime, type Mistake, type MistakeGroup } from '../../../../modules/mistakes/mistakes';
+import {
+  countDaysUntilDue,
+  type Mistake,
+  type MistakeGroup,
+} from '../../../../modules/mistakes/mistakes';
 import { sumBy } from '../../../../utils/collections';
 import { formatCount, joinDetails } from '../../../../utils/format';
-import { countCalendarDays } from '../../../../utils/time';
 
 function describeWait(mistakes: Mistake[]): string {
-  const dayCount = Math.min(
-    ...mistakes.map(mistake => countCalendarDays(Date.now(), getDueTime(mistake))),
-  );
+  const dayCount = Math.min(...mistakes.map(mistake => countDaysUntilDue(mistake, Date.now())));
   return dayCount <= 1 ? 'Tomorrow' : `In ${dayCount} days`;
 }
 
