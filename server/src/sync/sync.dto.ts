@@ -12,7 +12,7 @@ import {
   userRecordSchema,
 } from './record.dto.js';
 
-export const changeSetSchema = z
+const changeSetSchema = z
   .object({
     user: userRecordSchema.nullable(),
     attempts: z.array(attemptSchema),

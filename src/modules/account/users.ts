@@ -31,7 +31,7 @@ export interface UserDirectory {
 
 export type ExamOwner = 'guest' | 'account';
 
-export type UserStore = PersistedStore<UserDirectory>;
+type UserStore = PersistedStore<UserDirectory>;
 
 export const NO_USERS: UserDirectory = { currentUserId: null, users: [] };
 

@@ -5,7 +5,7 @@ import type { Attempt, Response, SectionScore } from '../../types/records';
 import { groupBy, sortBy } from '../../utils/collections';
 import { findForm } from '../content/contentPack';
 
-export interface SectionResult extends SectionScore {
+interface SectionResult extends SectionScore {
   /** Whether an earlier attempt had already submitted this section of this form. */
   isRetake: boolean;
 }

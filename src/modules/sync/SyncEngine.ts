@@ -27,7 +27,7 @@ export const INITIAL_SYNC_STATUS: SyncStatus = {
   mediaProgress: null,
 };
 
-export interface SyncListener {
+interface SyncListener {
   onDataChanged(): void;
   onOutcome(outcome: SyncOutcome, announcesFailure: boolean): void;
 }

@@ -35,7 +35,7 @@ export class SyncCanceledError extends Error {
   }
 }
 
-export interface SyncObserver {
+interface SyncObserver {
   /** The outbox revisions and media files that the server rejected, which later runs skip. */
   rejectedRevisions: Set<number>;
   rejectedFileNames: Set<string>;
