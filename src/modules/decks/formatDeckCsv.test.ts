@@ -22,7 +22,7 @@ it('round-trips through import', () => {
   ];
   const cards = texts.map(text => ({ frontText: text, backText: text }));
 
-  expect(parseDeckText(formatDeckCsv(cards))).toEqual({ cards, skippedRows: [] });
+  expect(parseDeckText(formatDeckCsv(cards))).toMatchObject({ cards, skippedRows: [] });
 });
 
 it('round-trips a single card whose lines all have semicolons', () => {

@@ -26,7 +26,7 @@ it.each([
     '#separator:Pipe\n#guid column:1\n#tags column:4\n# note\nx|cation|positive|a\ny|anion|negative|b',
   ],
 ])('reads %s', (_, text) => {
-  expect(parseDeckText(text)).toEqual({
+  expect(parseDeckText(text)).toMatchObject({
     cards: ION_PAIRS.map(([frontText, backText]) => ({ frontText, backText })),
     skippedRows: [],
   });
@@ -79,6 +79,14 @@ it('reads a recognized header as a card when hasHeader is false', () => {
   expect(parsePairs('Question,Answer', { hasHeader: false })).toEqual([['Question', 'Answer']]);
 });
 
+it('reports a recognized header', () => {
+  expect(parseDeckText('Front,Back\na,b').hasHeader).toBe(true);
+});
+
+it('reports a third column', () => {
+  expect(parseDeckText('a,b,c').hasExtraColumns).toBe(true);
+});
+
 it('splits at custom separators', () => {
   expect(
     parsePairs('cation - positive;;anion - negative;;', { separator: ' - ', rowSeparator: ';;' }),
@@ -96,7 +104,7 @@ it('marks a superscript in Anki HTML', () => {
 });
 
 it('reports a title with a comma as skipped, not as a card', () => {
-  expect(parseDeckText('Biology, chapter 3\nFront,Back')).toEqual({
+  expect(parseDeckText('Biology, chapter 3\nFront,Back')).toMatchObject({
     cards: [],
     skippedRows: [{ lineNumber: 1, skipReason: 'It is above the header row' }],
   });

@@ -15,6 +15,13 @@ export interface SkippedRow {
   skipReason: string;
 }
 
+interface ParsedDeck {
+  cards: ImportedCard[];
+  skippedRows: SkippedRow[];
+  hasHeader: boolean;
+  hasExtraColumns: boolean;
+}
+
 function getSideSkipReason(sideLabel: string, text: string): string | undefined {
   if (text === '') {
     return `The ${sideLabel} is empty`;
@@ -28,10 +35,7 @@ function getSideSkipReason(sideLabel: string, text: string): string | undefined 
  * Parses CSV, TSV, a Quizlet export or Anki's "Notes in Plain Text". Throws a `DeckImportError`
  * for input that is not UTF-8 text or exceeds a limit.
  */
-export function parseDeckText(
-  text: string,
-  options?: DeckTextOptions,
-): { cards: ImportedCard[]; skippedRows: SkippedRow[] } {
+export function parseDeckText(text: string, options?: DeckTextOptions): ParsedDeck {
   const table = readDeckTable(text, options);
   const cards: ImportedCard[] = [];
   const skippedRows = [...table.skippedRows];
@@ -59,5 +63,5 @@ export function parseDeckText(
       cards.push(card);
     }
   }
-  return { cards, skippedRows };
+  return { cards, skippedRows, hasHeader: table.hasHeader, hasExtraColumns: table.hasExtraColumns };
 }

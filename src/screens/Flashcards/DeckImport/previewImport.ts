@@ -1,12 +1,11 @@
 import { DeckImportError } from '../../../modules/decks/deckText/importLimits';
-import { readDeckTable, type DeckTextOptions } from '../../../modules/decks/deckText/readDeckTable';
+import type { DeckTextOptions } from '../../../modules/decks/deckText/readDeckTable';
 import { parseDeckText } from '../../../modules/decks/parseDeckText';
 
 /** Returns what importing `text` would produce, or the reason that it cannot be imported. */
 export function previewImport(text: string, options: DeckTextOptions) {
   try {
-    const { hasHeader, hasExtraColumns } = readDeckTable(text, options);
-    return { ...parseDeckText(text, options), hasHeader, hasExtraColumns, errorMessage: null };
+    return { ...parseDeckText(text, options), errorMessage: null };
   } catch (error) {
     if (!(error instanceof DeckImportError)) {
       throw error;
