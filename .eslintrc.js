@@ -32,10 +32,7 @@ function restrictImports(files, layers, { allowsDeviceLibraries = false } = {}) 
     files,
     excludedFiles: '*.test.*',
     rules: {
-      'no-restricted-imports': [
-        'error',
-        { paths: ['lucide-react-native'], patterns: patterns.filter(Boolean) },
-      ],
+      'no-restricted-imports': ['error', { patterns: patterns.filter(Boolean) }],
     },
   };
 }

@@ -5,7 +5,6 @@ const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@react-navigation',
   '@shopify/flash-list',
-  'lucide-react-native',
   'standard-navigation',
   'uuid',
 ];

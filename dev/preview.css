@@ -24,6 +24,11 @@
 }
 
 @font-face {
+  font-family: 'lucide';
+  src: url('@react-native-vector-icons/lucide/fonts/Lucide.ttf');
+}
+
+@font-face {
   font-family: 'SourceSerif4-Italic';
   src: url('../assets/fonts/SourceSerif4-Italic.ttf');
 }

@@ -80,7 +80,7 @@ test('rotating on question 17 keeps the question, choice, flag and deadline', as
   await app.pressButton('Flag question');
   await page.clock.pauseAt(dayjs().add(10, 'minute').toDate());
   await expect(app.getButton(/^Timer, 3/)).toBeVisible();
-  const timerText = await app.getButton(/^Timer/).innerText();
+  const timerText = await app.getButton(/^Timer/).textContent();
 
   await page.setViewportSize({ width: 1180, height: 820 });
 

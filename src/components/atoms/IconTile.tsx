@@ -21,12 +21,7 @@ export const IconTile = memo(({ icon, tone = 'neutral', size = 40, isRound }: Ic
       justify="center"
       style={{ width: size, height: size, borderRadius, backgroundColor: colors[fill] }}
     >
-      <Icon
-        name={icon}
-        size={Math.max(16, size / 2)}
-        color={content}
-        strokeWidth={size < 40 ? 2.6 : 2}
-      />
+      <Icon name={icon} size={Math.max(16, size / 2)} color={content} />
     </Column>
   );
 });

@@ -20,7 +20,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       accessory={
         <View style={[styles.track, isOn && styles.activeTrack]}>
           <View style={[styles.thumb, isOn && styles.activeThumb]}>
-            {isOn && <Icon name="check" size={14} color="onAccent" strokeWidth={3} />}
+            {isOn && <Icon name="check" size={14} color="onAccent" />}
           </View>
         </View>
       }

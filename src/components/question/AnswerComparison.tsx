@@ -46,7 +46,7 @@ function AnswerBox({
       style={[styles.box, { backgroundColor: colors[`${color}Subtle`] }]}
     >
       <Row gap="xs">
-        <Icon name={isCorrect ? 'check' : 'close'} size={16} color={color} strokeWidth={2.6} />
+        <Icon name={isCorrect ? 'check' : 'close'} size={16} color={color} />
         <AppText variant="label" font="bold" color={color}>
           {choiceIndex === chosenIndex ? 'Your answer' : 'Correct answer'}
         </AppText>
