@@ -12,7 +12,10 @@ export class Store<State> {
   };
 
   protected setState(changes: Partial<State>): void {
-    this.state = { ...this.state, ...changes };
-    this.listeners.forEach(listener => listener());
+    const keys = Object.keys(changes) as (keyof State)[];
+    if (keys.some(key => changes[key] !== this.state[key])) {
+      this.state = { ...this.state, ...changes };
+      this.listeners.forEach(listener => listener());
+    }
   }
 }

@@ -6,6 +6,7 @@ import type { Attempt } from '../../types/records';
 import { getCurrentTimestamp } from '../../utils/time';
 import { buildAttemptUpload } from '../sync/outbox';
 import { createAttempt, type ExamOptions } from './attempts';
+import { getSectionStartMs } from './sectionClock';
 import { gradeSubmission, type DraftResponse, type SectionSubmission } from './submission';
 
 /** The position and clock of the open section. A user has at most one. */
@@ -49,11 +50,12 @@ export function listDraftResponses(scope: UserScope): Promise<DraftResponse[]> {
   return draftsTable.findRecords(scope);
 }
 
-async function isSectionOpen(scope: UserScope, attempt: Attempt): Promise<boolean> {
+/** Returns the stored copy of `attempt`, or null if its current section is no longer open. */
+async function findOpenAttempt(scope: UserScope, attempt: Attempt): Promise<Attempt | null> {
   const activeAttempt = await findActiveAttempt(scope);
-  return (
-    activeAttempt?.id === attempt.id && activeAttempt.currentSection === attempt.currentSection
-  );
+  const isOpen =
+    activeAttempt?.id === attempt.id && activeAttempt.currentSection === attempt.currentSection;
+  return isOpen ? activeAttempt : null;
 }
 
 /** Returns the statements that abandon the attempt in progress, if there is one. */
@@ -89,11 +91,14 @@ export function saveOpenSection(
   drafts: DraftResponse[],
 ): Promise<void> {
   return scope.database.runTransaction(async () => {
-    if (!(await isSectionOpen(scope, attempt))) {
+    const storedAttempt = await findOpenAttempt(scope, attempt);
+    if (!storedAttempt) {
       return [];
     }
+    // The start time is the only field of an attempt that changes while its section is open.
+    const hasNewStart = getSectionStartMs(attempt) !== getSectionStartMs(storedAttempt);
     return [
-      ...attemptsTable.buildInserts(scope, [attempt], 'REPLACE'),
+      ...(hasNewStart ? attemptsTable.buildInserts(scope, [attempt], 'REPLACE') : []),
       ...progressTable.buildInserts(scope, [progress], 'REPLACE'),
       ...draftsTable.buildInserts(scope, drafts, 'REPLACE'),
     ];
@@ -107,7 +112,7 @@ export async function submitSection(
 ): Promise<Attempt> {
   const attemptId = submission.attempt.id;
   await scope.database.runTransaction(async () => {
-    if (!(await isSectionOpen(scope, submission.attempt))) {
+    if (!(await findOpenAttempt(scope, submission.attempt))) {
       return [];
     }
     const earlierScores = await sectionScoresTable.findRecords(scope, 'attempt_id = ?', [
