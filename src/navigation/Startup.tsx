@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { ErrorState } from '../components/molecules/ErrorState';
 import { ErrorBoundary } from '../components/organisms/ErrorBoundary';
+import { FillingScrollView } from '../components/templates/FillingScrollView';
 import { ScreenFrame } from '../components/templates/ScreenFrame';
 import { useServices } from '../context/ServicesContext';
 import { ToastProvider } from '../context/ToastContext';
@@ -56,11 +57,13 @@ export function Startup() {
     isFetched && (
       <ThemeContext value={systemColorScheme}>
         <ScreenFrame>
-          <ErrorState
-            title="Aim36 couldn’t open your data"
-            message="Nothing was erased. Make sure your device has free storage and the app is up to date, then try again."
-            onRetry={refetch}
-          />
+          <FillingScrollView>
+            <ErrorState
+              title="Aim36 couldn’t open your data"
+              message="Nothing was erased. Make sure your device has free storage and the app is up to date, then try again."
+              onRetry={refetch}
+            />
+          </FillingScrollView>
         </ScreenFrame>
       </ThemeContext>
     )

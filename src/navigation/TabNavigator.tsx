@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useCallback } from 'react';
 import type { IconName } from '../components/atoms/icons';
 import { TabBar } from '../components/organisms/TabBar';
 import { useServices } from '../context/ServicesContext';
@@ -24,12 +25,15 @@ function NavigatorTabBar({ state, navigation }: BottomTabBarProps) {
     label: name,
     icon: TAB_ICONS[name],
     isActive: index === state.index,
-    onPress: () => {
+  }));
+  const openTab = useCallback(
+    (name: string) => {
       haptics.triggerHaptic('selection');
       navigation.navigate(name);
     },
-  }));
-  return <TabBar tabs={tabs} />;
+    [haptics, navigation],
+  );
+  return <TabBar tabs={tabs} onSelect={openTab} />;
 }
 
 function renderTabBar(props: BottomTabBarProps) {

@@ -1,18 +1,15 @@
-import type { FontName } from './fonts';
+import { fonts } from '.';
 
 export const typography = {
-  score: { fontSize: 48, lineHeight: 52, letterSpacing: -1.5, font: 'extraBold' },
-  display: { fontSize: 36, lineHeight: 40, letterSpacing: -1, font: 'extraBold' },
-  title1: { fontSize: 28, lineHeight: 34, letterSpacing: -0.6, font: 'extraBold' },
-  title2: { fontSize: 22, lineHeight: 28, letterSpacing: -0.3, font: 'bold' },
-  heading: { fontSize: 18, lineHeight: 24, letterSpacing: 0, font: 'bold' },
-  body: { fontSize: 16, lineHeight: 22, letterSpacing: 0, font: 'regular' },
-  label: { fontSize: 14, lineHeight: 18, letterSpacing: 0, font: 'regular' },
-  caption: { fontSize: 12, lineHeight: 16, letterSpacing: 0, font: 'medium' },
-} satisfies Record<
-  string,
-  { fontSize: number; lineHeight: number; letterSpacing: number; font: FontName }
->;
+  score: { fontSize: 48, lineHeight: 52, letterSpacing: -1.5, fontFamily: fonts.extraBold },
+  display: { fontSize: 36, lineHeight: 40, letterSpacing: -1, fontFamily: fonts.extraBold },
+  title1: { fontSize: 28, lineHeight: 34, letterSpacing: -0.6, fontFamily: fonts.extraBold },
+  title2: { fontSize: 22, lineHeight: 28, letterSpacing: -0.3, fontFamily: fonts.bold },
+  heading: { fontSize: 18, lineHeight: 24, letterSpacing: 0, fontFamily: fonts.bold },
+  body: { fontSize: 16, lineHeight: 22, letterSpacing: 0, fontFamily: fonts.regular },
+  label: { fontSize: 14, lineHeight: 18, letterSpacing: 0, fontFamily: fonts.regular },
+  caption: { fontSize: 12, lineHeight: 16, letterSpacing: 0, fontFamily: fonts.medium },
+};
 
 export type TextVariant = keyof typeof typography;
 

@@ -23,6 +23,14 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+export function mapValues<Key extends string, Value, Result>(
+  record: Record<Key, Value>,
+  convertValue: (value: Value) => Result,
+): Record<Key, Result> {
+  const entries = Object.entries<Value>(record).map(([key, value]) => [key, convertValue(value)]);
+  return Object.fromEntries(entries);
+}
+
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }

@@ -1,12 +1,15 @@
+import { useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
+  createStylesHook,
   fonts,
   typography,
-  useColors,
   type ColorName,
   type FontName,
   type TextVariant,
 } from '../../theme';
+import { mapValues } from '../../utils/collections';
+import { FixedFontScaleContext } from './FontScaleLimit';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -29,14 +32,21 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const colors = useColors();
-  const { font: variantFont, ...metrics } = typography[variant];
+  const colorStyles = useColorStyles();
+  const fixedScale = useContext(FixedFontScaleContext);
+  const { fontSize, lineHeight } = typography[variant];
   return (
     <Text
+      allowFontScaling={fixedScale === null}
       {...textProps}
       style={[
-        styles.text,
-        { ...metrics, color: colors[color], fontFamily: fonts[font ?? variantFont] },
+        variantStyles[variant],
+        colorStyles[color],
+        font && fontStyles[font],
+        fixedScale !== null && {
+          fontSize: fontSize * fixedScale,
+          lineHeight: lineHeight * fixedScale,
+        },
         isCentered && styles.centered,
         isTabular && styles.tabular,
         grows && styles.growing,
@@ -46,8 +56,13 @@ export function AppText({
   );
 }
 
+const variantStyles = StyleSheet.create(
+  mapValues(typography, textStyle => ({ ...textStyle, flexShrink: 1 })),
+);
+const fontStyles = StyleSheet.create(mapValues(fonts, fontFamily => ({ fontFamily })));
+const useColorStyles = createStylesHook(colors => mapValues(colors, color => ({ color })));
+
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
   growing: { flex: 1 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   createStylesHook,
   radii,
@@ -20,33 +21,28 @@ interface IconButtonProps extends TouchableProps {
   isSquare?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
-  tone = 'surface',
-  iconFill,
-  isSquare,
-  ...touchableProps
-}: IconButtonProps) {
-  const colors = useColors();
-  const styles = useStyles();
-  const { fill, content } = TONES[tone];
-  return (
-    <Touchable
-      {...touchableProps}
-      aria-label={label}
-      style={[
-        styles.button,
-        { backgroundColor: colors[fill] },
-        tone === 'surface' && styles.outlined,
-        isSquare && styles.square,
-        touchableProps.disabled && styles.disabled,
-      ]}
-    >
-      <Icon name={icon} color={content} fill={iconFill} />
-    </Touchable>
-  );
-}
+export const IconButton = memo(
+  ({ icon, label, tone = 'surface', iconFill, isSquare, ...touchableProps }: IconButtonProps) => {
+    const colors = useColors();
+    const styles = useStyles();
+    const { fill, content } = TONES[tone];
+    return (
+      <Touchable
+        {...touchableProps}
+        aria-label={label}
+        style={[
+          styles.button,
+          { backgroundColor: colors[fill] },
+          tone === 'surface' && styles.outlined,
+          isSquare && styles.square,
+          touchableProps.disabled && styles.disabled,
+        ]}
+      >
+        <Icon name={icon} color={content} fill={iconFill} />
+      </Touchable>
+    );
+  },
+);
 
 const useStyles = createStylesHook(colors => ({
   button: { alignItems: 'center', borderRadius: radii.pill },

@@ -48,6 +48,7 @@ export const TextTile = memo(
 );
 
 const useStyles = createStylesHook(colors => ({
-  tile: { paddingHorizontal: spacing.xs },
-  outlined: { borderWidth: 1, borderColor: colors.borderStrong },
+  // Every tone has a border, so that a change of tone needs no layout.
+  tile: { paddingHorizontal: spacing.xs - 1, borderWidth: 1, borderColor: 'transparent' },
+  outlined: { borderColor: colors.borderStrong },
 }));

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Column, Row } from '../atoms/Flex';
+import { FontScaleLimit } from '../atoms/FontScaleLimit';
 import { IconButton } from '../atoms/IconButton';
 
 export interface ScreenHeaderProps {
@@ -17,9 +18,6 @@ export interface ScreenHeaderProps {
   isOnBrand?: boolean;
 }
 
-/** The header does not scroll, so at full scale it would leave little room for the screen. */
-const MAX_FONT_SCALE = 1.4;
-
 export function ScreenHeader({
   title,
   subtitle,
@@ -31,39 +29,39 @@ export function ScreenHeader({
   isOnBrand,
 }: ScreenHeaderProps) {
   return (
-    <Row gap="md" style={styles.header}>
-      {onBack && (
-        <IconButton
-          icon={backIcon}
-          label={backLabel}
-          tone={isOnBrand ? 'brand' : 'surface'}
-          onPress={onBack}
-        />
-      )}
-      {leading}
-      <Column grows>
-        <AppText
-          role="heading"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          variant={onBack ? 'heading' : 'title1'}
-          color={isOnBrand ? 'onBrand' : 'text'}
-          numberOfLines={2}
-        >
-          {title}
-        </AppText>
-        {subtitle ? (
+    <FontScaleLimit>
+      <Row gap="md" style={styles.header}>
+        {onBack && (
+          <IconButton
+            icon={backIcon}
+            label={backLabel}
+            tone={isOnBrand ? 'brand' : 'surface'}
+            onPress={onBack}
+          />
+        )}
+        {leading}
+        <Column grows>
           <AppText
-            variant="label"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            color={isOnBrand ? 'onBrandSecondary' : 'textSecondary'}
+            role="heading"
+            variant={onBack ? 'heading' : 'title1'}
+            color={isOnBrand ? 'onBrand' : 'text'}
             numberOfLines={2}
           >
-            {subtitle}
+            {title}
           </AppText>
-        ) : null}
-      </Column>
-      {actions && <Row>{actions}</Row>}
-    </Row>
+          {subtitle ? (
+            <AppText
+              variant="label"
+              color={isOnBrand ? 'onBrandSecondary' : 'textSecondary'}
+              numberOfLines={2}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Column>
+        {actions && <Row>{actions}</Row>}
+      </Row>
+    </FontScaleLimit>
   );
 }
 

@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { ErrorState } from '../molecules/ErrorState';
+import { FillingScrollView } from '../templates/FillingScrollView';
 import { ScreenFrame } from '../templates/ScreenFrame';
 
 interface ErrorBoundaryProps {
@@ -24,10 +25,12 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     }
     return (
       <ScreenFrame>
-        <ErrorState
-          title="Something went wrong"
-          onRetry={() => this.setState({ hasError: false })}
-        />
+        <FillingScrollView>
+          <ErrorState
+            title="Something went wrong"
+            onRetry={() => this.setState({ hasError: false })}
+          />
+        </FillingScrollView>
       </ScreenFrame>
     );
   }

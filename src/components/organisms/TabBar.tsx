@@ -1,18 +1,24 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, durationsMs, radii, sizes, spacing, useBreakpoint } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Row } from '../atoms/Flex';
+import { FontScaleLimit } from '../atoms/FontScaleLimit';
 import { Icon } from '../atoms/Icon';
 import type { IconName } from '../atoms/icons';
 import { Touchable } from '../atoms/Touchable';
 
-interface TabProps {
+interface TabItem {
   label: string;
   icon: IconName;
   isActive: boolean;
-  onPress: () => void;
+}
+
+interface TabBarProps {
+  tabs: TabItem[];
+  onSelect: (label: string) => void;
 }
 
 const ACTIVE_TAB_FLEX = 2.7;
@@ -27,7 +33,7 @@ export function useTabBarClearance(): number {
   return useTabBarOffset() + sizes.tabBar + spacing.md;
 }
 
-function Tab({ label, icon, isActive, onPress }: TabProps) {
+const Tab = memo(({ label, icon, isActive, onSelect }: TabItem & Pick<TabBarProps, 'onSelect'>) => {
   const styles = useStyles();
   const widthStyle = useAnimatedStyle(() => ({
     flexGrow: withTiming(isActive ? ACTIVE_TAB_FLEX : 1, TAB_TIMING),
@@ -38,30 +44,32 @@ function Tab({ label, icon, isActive, onPress }: TabProps) {
         role="tab"
         aria-label={label}
         aria-selected={isActive}
-        onPress={onPress}
+        onPress={() => onSelect(label)}
         style={[styles.tab, isActive && styles.activeTab]}
       >
         <Icon name={icon} size={22} color={isActive ? 'onAccent' : 'onBrandSecondary'} />
         {isActive && (
-          <AppText font="bold" color="onAccent" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <AppText font="bold" color="onAccent" numberOfLines={1}>
             {label}
           </AppText>
         )}
       </Touchable>
     </Animated.View>
   );
-}
+});
 
-export function TabBar({ tabs }: { tabs: TabProps[] }) {
+export function TabBar({ tabs, onSelect }: TabBarProps) {
   const styles = useStyles();
   const bottom = useTabBarOffset();
   const { isNarrow } = useBreakpoint();
   return (
     <View style={[styles.container, { bottom }]}>
       <Row role="tablist" gap={isNarrow ? 'xs' : 'sm'} style={styles.bar}>
-        {tabs.map(tab => (
-          <Tab key={tab.label} {...tab} />
-        ))}
+        <FontScaleLimit maxScale={1.2}>
+          {tabs.map(tab => (
+            <Tab key={tab.label} {...tab} onSelect={onSelect} />
+          ))}
+        </FontScaleLimit>
       </Row>
     </View>
   );

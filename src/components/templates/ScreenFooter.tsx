@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, spacing } from '../../theme';
+import { FontScaleLimit } from '../atoms/FontScaleLimit';
 import { PageColumn, type PageWidth } from './PageColumn';
 
 /** A screen's main actions. It is offset by the keyboard's height, so they are never covered. */
@@ -14,7 +15,7 @@ export function ScreenFooter({ width, children }: { width?: PageWidth; children:
       style={[styles.footer, { paddingBottom }]}
     >
       <PageColumn width={width} gap="sm">
-        {children}
+        <FontScaleLimit>{children}</FontScaleLimit>
       </PageColumn>
     </KeyboardStickyView>
   );

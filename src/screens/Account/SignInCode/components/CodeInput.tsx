@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Row } from '../../../../components/atoms/Flex';
+import { FontScaleLimit } from '../../../../components/atoms/FontScaleLimit';
 import { createStylesHook, radii } from '../../../../theme';
 import { createRange } from '../../../../utils/collections';
 
@@ -25,22 +26,24 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
   }
   return (
     <View>
-      <Row aria-hidden>
-        {createRange(CODE_LENGTH).map(index => (
-          <View
-            key={index}
-            style={[
-              styles.box,
-              hasError && code.length === CODE_LENGTH && styles.invalidBox,
-              index === code.length && styles.activeBox,
-            ]}
-          >
-            <AppText variant="title1" font="bold" maxFontSizeMultiplier={1.4}>
-              {code[index]}
-            </AppText>
-          </View>
-        ))}
-      </Row>
+      <FontScaleLimit>
+        <Row aria-hidden>
+          {createRange(CODE_LENGTH).map(index => (
+            <View
+              key={index}
+              style={[
+                styles.box,
+                hasError && code.length === CODE_LENGTH && styles.invalidBox,
+                index === code.length && styles.activeBox,
+              ]}
+            >
+              <AppText variant="title1" font="bold">
+                {code[index]}
+              </AppText>
+            </View>
+          ))}
+        </Row>
+      </FontScaleLimit>
       <TextInput
         aria-label="Six-digit code"
         value={code}

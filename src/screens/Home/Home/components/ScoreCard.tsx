@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Column, Row } from '../../../../components/atoms/Flex';
+import { FontScaleLimit } from '../../../../components/atoms/FontScaleLimit';
 import { Icon } from '../../../../components/atoms/Icon';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { Separator } from '../../../../components/atoms/Separator';
@@ -42,10 +43,10 @@ function TargetStepper() {
         onPress={() => changeTarget(-1)}
       />
       <Column align="center" accessible aria-label={`Target ${targetScore}`}>
-        <AppText variant="title1" color="onBrand" maxFontSizeMultiplier={1.4}>
+        <AppText variant="title1" color="onBrand">
           {targetScore}
         </AppText>
-        <AppText variant="label" color="onBrandSecondary" maxFontSizeMultiplier={1.4}>
+        <AppText variant="label" color="onBrandSecondary">
           Target
         </AppText>
       </Column>
@@ -110,7 +111,9 @@ export function ScoreCard({ lastExam }: { lastExam: Attempt | null }) {
               {score === null ? 'Pick a target' : describeTargetDistance(score, targetScore)}
             </AppText>
           </Column>
-          <TargetStepper />
+          <FontScaleLimit>
+            <TargetStepper />
+          </FontScaleLimit>
         </Column>
       </Row>
       <Separator color="brandMuted" />

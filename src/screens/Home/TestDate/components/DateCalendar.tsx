@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { AppText } from '../../../../components/atoms/AppText';
+import { FontScaleLimit } from '../../../../components/atoms/FontScaleLimit';
 import { SurfaceCard } from '../../../../components/atoms/SurfaceCard';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { createStylesHook, radii, spacing, useBreakpoint, useColors } from '../../../../theme';
@@ -37,12 +38,7 @@ function Day({ date, state, marking, onPress }: DayProps) {
         isSelected && styles.selectedDay,
       ]}
     >
-      <AppText
-        font="semiBold"
-        color={isSelected ? 'onSelected' : 'text'}
-        maxFontSizeMultiplier={1.5}
-        isCentered
-      >
+      <AppText font="semiBold" color={isSelected ? 'onSelected' : 'text'} isCentered>
         {date?.day}
       </AppText>
     </Touchable>
@@ -59,20 +55,22 @@ export function DateCalendar({ selectedDate, onSelect }: DateCalendarProps) {
     <SurfaceCard
       style={[styles.card, isNarrow && [styles.fullWidthCard, { marginHorizontal: -gutter }]]}
     >
-      {/* The calendar reads its theme only when it mounts. */}
-      <Calendar
-        key={colors.surface}
-        testID="calendar"
-        theme={theme}
-        style={isNarrow && styles.fullWidthCalendar}
-        current={selectedDate ?? undefined}
-        minDate={dayjs().format(CALENDAR_DATE_FORMAT)}
-        markedDates={selectedDate ? { [selectedDate]: { selected: true } } : {}}
-        onDayPress={day => onSelect(day.dateString)}
-        dayComponent={Day}
-        customHeader={MonthHeader}
-        hideExtraDays
-      />
+      <FontScaleLimit>
+        {/* The calendar reads its theme only when it mounts. */}
+        <Calendar
+          key={colors.surface}
+          testID="calendar"
+          theme={theme}
+          style={isNarrow && styles.fullWidthCalendar}
+          current={selectedDate ?? undefined}
+          minDate={dayjs().format(CALENDAR_DATE_FORMAT)}
+          markedDates={selectedDate ? { [selectedDate]: { selected: true } } : {}}
+          onDayPress={day => onSelect(day.dateString)}
+          dayComponent={Day}
+          customHeader={MonthHeader}
+          hideExtraDays
+        />
+      </FontScaleLimit>
     </SurfaceCard>
   );
 }

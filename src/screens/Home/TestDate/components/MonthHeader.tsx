@@ -23,7 +23,7 @@ export function MonthHeader({ month, addMonth }: MonthHeaderProps) {
           tone="neutral"
           onPress={() => addMonth(-1)}
         />
-        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5} isCentered grows>
+        <AppText role="heading" variant="heading" isCentered grows>
           {month.toString('MMMM yyyy')}
         </AppText>
         <IconButton
@@ -36,14 +36,7 @@ export function MonthHeader({ month, addMonth }: MonthHeaderProps) {
       {/* Each day's label includes its weekday. */}
       <View aria-hidden style={styles.weekdayRow}>
         {WEEKDAY_NAMES.map(name => (
-          <AppText
-            key={name}
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.5}
-            isCentered
-            grows
-          >
+          <AppText key={name} variant="caption" color="textSecondary" isCentered grows>
             {name}
           </AppText>
         ))}
