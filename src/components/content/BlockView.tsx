@@ -4,10 +4,11 @@ import { AppText } from '../atoms/AppText';
 import { Column, Row } from '../atoms/Flex';
 import { TextTile } from '../atoms/TextTile';
 import { FigureView } from './FigureView';
+import { FirstLineMarker } from './FirstLineMarker';
 import { Paragraph } from './Paragraph';
 import type { Block, Span } from './parseMarkdown';
 import { getSpanSpeech } from './speech';
-import { getLineHeight, type TextOptions } from './textOptions';
+import { type TextOptions } from './textOptions';
 
 const DISPLAY_FORMULA_SCALE = 1.3;
 /** The interface font has no Greek letters or mathematical symbols. */
@@ -74,7 +75,7 @@ export function BlockView({ block, options }: { block: Block; options: TextOptio
         <Column gap={block.isOrdered ? 'md' : 'xs'}>
           {block.items.map((itemBlocks, index) => (
             <Row key={index} align="flex-start">
-              <Column justify="center" style={{ minHeight: getLineHeight(options.fontSize) }}>
+              <FirstLineMarker fontSize={options.fontSize}>
                 {block.isOrdered ? (
                   <TextTile
                     text={index + 1}
@@ -86,7 +87,7 @@ export function BlockView({ block, options }: { block: Block; options: TextOptio
                 ) : (
                   <View style={styles.bullet} />
                 )}
-              </Column>
+              </FirstLineMarker>
               <Column grows>
                 <BlockList blocks={itemBlocks} options={{ ...options, isCentered: false }} />
               </Column>

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { useOverlay } from '../../hooks/useOverlay';
 import type { ContentAssets, Figure } from '../../types/content';
 import { AppText } from '../atoms/AppText';
@@ -26,7 +27,9 @@ function FigureBody({ figure, assets, opensFullScreen = true }: FigureViewProps)
   return (
     <>
       <Touchable aria-label={`Enlarge figure. ${figure.description}`} onPress={viewer.onOpen}>
-        <DrawingView drawing={figure} />
+        <View aria-hidden>
+          <DrawingView drawing={figure} />
+        </View>
       </Touchable>
       <FigureViewer drawing={figure} {...viewer} />
     </>

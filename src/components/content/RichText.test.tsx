@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { RichText } from './RichText';
 
 const FORMULA = {
@@ -27,6 +28,29 @@ it('gives a paragraph with a formula one spoken label', () => {
   render(<RichText markdown="Solve `0` now." assets={ASSETS} />);
 
   expect(screen.getByLabelText('Solve x squared now.')).toBeOnTheScreen();
+});
+
+it('doubles the text at a font scale of 2', () => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 2 } });
+  render(<RichText markdown="Solve `0`" assets={ASSETS} />);
+
+  expect(screen.getByText('Solve')).toHaveStyle({ fontSize: 34 });
+});
+
+it('speaks the row and column headers of a table cell', () => {
+  const table = {
+    kind: 'table',
+    label: null,
+    caption: null,
+    minColumnWidths: [40, 40],
+    rows: [
+      ['Trial', 'Mass'],
+      ['A', '12'],
+    ],
+  };
+  render(<RichText markdown="![](masses)" assets={{ formulas: [], figures: { masses: table } }} />);
+
+  expect(screen.getByLabelText('A, Mass: 12')).toBeOnTheScreen();
 });
 
 it('speaks where an underline starts and ends', () => {

@@ -4,6 +4,7 @@ import type { ContentAssets, TableFigure } from '../../types/content';
 import { sumBy } from '../../utils/collections';
 import { Paragraph } from './Paragraph';
 import { getBlockSpans, parseMarkdown } from './parseMarkdown';
+import { getSpanSpeech } from './speech';
 import { DEFAULT_TEXT_OPTIONS } from './textOptions';
 
 const CELL_PADDING = 5;
@@ -19,6 +20,16 @@ export function TableView({ table, assets }: { table: TableFigure; assets: Conte
     fontSize: contentTypography.tableFontSize,
     isCentered: true,
   };
+  const rows = table.rows.map(cells =>
+    cells.map(cell => parseMarkdown(cell).flatMap(getBlockSpans)),
+  );
+
+  // Neither platform's screen reader knows table roles, so each cell speaks its own headers.
+  function getHeaderSpeech(rowIndex: number, columnIndex: number): string {
+    const headers = columnIndex === 0 ? [rows[0][0]] : [rows[rowIndex][0], rows[0][columnIndex]];
+    return `${headers.map(spans => getSpanSpeech(spans, assets)).join(', ')}: `;
+  }
+
   return (
     <ScrollView
       horizontal
@@ -30,9 +41,9 @@ export function TableView({ table, assets }: { table: TableFigure; assets: Conte
         role="table"
         style={[styles.table, styles.growing, { width: sumBy(columnWidths, width => width) + 2 }]}
       >
-        {table.rows.map((cells, rowIndex) => (
+        {rows.map((cells, rowIndex) => (
           <View key={rowIndex} role="row" style={[styles.row, rowIndex === 0 && styles.headerRow]}>
-            {cells.map((cell, columnIndex) => (
+            {cells.map((spans, columnIndex) => (
               <View
                 key={columnIndex}
                 role="cell"
@@ -43,7 +54,8 @@ export function TableView({ table, assets }: { table: TableFigure; assets: Conte
                 ]}
               >
                 <Paragraph
-                  spans={parseMarkdown(cell).flatMap(getBlockSpans)}
+                  spans={spans}
+                  speechPrefix={rowIndex > 0 ? getHeaderSpeech(rowIndex, columnIndex) : ''}
                   options={{ ...options, isBold: rowIndex === 0 }}
                 />
               </View>
