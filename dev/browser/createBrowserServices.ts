@@ -27,6 +27,7 @@ export function createBrowserServices(): Services {
     openDatabaseConnection,
     hideBootSplash: () => {},
     setNativeAppearance: () => {},
+    moveAccessibilityFocus: () => {},
     appVersion: version,
     keyValueStore: createLocalStorageStore(''),
     tokenStore: createLocalStorageStore('encrypted/'),

@@ -18,7 +18,11 @@ export class AppDriver {
   }
 
   getText(text: Name): Locator {
-    return this.page.getByText(text).filter({ visible: true });
+    // Playwright counts an off-screen view as visible, so preloaded pages are excluded here.
+    return this.page
+      .getByText(text)
+      .filter({ visible: true })
+      .and(this.page.locator(':not([data-testid="inert-view"][aria-hidden="true"] *)'));
   }
 
   getChoices(): Locator {

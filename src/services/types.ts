@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import type { ApiClient } from './api/types';
 import type { DatabaseConnection } from './database/types';
 
@@ -102,6 +103,8 @@ export interface Services {
   hideBootSplash(): void;
   /** Sets the color scheme of native UI, such as pickers, the keyboard and the navigation bar. */
   setNativeAppearance(appearance: AppearanceName): void;
+  /** Moves the screen reader's focus to `view`. */
+  moveAccessibilityFocus(view: View): void;
   appVersion: string;
   keyValueStore: KeyValueStore;
   /** Encrypted storage. */

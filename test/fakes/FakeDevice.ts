@@ -48,6 +48,7 @@ export class FakeDevice {
   /** Each database write waits for this. */
   writeBarrier = Promise.resolve();
   wakeLockCount = 0;
+  focusedLabel: string | null = null;
   nativeAppearance: AppearanceName = 'system';
   playingUri: string | null = null;
   pickedDocument: PickedDocument | null = null;
@@ -63,6 +64,9 @@ export class FakeDevice {
     this.services = {
       openDatabaseConnection: () => this.openConnection(),
       hideBootSplash: () => {},
+      moveAccessibilityFocus: view => {
+        this.focusedLabel = view.props['aria-label'];
+      },
       setNativeAppearance: appearance => {
         this.nativeAppearance = appearance;
       },

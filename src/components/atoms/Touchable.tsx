@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sizes } from '../../theme';
+import { InertContext, UNFOCUSABLE_PROPS } from './InertView';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
@@ -16,9 +17,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 /** The base of every control: a role, a 44-point target and a pressed state. */
 export function Touchable({ onPress, style, role = 'button', ...pressableProps }: TouchableProps) {
+  const isInert = useContext(InertContext);
   return (
     <Pressable
       {...pressableProps}
+      {...(isInert && UNFOCUSABLE_PROPS)}
       role={role}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

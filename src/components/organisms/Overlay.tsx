@@ -3,6 +3,10 @@ import { Platform, Pressable, StyleSheet, useWindowDimensions } from 'react-nati
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { durationsMs, useColors } from '../../theme';
+import { FontScaleLimit } from '../atoms/FontScaleLimit';
+import { UNFOCUSABLE_PROPS } from '../atoms/InertView';
+
+export const SCRIM_OPACITY = 0.62;
 
 /** Closes the overlay, and runs `action` once it has left the screen. */
 export type CloseAndRun = (action: () => void) => void;
@@ -59,7 +63,6 @@ function OverlayModal({
   return (
     <Modal
       isVisible={isOpen}
-
       onBackButtonPress={onClose}
       {...(Platform.OS === 'ios' ? { onDismiss: finishClosing } : { onModalHide: finishClosing })}
       onAccessibilityEscape={onClose}
@@ -71,20 +74,20 @@ function OverlayModal({
       backdropTransitionOutTiming={durationMs}
       customBackdrop={
         <Pressable
-          accessible={false}
-          tabIndex={-1}
+          {...UNFOCUSABLE_PROPS}
           onPress={onClose}
           style={[styles.backdrop, { backgroundColor: colors.scrim }]}
         />
       }
-      backdropOpacity={0.62}
+      backdropOpacity={SCRIM_OPACITY}
       deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent
       useNativeDriver
       style={[styles.modal, position === 'bottom' && styles.bottom]}
     >
-      {children(closeAndRun)}
+      {/* An overlay that a header or footer opens does not inherit that bar's limit. */}
+      <FontScaleLimit maxScale={Infinity}>{children(closeAndRun)}</FontScaleLimit>
     </Modal>
   );
 }

@@ -25,6 +25,34 @@ interface ChoiceProps extends Omit<ChoiceListProps, 'chosenIndex' | 'eliminatedI
   isEliminated: boolean;
 }
 
+interface EliminateButtonProps extends Pick<
+  ChoiceProps,
+  'choiceIndex' | 'isEliminated' | 'onToggleElimination'
+> {
+  letter: string;
+}
+
+const EliminateButton = memo(
+  ({ letter, choiceIndex, isEliminated, onToggleElimination }: EliminateButtonProps) => {
+    const styles = useStyles();
+    return (
+      <Touchable
+        aria-label={isEliminated ? `Undo crossing out ${letter}` : `Cross out ${letter}`}
+        onPress={() => onToggleElimination(choiceIndex)}
+        style={styles.eliminator}
+      >
+        {isEliminated ? (
+          <AppText variant="label" font="bold">
+            Undo
+          </AppText>
+        ) : (
+          <Icon name="strikethrough" size={18} color="borderStrong" />
+        )}
+      </Touchable>
+    );
+  },
+);
+
 const Choice = memo(
   ({
     question,
@@ -55,7 +83,7 @@ const Choice = memo(
           style={styles.answer}
         >
           <TextTile text={letter} tone={isSelected ? 'selected' : 'surface'} isRound />
-          <Column grows>
+          <Column grows aria-hidden>
             <RichText
               markdown={markdown}
               assets={question.assets}
@@ -64,19 +92,12 @@ const Choice = memo(
             />
           </Column>
         </Touchable>
-        <Touchable
-          aria-label={isEliminated ? `Undo crossing out ${letter}` : `Cross out ${letter}`}
-          onPress={() => onToggleElimination(choiceIndex)}
-          style={styles.eliminator}
-        >
-          {isEliminated ? (
-            <AppText variant="label" font="bold">
-              Undo
-            </AppText>
-          ) : (
-            <Icon name="strikethrough" size={18} color="borderStrong" />
-          )}
-        </Touchable>
+        <EliminateButton
+          letter={letter}
+          choiceIndex={choiceIndex}
+          isEliminated={isEliminated}
+          onToggleElimination={onToggleElimination}
+        />
       </Row>
     );
   },
@@ -107,9 +128,9 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  // A shadow thickens the border, so that a selection needs no layout.
   selected: {
-    padding: 0,
-    borderWidth: 2,
+    boxShadow: `0 0 0 1px ${colors.selected}`,
     borderColor: colors.selected,
     backgroundColor: colors.selectedSubtle,
   },

@@ -1,6 +1,7 @@
 import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { ScrollView, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { createStylesHook, sizes, spacing, useBreakpoint } from '../../theme';
 import type { Passage } from '../../types/content';
 import { AppText } from '../atoms/AppText';
@@ -90,12 +91,12 @@ export const PassagePane = memo(
       }
     }
 
-    function recordLayout(blockIndex: number, layout: LayoutRectangle) {
+    const recordLayout = useStableCallback((blockIndex: number, layout: LayoutRectangle) => {
       blockLayouts.current[blockIndex] = layout;
       if (blockIndex === anchorLocation?.blockIndex) {
         scrollToAnchor(false);
       }
-    }
+    });
 
     useEffect(() => scrollToAnchor(!reducesMotion), [reducesMotion, scrollToAnchor]);
 
@@ -121,13 +122,14 @@ export const PassagePane = memo(
           {accessory}
         </Row>
         {blocks.map((block, index) => (
-          <View key={index} onLayout={event => recordLayout(index, event.nativeEvent.layout)}>
-            <PassageBlock
-              block={block}
-              paragraphNumber={paragraphNumbers[index]}
-              options={index === anchorLocation?.blockIndex ? activeOptions : inactiveOptions}
-            />
-          </View>
+          <PassageBlock
+            key={index}
+            block={block}
+            blockIndex={index}
+            paragraphNumber={paragraphNumbers[index]}
+            options={index === anchorLocation?.blockIndex ? activeOptions : inactiveOptions}
+            onLayout={recordLayout}
+          />
         ))}
       </ScrollView>
     );

@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import { memo, type Ref } from 'react';
+import { View } from 'react-native';
 import type { Question } from '../../types/content';
 import { Column, Row } from '../atoms/Flex';
 import { SurfaceCard } from '../atoms/SurfaceCard';
@@ -10,19 +11,30 @@ interface QuestionPromptProps {
   question: Question;
   /** Shown beside the stem when given. */
   questionNumber?: number;
+  /** Receives the view of the number, where a screen reader starts the question. */
+  numberRef?: Ref<View>;
   /** Leaves out the figure's own card. */
   isInsideCard?: boolean;
 }
 
 export const QuestionPrompt = memo(
-  ({ question, questionNumber, isInsideCard }: QuestionPromptProps) => {
+  ({ question, questionNumber, numberRef, isInsideCard }: QuestionPromptProps) => {
     const { stem, imageAsset, assets } = question;
     const figure = imageAsset ? assets.figures[imageAsset] : null;
     const FigureContainer = isInsideCard || figure?.kind === 'table' ? Column : SurfaceCard;
     return (
       <Column gap="md">
         <Row gap="md" align="flex-start">
-          {questionNumber !== undefined && <TextTile text={questionNumber} tone="selected" />}
+          {questionNumber !== undefined && (
+            <View
+              ref={numberRef}
+              accessible
+              role="heading"
+              aria-label={`Question ${questionNumber}`}
+            >
+              <TextTile text={questionNumber} tone="selected" />
+            </View>
+          )}
           <Column grows>
             <RichText markdown={stem} assets={assets} />
           </Column>

@@ -1,7 +1,12 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { createStylesHook, radii, sizes, useBreakpoint } from '../../theme';
 
 interface SplitPaneProps {
@@ -10,18 +15,20 @@ interface SplitPaneProps {
   children: ReactNode;
 }
 
+interface DividerProps {
+  isSideBySide: boolean;
+  /** How far the divider is from its default position, as a fraction of `containerLength`. */
+  fractionOffset: SharedValue<number>;
+  containerLength: SharedValue<number>;
+}
+
 const DIVIDER_THICKNESS = 22;
 const DIVIDER_OVERLAP = (sizes.touchTarget - DIVIDER_THICKNESS) / 2;
 const MAX_FRACTION_OFFSET = 0.3;
 const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** A passage above its question, or beside it on a wide screen, with a draggable divider. */
-export function SplitPane({ passage, children }: SplitPaneProps) {
+const Divider = memo(({ isSideBySide, fractionOffset, containerLength }: DividerProps) => {
   const styles = useStyles();
-  const { isMedium, isSideBySide } = useBreakpoint();
-  const defaultFraction = isMedium ? 0.56 : 0.46;
-  const fractionOffset = useSharedValue(0);
-  const containerLength = useSharedValue(1);
 
   function moveDivider(fractionChange: number) {
     'worklet';
@@ -35,6 +42,34 @@ export function SplitPane({ passage, children }: SplitPaneProps) {
       moveDivider((isSideBySide ? event.changeX : event.changeY) / containerLength.get());
     },
   });
+
+  return (
+    <GestureDetector gesture={panGesture}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label="Passage size"
+        accessibilityActions={ADJUSTMENT_ACTIONS}
+        onAccessibilityAction={event =>
+          moveDivider(event.nativeEvent.actionName === 'increment' ? 0.1 : -0.1)
+        }
+        style={isSideBySide ? styles.verticalTarget : styles.horizontalTarget}
+      >
+        <View style={styles.divider}>
+          <View style={[styles.handle, isSideBySide && styles.verticalHandle]} />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+});
+
+/** A passage above its question, or beside it on a wide screen, with a draggable divider. */
+export function SplitPane({ passage, children }: SplitPaneProps) {
+  const styles = useStyles();
+  const { isMedium, isSideBySide } = useBreakpoint();
+  const defaultFraction = isMedium ? 0.56 : 0.46;
+  const fractionOffset = useSharedValue(0);
+  const containerLength = useSharedValue(1);
   const passageStyle = useAnimatedStyle(() => ({
     flexBasis: `${(defaultFraction + fractionOffset.get()) * 100}%`,
   }));
@@ -49,22 +84,11 @@ export function SplitPane({ passage, children }: SplitPaneProps) {
       {passage && (
         <>
           <Animated.View style={passageStyle}>{passage}</Animated.View>
-          <GestureDetector gesture={panGesture}>
-            <View
-              accessible
-              accessibilityRole="adjustable"
-              aria-label="Passage size"
-              accessibilityActions={ADJUSTMENT_ACTIONS}
-              onAccessibilityAction={event =>
-                moveDivider(event.nativeEvent.actionName === 'increment' ? 0.1 : -0.1)
-              }
-              style={isSideBySide ? styles.verticalTarget : styles.horizontalTarget}
-            >
-              <View style={styles.divider}>
-                <View style={[styles.handle, isSideBySide && styles.verticalHandle]} />
-              </View>
-            </View>
-          </GestureDetector>
+          <Divider
+            isSideBySide={isSideBySide}
+            fractionOffset={fractionOffset}
+            containerLength={containerLength}
+          />
         </>
       )}
       <View style={styles.pane}>{children}</View>

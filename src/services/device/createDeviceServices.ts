@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AccessibilityInfo } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getVersion } from 'react-native-device-info';
 import { API_URL } from '../../config/api';
@@ -23,6 +24,7 @@ export function createDeviceServices(): Services {
     openDatabaseConnection,
     hideBootSplash: () => BootSplash.hide({ fade: true }),
     setNativeAppearance,
+    moveAccessibilityFocus: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     appVersion: getVersion(),
     keyValueStore: AsyncStorage,
     tokenStore,

@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { setClock, shiftClock } from '../../../../test/clock';
 import { FakeDevice } from '../../../../test/fakes/FakeDevice';
@@ -31,10 +31,11 @@ describe('rendering', () => {
     ParagraphModule.Paragraph.mockRestore?.();
   });
 
-  it('re-renders only the timer on a tick', async () => {
+  it('re-renders only the header’s and the grid’s clocks on a tick', async () => {
     const renderText = jest.spyOn(AppTextModule, 'AppText');
     const renderParagraph = jest.spyOn(ParagraphModule, 'Paragraph');
     await openRunner();
+    await screen.findByLabelText('Question 75, blank', { includeHiddenElements: true });
     jest.clearAllMocks();
 
     shiftClock(1, 'second');
@@ -42,7 +43,7 @@ describe('rendering', () => {
 
     expect(
       [...renderText.mock.calls, ...renderParagraph.mock.calls].map(([props]) => props.children),
-    ).toEqual(['44:59']);
+    ).toEqual(['44:59', '44:59 left']);
   });
 
   it('re-renders no paragraph of the passage or question when an answer is chosen', async () => {
@@ -54,6 +55,38 @@ describe('rendering', () => {
 
     expect(initialRenderCount).toBeGreaterThan(5);
     expect(renderParagraph).toHaveBeenCalledTimes(initialRenderCount);
+  });
+});
+
+describe('the next question', () => {
+  const findFirstChoice = () => screen.findByLabelText(/^F\./, { includeHiddenElements: true });
+
+  it('is mounted before Next is pressed', async () => {
+    await openRunner();
+    const preloadedChoice = await findFirstChoice();
+
+    await pressButton('Next');
+
+    expect(screen.getByRole('radio', { name: /^F\./ })).toBe(preloadedChoice);
+  });
+
+  it('is hidden from screen readers', async () => {
+    await openRunner();
+
+    expect(isHiddenFromAccessibility(await findFirstChoice())).toBe(true);
+  });
+
+  it('takes no keyboard focus', async () => {
+    await openRunner();
+
+    expect(await findFirstChoice()).toHaveProp('tabIndex', -1);
+  });
+
+  it('takes the screen reader’s focus when it opens', async () => {
+    const device = await openRunner();
+    await pressButton('Next');
+
+    expect(device.focusedLabel).toBe('Question 2');
   });
 });
 
@@ -78,6 +111,30 @@ it('jumps to a question from the grid', async () => {
   await pressButton('Question 9, blank');
 
   expect(screen.getByRole('button', { name: 'Question grid, 9 of 75' })).toBeOnTheScreen();
+});
+
+it('marks an answered question in the grid', async () => {
+  await openRunner();
+  await selectOption(/^B\./);
+  await pressButton(/Question grid/);
+
+  expect(screen.getByRole('button', { name: 'Question 1, answered' })).toBeOnTheScreen();
+});
+
+it('hides the question from screen readers while the grid is open', async () => {
+  await openRunner();
+  await pressButton(/Question grid/);
+
+  expect(screen.queryByLabelText('Choices')).not.toBeOnTheScreen();
+});
+
+it('closes the grid on the Android back button', async () => {
+  await openRunner();
+  await pressButton(/Question grid/);
+  await pressAndroidBack();
+
+  expect(screen.queryByLabelText('Question 1, blank')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Leave the exam?')).not.toBeOnTheScreen();
 });
 
 it('counts 74 blanks in the submit confirmation', async () => {
@@ -157,7 +214,6 @@ it('brings a hidden timer back at five minutes', async () => {
 });
 
 describe('the five-minute warning', () => {
-  const warningText = '5 minutes left in this section';
   let device: FakeDevice;
 
   beforeEach(async () => {
@@ -167,7 +223,7 @@ describe('the five-minute warning', () => {
   });
 
   it('is shown', () => {
-    expect(screen.getByText(warningText)).toBeOnTheScreen();
+    expect(screen.getByText('Last 5 minutes')).toBeOnTheScreen();
   });
 
   it('triggers a haptic', () => {
@@ -175,7 +231,9 @@ describe('the five-minute warning', () => {
   });
 
   it('is announced', () => {
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(warningText);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      '5 minutes left in this section',
+    );
   });
 });
 

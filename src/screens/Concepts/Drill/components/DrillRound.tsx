@@ -1,10 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Button } from '../../../../components/atoms/Button';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { Sheet } from '../../../../components/organisms/Sheet';
-import { ChoiceList } from '../../../../components/question/ChoiceList';
-import { QuestionPrompt } from '../../../../components/question/QuestionPrompt';
 import { ScreenFrame } from '../../../../components/templates/ScreenFrame';
 import { useServices } from '../../../../context/ServicesContext';
 import { useOverlay } from '../../../../hooks/useOverlay';
@@ -13,10 +11,10 @@ import { useBreakpoint } from '../../../../theme';
 import type { QuestionItem } from '../../../../types/content';
 import { applyChoice, applyElimination, NO_SELECTION } from '../../../../utils/choiceSelection';
 import { joinDetails } from '../../../../utils/format';
-import { QuestionLayout } from '../../../components/QuestionLayout';
+import { QuestionLayout, type PassageContext } from '../../../components/QuestionLayout';
 import { LessonBody } from '../../components/LessonBody';
 import { useDrillRound } from '../hooks/useDrillRound';
-import { DrillFeedback } from './DrillFeedback';
+import { DrillQuestion } from './DrillQuestion';
 import { DrillSummary } from './DrillSummary';
 import { NextButton } from './NextButton';
 
@@ -25,6 +23,10 @@ interface DrillRoundProps {
   conceptId: string | null;
   items: QuestionItem[];
   onRestart: () => void;
+}
+
+function getPassageContext({ question }: QuestionItem, questionIndex: number): PassageContext {
+  return { questionNumbers: question.anchorId ? { [question.anchorId]: questionIndex + 1 } : {} };
 }
 
 export function DrillRound({ title, conceptId, items, onRestart }: DrillRoundProps) {
@@ -40,9 +42,19 @@ export function DrillRound({ title, conceptId, items, onRestart }: DrillRoundPro
   const questionNumber = drill.questionIndex + 1;
   const response = drill.responses.at(drill.questionIndex);
   const correctCount = drill.responses.filter(({ isCorrect }) => isCorrect).length;
-  const questionNumbers = useMemo(
-    () => (question.anchorId ? { [question.anchorId]: questionNumber } : {}),
-    [question, questionNumber],
+  const passageContexts = useMemo(() => items.map(getPassageContext), [items]);
+
+  const selectChoice = useCallback(
+    (choiceIndex: number) => {
+      haptics.triggerHaptic('selection');
+      setSelection(currentSelection => applyChoice(currentSelection, choiceIndex));
+    },
+    [haptics],
+  );
+  const toggleElimination = useCallback(
+    (choiceIndex: number) =>
+      setSelection(currentSelection => applyElimination(currentSelection, choiceIndex)),
+    [],
   );
 
   // Going back from a drill with answers ends it, and shows the summary first.
@@ -57,11 +69,6 @@ export function DrillRound({ title, conceptId, items, onRestart }: DrillRoundPro
         onRestart={onRestart}
       />
     );
-  }
-
-  function handleSelect(choiceIndex: number) {
-    haptics.triggerHaptic('selection');
-    setSelection(applyChoice(selection, choiceIndex));
   }
 
   function handleNext() {
@@ -100,31 +107,21 @@ export function DrillRound({ title, conceptId, items, onRestart }: DrillRoundPro
   return (
     <ScreenFrame header={header} footer={footer} width={item.passage ? 'full' : 'reading'}>
       <QuestionLayout
-        item={item}
-        questionNumbers={questionNumbers}
-        scrollKey={response?.id ?? question.id}
-      >
-        {response ? (
-          <DrillFeedback
-            question={question}
-            questionNumber={questionNumber}
-            chosenIndex={response.chosenIndex}
+        items={items}
+        passageContexts={passageContexts}
+        currentIndex={drill.questionIndex}
+        renderQuestion={(questionIndex, numberRef) => (
+          <DrillQuestion
+            question={items[questionIndex].question}
+            questionNumber={questionIndex + 1}
+            numberRef={numberRef}
+            selection={questionIndex === drill.questionIndex ? selection : NO_SELECTION}
+            response={drill.responses.at(questionIndex)}
+            onSelect={selectChoice}
+            onToggleElimination={toggleElimination}
           />
-        ) : (
-          <>
-            <QuestionPrompt question={question} questionNumber={questionNumber} />
-            <ChoiceList
-              {...selection}
-              question={question}
-              questionNumber={questionNumber}
-              onSelect={handleSelect}
-              onToggleElimination={choiceIndex =>
-                setSelection(applyElimination(selection, choiceIndex))
-              }
-            />
-          </>
         )}
-      </QuestionLayout>
+      />
       <Sheet {...lessonSheet} title={getConceptName(question.conceptId)}>
         {() => <LessonBody conceptId={question.conceptId} />}
       </Sheet>

@@ -1,19 +1,24 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Touchable } from '../../../../components/atoms/Touchable';
+import { useStore } from '../../../../hooks/useStore';
+import { SectionSession } from '../../../../modules/exam/SectionSession';
 import type { DraftResponse } from '../../../../modules/exam/submission';
 import { useStyles } from '../styles';
 
 interface GridCellProps {
   questionIndex: number;
-  draft: DraftResponse;
-  isCurrent: boolean;
   onSelect: (questionIndex: number) => void;
 }
 
-export const GridCell = memo(({ questionIndex, draft, isCurrent, onSelect }: GridCellProps) => {
+interface CellButtonProps extends GridCellProps {
+  draft: DraftResponse;
+  isCurrent: boolean;
+}
+
+const CellButton = memo(({ questionIndex, draft, isCurrent, onSelect }: CellButtonProps) => {
   const styles = useStyles();
   const isAnswered = draft.chosenIndex !== null;
   const restingColor = isAnswered ? 'onSelected' : 'textSecondary';
@@ -29,12 +34,7 @@ export const GridCell = memo(({ questionIndex, draft, isCurrent, onSelect }: Gri
         isCurrent && styles.current,
       ]}
     >
-      <AppText
-        font="bold"
-        color={isCurrent ? 'text' : restingColor}
-        maxFontSizeMultiplier={1.6}
-        isCentered
-      >
+      <AppText font="bold" color={isCurrent ? 'text' : restingColor} isCentered>
         {questionIndex + 1}
       </AppText>
       {draft.flagged && (
@@ -45,3 +45,16 @@ export const GridCell = memo(({ questionIndex, draft, isCurrent, onSelect }: Gri
     </Touchable>
   );
 });
+
+/** Follows its question in a background pass, so that it never delays the question itself. */
+export function GridCell({ session, ...props }: GridCellProps & { session: SectionSession }) {
+  const draft = useStore(session, state => state.drafts[props.questionIndex]);
+  const isCurrent = useStore(session, state => state.questionIndex === props.questionIndex);
+  return (
+    <CellButton
+      {...props}
+      draft={useDeferredValue(draft)}
+      isCurrent={useDeferredValue(isCurrent)}
+    />
+  );
+}

@@ -1,20 +1,21 @@
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo, type Ref } from 'react';
+import { View } from 'react-native';
 import { ChoiceList } from '../../../../components/question/ChoiceList';
+import { QuestionPane } from '../../../../components/question/QuestionPane';
 import { QuestionPrompt } from '../../../../components/question/QuestionPrompt';
 import { useServices } from '../../../../context/ServicesContext';
 import { useStore } from '../../../../hooks/useStore';
 import { SectionSession } from '../../../../modules/exam/SectionSession';
 import { QuestionLayout } from '../../../components/QuestionLayout';
-import { getPassageContext } from '../../passageContext';
+import { listPassageContexts } from '../passageContexts';
 
-/** Subscribes to the draft by itself, so that an answer re-renders neither stem nor passage. */
-function DraftChoices({
-  session,
-  questionIndex,
-}: {
+interface QuestionProps {
   session: SectionSession;
   questionIndex: number;
-}) {
+}
+
+/** Subscribes to the draft by itself, so that an answer re-renders neither stem nor passage. */
+function DraftChoices({ session, questionIndex }: QuestionProps) {
   const { haptics } = useServices();
   const draft = useStore(session, state => state.drafts[questionIndex]);
 
@@ -42,16 +43,31 @@ function DraftChoices({
   );
 }
 
-export function QuestionArea({ session }: { session: SectionSession }) {
-  const questionIndex = useStore(session, state => state.questionIndex);
-  const { items } = session.exam;
-  const item = items[questionIndex];
-  const { id, passageId } = item.question;
-  const passageContext = useMemo(() => getPassageContext(items, passageId), [items, passageId]);
-  return (
-    <QuestionLayout item={item} scrollKey={id} {...passageContext}>
-      <QuestionPrompt question={item.question} questionNumber={questionIndex + 1} />
+const ExamQuestion = memo(
+  ({ session, questionIndex, numberRef }: QuestionProps & { numberRef: Ref<View> }) => (
+    <QuestionPane>
+      <QuestionPrompt
+        question={session.exam.items[questionIndex].question}
+        questionNumber={questionIndex + 1}
+        numberRef={numberRef}
+      />
       <DraftChoices session={session} questionIndex={questionIndex} />
-    </QuestionLayout>
+    </QuestionPane>
+  ),
+);
+
+export const QuestionArea = memo(({ session }: { session: SectionSession }) => {
+  const currentIndex = useStore(session, state => state.questionIndex);
+  const { items } = session.exam;
+  const passageContexts = useMemo(() => listPassageContexts(items), [items]);
+  return (
+    <QuestionLayout
+      items={items}
+      passageContexts={passageContexts}
+      currentIndex={currentIndex}
+      renderQuestion={(questionIndex, numberRef) => (
+        <ExamQuestion session={session} questionIndex={questionIndex} numberRef={numberRef} />
+      )}
+    />
   );
-}
+});

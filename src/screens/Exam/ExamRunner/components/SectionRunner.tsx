@@ -1,23 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../../components/atoms/Button';
-import { IconTile } from '../../../../components/atoms/IconTile';
-import { Skeleton } from '../../../../components/atoms/Skeleton';
-import { EmptyState } from '../../../../components/molecules/EmptyState';
-import { Notice } from '../../../../components/molecules/Notice';
-import { PageColumn } from '../../../../components/templates/PageColumn';
-import { ScreenFrame } from '../../../../components/templates/ScreenFrame';
+import { InertView } from '../../../../components/atoms/InertView';
+import { PreloadedOverlay } from '../../../../components/organisms/PreloadedOverlay';
 import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
+import { useOverlay } from '../../../../hooks/useOverlay';
 import { useStore } from '../../../../hooks/useStore';
 import type { OpenSection, SectionOutcome } from '../../../../modules/exam/SectionSession';
-import { SAVE_FAILURE_MESSAGE } from '../../../../modules/runtime/useSaveMutation';
-import { spacing } from '../../../../theme';
 import { useSectionSession } from '../hooks/useSectionSession';
 import { ExitDialogs } from './ExitDialogs';
-import { QuestionArea } from './QuestionArea';
-import { QuestionNavigationBar } from './QuestionNavigationBar';
-import { SectionStatusHeader } from './SectionStatusHeader';
-import { SectionIntroduction } from './SectionIntroduction';
+import { QuestionGridPanel } from './QuestionGridPanel';
+import { SectionScreen } from './SectionScreen';
+import { SubmitDialog } from './SubmitDialog';
 
 interface SectionRunnerProps {
   exam: OpenSection;
@@ -27,10 +20,12 @@ interface SectionRunnerProps {
 
 export function SectionRunner({ exam, followsAutoSubmit, onSubmitted }: SectionRunnerProps) {
   const session = useSectionSession(exam);
-  const phase = useStore(session, state => state.phase);
-  const hasSaveError = useStore(session, state => state.hasSaveError);
+  const isRunning = useStore(session, state => state.phase === 'running');
   const outcome = useStore(session, state => state.outcome);
-  const guard = useLeaveGuard(outcome === null);
+  const grid = useOverlay();
+  const submitDialog = useOverlay();
+  const showsGrid = isRunning && grid.isOpen;
+  const guard = useLeaveGuard(outcome === null, showsGrid ? grid.onClose : undefined);
 
   const handleOutcome = useEffectEvent(onSubmitted);
   useEffect(() => {
@@ -40,43 +35,29 @@ export function SectionRunner({ exam, followsAutoSubmit, onSubmitted }: SectionR
   }, [outcome]);
 
   return (
-    <ScreenFrame isOnBrand>
-      <SectionStatusHeader session={session} onExit={guard.dialog.onOpen} />
-      {hasSaveError && (
-        <PageColumn style={styles.inset}>
-          <Notice
-            tone="danger"
-            message={`${SAVE_FAILURE_MESSAGE} Your earlier answers are safe.`}
-            action={{ label: 'Retry', onPress: () => session.retrySave() }}
-          />
-        </PageColumn>
-      )}
-      {phase === 'directions' && (
-        <SectionIntroduction session={session} followsAutoSubmit={followsAutoSubmit} />
-      )}
-      {phase === 'running' && (
+    <>
+      <InertView isInert={showsGrid} style={StyleSheet.absoluteFill}>
+        <SectionScreen
+          session={session}
+          followsAutoSubmit={followsAutoSubmit}
+          onExit={guard.dialog.onOpen}
+          onOpenGrid={grid.onOpen}
+          onSubmit={submitDialog.onOpen}
+        />
+      </InertView>
+      {isRunning && (
         <>
-          <QuestionArea session={session} />
-          <QuestionNavigationBar session={session} />
+          <PreloadedOverlay {...grid}>
+            <QuestionGridPanel
+              session={session}
+              onClose={grid.onClose}
+              onSubmit={submitDialog.onOpen}
+            />
+          </PreloadedOverlay>
+          <SubmitDialog {...submitDialog} session={session} />
         </>
       )}
-      {phase === 'paused' && (
-        <EmptyState
-          illustration={<IconTile icon="pause" tone="accentLight" size={72} isRound />}
-          title="Paused"
-          message="Your answers are saved, and the clock has stopped."
-        >
-          <Button label="Resume" icon="play" onPress={() => session.startClock()} />
-        </EmptyState>
-      )}
-      {phase === 'submitting' && !hasSaveError && (
-        <PageColumn style={styles.inset}>
-          <Skeleton />
-        </PageColumn>
-      )}
       <ExitDialogs session={session} dialog={guard.dialog} onLeave={guard.leaveScreen} />
-    </ScreenFrame>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ inset: { paddingVertical: spacing.sm } });

@@ -6,10 +6,12 @@ import { ScreenHeader } from '../../../../components/molecules/ScreenHeader';
 import { PageColumn } from '../../../../components/templates/PageColumn';
 import { SUBJECT_NAMES } from '../../../../config/subjects';
 import { useStore } from '../../../../hooks/useStore';
+import { LOW_TIME_SEC } from '../../../../modules/exam/sectionClock';
 import { SectionSession } from '../../../../modules/exam/SectionSession';
 import { countDrafts } from '../../../../modules/exam/submission';
 import { createStylesHook, useBreakpoint } from '../../../../theme';
 import { joinDetails } from '../../../../utils/format';
+import { useIsTimeLow } from '../hooks/useIsTimeLow';
 import { SectionTimer } from './SectionTimer';
 
 function AnsweredCount({ session }: { session: SectionSession }) {
@@ -43,6 +45,7 @@ export function SectionStatusHeader({
   const styles = useStyles();
   const { isWide } = useBreakpoint();
   const phase = useStore(session, state => state.phase);
+  const isTimeLow = useIsTimeLow(session);
   const { attempt, form, sections } = session.exam;
   const hasStarted = phase !== 'directions';
 
@@ -57,6 +60,8 @@ export function SectionStatusHeader({
   );
   const position =
     sections.length > 1 ? `Section ${attempt.currentSection + 1} of ${sections.length}` : null;
+  const subtitle =
+    hasStarted && !isWide ? (position ?? form.title) : joinDetails(form.title, position);
 
   return (
     <View style={styles.header}>
@@ -64,9 +69,7 @@ export function SectionStatusHeader({
         <ScreenHeader
           isOnBrand
           title={SUBJECT_NAMES[session.section.subject]}
-          subtitle={
-            hasStarted && !isWide ? (position ?? form.title) : joinDetails(form.title, position)
-          }
+          subtitle={isTimeLow ? `Last ${LOW_TIME_SEC / 60} minutes` : subtitle}
           backIcon="close"
           backLabel="Leave exam"
           onBack={onExit}

@@ -1,30 +1,27 @@
 import { memo, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { useServices } from '../../../../context/ServicesContext';
-import { useShowToast } from '../../../../context/ToastContext';
 import { useStore } from '../../../../hooks/useStore';
-import { LOW_TIME_SEC } from '../../../../modules/exam/sectionClock';
 import { SectionSession } from '../../../../modules/exam/SectionSession';
 import { createStylesHook, radii, spacing } from '../../../../theme';
 import { formatClock, formatCount } from '../../../../utils/format';
+import { useIsTimeLow } from '../hooks/useIsTimeLow';
 
-/** Shows, vibrates and announces once when the remaining time falls to five minutes. */
+/** Vibrates and announces once when the remaining time falls to five minutes. */
 function useLowTimeWarning(session: SectionSession, isLow: boolean) {
   const { haptics } = useServices();
-  const showToast = useShowToast();
   useEffect(() => {
     const remainingMin = Math.ceil(session.getState().clockSec / 60);
     if (isLow && remainingMin > 0) {
       haptics.triggerHaptic('warning');
-      showToast({
-        message: `${formatCount(remainingMin, 'minute')} left in this section`,
-        tone: 'warning',
-        icon: 'timer',
-      });
+      AccessibilityInfo.announceForAccessibility(
+        `${formatCount(remainingMin, 'minute')} left in this section`,
+      );
     }
-  }, [haptics, isLow, session, showToast]);
+  }, [haptics, isLow, session]);
 }
 
 export const SectionTimer = memo(({ session }: { session: SectionSession }) => {
@@ -32,7 +29,7 @@ export const SectionTimer = memo(({ session }: { session: SectionSession }) => {
   const clockSec = useStore(session, state => state.clockSec);
   const [prefersHidden, setPrefersHidden] = useState(false);
   const { timed } = session.exam.attempt;
-  const isLow = timed && clockSec <= LOW_TIME_SEC;
+  const isLow = useIsTimeLow(session);
   const isHidden = prefersHidden && !isLow;
   useLowTimeWarning(session, isLow);
 
@@ -55,7 +52,6 @@ export const SectionTimer = memo(({ session }: { session: SectionSession }) => {
         variant={isHidden ? 'label' : 'heading'}
         font="bold"
         color={isLow ? 'warning' : 'onBrand'}
-        maxFontSizeMultiplier={1.4}
         isTabular
       >
         {isHidden ? 'Hidden' : formatClock(clockSec)}

@@ -1,7 +1,6 @@
 import { Dialog } from '../../../../components/organisms/Dialog';
 import type { OverlayControl } from '../../../../components/organisms/Overlay';
 import { SUBJECT_NAMES } from '../../../../config/subjects';
-import { useStore } from '../../../../hooks/useStore';
 import { SectionSession } from '../../../../modules/exam/SectionSession';
 import { countDrafts } from '../../../../modules/exam/submission';
 import { formatCount } from '../../../../utils/format';
@@ -10,7 +9,8 @@ export function SubmitDialog({
   session,
   ...control
 }: OverlayControl & { session: SectionSession }) {
-  const { blankCount, flaggedCount } = countDrafts(useStore(session, state => state.drafts));
+  // Opening the dialog renders it, and the drafts cannot change while it is open.
+  const { blankCount, flaggedCount } = countDrafts(session.getState().drafts);
   const sentences = [
     blankCount > 0
       ? `${formatCount(blankCount, 'question is', 'questions are')} blank, and a blank counts as wrong.`
