@@ -62,6 +62,13 @@ it('plays the clip of the side that a flip reveals', async () => {
   await waitFor(() => expect(client.device.playingUri).toBe('file:///media/back.m4a'));
 });
 
+it('plays no clip before the first tap', async () => {
+  await studyCards({ frontAudioUri: 'front.m4a', frontAudioSec: 1 });
+  await screen.findByRole('button', { name: 'Play audio' });
+
+  expect(client.device.playingUri).toBeNull();
+});
+
 it('shows "Media unavailable" for a missing file', async () => {
   jest.spyOn(client.device.services.mediaStore, 'getUri').mockResolvedValue(null);
   await studyCards({ frontAudioUri: 'front.m4a', frontAudioSec: 1 });

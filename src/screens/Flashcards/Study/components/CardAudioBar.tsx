@@ -18,13 +18,15 @@ export function CardAudioBar({ card, flipStore }: CardAudioBarProps) {
   const visibleSide = useStore(flipStore, ({ isFlipped }) =>
     isFlipped ? card?.back : card?.front,
   );
+  // A clip ignores the iPhone's silent switch, so it never starts without a tap.
+  const hasFlipped = useStore(flipStore, state => state.hasFlipped);
   return (
     <Column justify="center" style={!isShort && styles.bar}>
       {visibleSide?.audioUri ? (
         <AudioClip
           fileName={visibleSide.audioUri}
           durationSec={visibleSide.audioSec ?? 1}
-          playsOnMount
+          playsOnMount={hasFlipped}
         />
       ) : (
         !isShort && (

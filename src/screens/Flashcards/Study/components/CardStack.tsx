@@ -8,8 +8,7 @@ import { durationsMs, spacing } from '../../../../theme';
 import type { ReviewResult } from '../../../../types/records';
 import { createRange } from '../../../../utils/collections';
 import { FlipStore } from '../FlipStore';
-import { FlipCard } from './FlipCard';
-import { SwipeCard } from './SwipeCard';
+import { StackedCard } from './StackedCard';
 
 interface CardStackProps {
   round: StudyRound;
@@ -26,17 +25,17 @@ const CARD_SCALE_STEP = 0.07;
 const MAX_CARD_HEIGHT = 560;
 
 /** The carousel only draws the stack. Its own scrolling is off, and it follows the round. */
-export function CardStack({ round, flipStore, onFlip, onGrade }: CardStackProps) {
+export function CardStack({ round, ...cardProps }: CardStackProps) {
   const { width, height, onLayout } = useLayoutSize();
   const scrollOffset = useSharedValue(0);
-  const position = round.grades.length;
+  const topIndex = round.grades.length;
   const cardHeight = Math.min(height - (VISIBLE_CARD_COUNT - 1) * CARD_OFFSET_Y, MAX_CARD_HEIGHT);
 
   // `scrollTo` ignores a return to the card that is still leaving, as after a quick undo.
-  const followPosition = useEffectEvent(() =>
-    scrollOffset.set(withTiming(-position * width, { duration: durationsMs.sheet })),
+  const scrollToTopCard = useEffectEvent(() =>
+    scrollOffset.set(withTiming(-topIndex * width, { duration: durationsMs.sheet })),
   );
-  useEffect(() => followPosition(), [position]);
+  useEffect(() => scrollToTopCard(), [topIndex]);
 
   const positionCard = useCallback<CarouselItemAnimation>(
     relativeProgress => {
@@ -62,30 +61,21 @@ export function CardStack({ round, flipStore, onFlip, onGrade }: CardStackProps)
 
   /** Draws the card that just left, the top card and those behind it, each in its own slot. */
   function renderSlot(slotIndex: number) {
-    const queueIndexes = createRange(VISIBLE_CARD_COUNT + 1).map(offset => position - 1 + offset);
+    const queueIndexes = createRange(VISIBLE_CARD_COUNT + 1).map(offset => topIndex - 1 + offset);
     const index = queueIndexes.find(candidate => candidate % SLOTS.length === slotIndex) ?? -1;
     const cardId = round.queue[index];
     if (cardId === undefined) {
       return <View />;
     }
-    const isTop = index === position;
     return (
-      <SwipeCard
+      <StackedCard
         key={`${index}/${cardId}`}
+        {...cardProps}
+        cardId={cardId}
+        depth={index - topIndex}
         width={width}
-        isTop={isTop}
         result={round.grades[index]?.review.result}
-        onFlip={onFlip}
-        onGrade={onGrade}
-      >
-        <FlipCard
-          cardId={cardId}
-          isTop={isTop}
-          flipStore={flipStore}
-          showsContent={index <= position + 1}
-          onFlip={onFlip}
-        />
-      </SwipeCard>
+      />
     );
   }
 
@@ -96,9 +86,8 @@ export function CardStack({ round, flipStore, onFlip, onGrade }: CardStackProps)
           scrollOffsetValue={scrollOffset}
           data={SLOTS}
           loop
-          defaultIndex={position % SLOTS.length}
+          defaultIndex={topIndex % SLOTS.length}
           scrollEnabled={false}
-
           itemAnimation={positionCard}
           style={[styles.unclipped, { width, height: cardHeight }]}
           contentContainerStyle={styles.unclipped}

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
@@ -23,8 +23,6 @@ interface FlipCardProps {
   cardId: string;
   isTop: boolean;
   flipStore: FlipStore;
-  /** False deeper in the stack, where only the card's edge is visible. */
-  showsContent: boolean;
   onFlip: () => void;
 }
 
@@ -68,14 +66,18 @@ const CardFace = memo(({ side, isBack, flipProgress }: CardFaceProps) => {
   );
 });
 
+/** A card deep in the stack, of which only the edge is visible. */
+export function BlankCard() {
+  const styles = useStyles();
+  return <View style={[styles.card, styles.face]} />;
+}
+
 /** Both faces of a card. A screen reader gets one button that names only the visible side. */
-export function FlipCard({ cardId, isTop, flipStore, showsContent, onFlip }: FlipCardProps) {
+export function FlipCard({ cardId, isTop, flipStore, onFlip }: FlipCardProps) {
   const styles = useStyles();
   const reducesMotion = useReducedMotion();
   const { data: card } = useDisplayCard(cardId);
   const isFlipped = useStore(flipStore, state => isTop && state.isFlipped);
-  // The card behind the top one is covered, so it fills in after the grade has been drawn.
-  const hasContent = useDeferredValue(showsContent) || isTop;
   const flipProgress = useSharedValue(0);
 
   useEffect(() => {
@@ -98,12 +100,8 @@ export function FlipCard({ cardId, isTop, flipStore, showsContent, onFlip }: Fli
       onAccessibilityAction={onFlip}
       style={styles.card}
     >
-      <CardFace
-        side={hasContent ? card?.front : undefined}
-        isBack={false}
-        flipProgress={flipProgress}
-      />
-      {hasContent && <CardFace side={card?.back} isBack flipProgress={flipProgress} />}
+      <CardFace side={card?.front} isBack={false} flipProgress={flipProgress} />
+      <CardFace side={card?.back} isBack flipProgress={flipProgress} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   GestureDetector,
@@ -34,15 +34,13 @@ const MAX_TILT_DEGREES = 8;
 const MAX_TAP_DISTANCE = 10;
 const TIMING = { duration: durationsMs.sheet };
 
-function SwipeHint({
-  translateX,
-  distance,
-  result,
-}: {
+interface SwipeHintProps {
   translateX: SharedValue<number>;
   distance: number;
   result: ReviewResult;
-}) {
+}
+
+const SwipeHint = memo(({ translateX, distance, result }: SwipeHintProps) => {
   const styles = useStyles();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(translateX.get() / distance, [0.1, 0.8], [0, 1], 'clamp'),
@@ -59,7 +57,7 @@ function SwipeHint({
       )}
     </Animated.View>
   );
-}
+});
 
 /** Flips on a tap, and grades on a horizontal swipe. */
 export function SwipeCard({ width, isTop, result, onFlip, onGrade, children }: SwipeCardProps) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../../../context/ServicesContext';
+import { useStableCallback } from '../../../../hooks/useStableCallback';
 import { useUserScope } from '../../../../modules/account/UserContext';
 import { useDisplayCard } from '../../../../modules/decks/deckQueries';
 import { useSaveMutation } from '../../../../modules/runtime/useSaveMutation';
@@ -32,7 +33,7 @@ export function useStudyRound(cardIds: string[]) {
 
   function showRound(nextRound: StudyRound) {
     setRound(nextRound);
-    flipStore.setFlipped(false);
+    flipStore.resetCard();
   }
 
   // The stack advances only after the write, so what it shows is always what is stored.
@@ -73,19 +74,21 @@ export function useStudyRound(cardIds: string[]) {
 
   function flipCard() {
     if (card) {
-      const isFlipped = !flipStore.getState().isFlipped;
-      flipStore.setFlipped(isFlipped);
+      flipStore.flipCard();
+      const { isFlipped } = flipStore.getState();
       AccessibilityInfo.announceForAccessibility(describeCardSide(card, isFlipped));
     }
   }
 
   return {
     round,
-    cardQuery,
+    card,
+    hasLoadError: cardQuery.isError,
     flipStore,
-    flipCard,
-    gradeCard,
-    undoGrade,
-    shuffleCards: () => showRound(shuffleRemainingCards(round)),
+    onRetryLoad: cardQuery.refetch,
+    onFlip: useStableCallback(flipCard),
+    onGrade: useStableCallback(gradeCard),
+    onUndo: useStableCallback(undoGrade),
+    onShuffle: useStableCallback(() => showRound(shuffleRemainingCards(round))),
   };
 }
