@@ -11,7 +11,7 @@ import { SUBJECT_NAMES } from '../../../../config/subjects';
 import { useStore } from '../../../../hooks/useStore';
 import { LOW_TIME_SEC } from '../../../../modules/exam/sectionClock';
 import { SectionSession } from '../../../../modules/exam/SectionSession';
-import { countDrafts } from '../../../../modules/exam/submission';
+import { countDrafts, type DraftResponse } from '../../../../modules/exam/submission';
 import { sizes, spacing, useBreakpoint } from '../../../../theme';
 import { formatClock } from '../../../../utils/format';
 import { useStyles } from '../styles';
@@ -38,14 +38,18 @@ function ClockBadge({ session }: { session: SectionSession }) {
   );
 }
 
-function DraftCounts({ session }: { session: SectionSession }) {
-  const drafts = useDeferredValue(useStore(session, state => state.drafts));
+const DraftCounts = memo(({ drafts }: { drafts: DraftResponse[] }) => {
   const { answeredCount, blankCount, flaggedCount } = countDrafts(drafts);
   return (
     <AppText variant="label" color="textSecondary">
       {`${answeredCount} answered · ${blankCount} blank · ${flaggedCount} flagged`}
     </AppText>
   );
+});
+
+function GridSubtitle({ session }: { session: SectionSession }) {
+  const drafts = useDeferredValue(useStore(session, state => state.drafts));
+  return <DraftCounts drafts={drafts} />;
 }
 
 function GridLegend() {
@@ -96,7 +100,7 @@ export const QuestionGridPanel = memo(({ session, onClose, onSubmit }: QuestionG
       <SheetPanel
         title={SUBJECT_NAMES[session.section.subject]}
         titleAccessory={session.exam.attempt.timed && <ClockBadge session={session} />}
-        subtitle={<DraftCounts session={session} />}
+        subtitle={<GridSubtitle session={session} />}
         height={rowCount * ROW_HEIGHT + CONTROLS_HEIGHT * fontScale}
         onClose={onClose}
       >

@@ -15,18 +15,19 @@ interface CardAudioBarProps {
 /** Plays the clip of the visible side. Without one, it explains the swipe. */
 export function CardAudioBar({ card, flipStore }: CardAudioBarProps) {
   const { isShort } = useBreakpoint();
-  const visibleSide = useStore(flipStore, ({ isFlipped }) =>
-    isFlipped ? card?.back : card?.front,
-  );
+  const audioSide = useStore(flipStore, ({ isFlipped }) => {
+    const visibleSide = isFlipped ? card?.back : card?.front;
+    return visibleSide?.audioUri ? visibleSide : null;
+  });
   // A clip ignores the iPhone's silent switch, so it never starts without a tap.
-  const hasFlipped = useStore(flipStore, state => state.hasFlipped);
+  const playsOnMount = useStore(flipStore, state => audioSide !== null && state.hasFlipped);
   return (
     <Column justify="center" style={!isShort && styles.bar}>
-      {visibleSide?.audioUri ? (
+      {audioSide?.audioUri ? (
         <AudioClip
-          fileName={visibleSide.audioUri}
-          durationSec={visibleSide.audioSec ?? 1}
-          playsOnMount={hasFlipped}
+          fileName={audioSide.audioUri}
+          durationSec={audioSide.audioSec ?? 1}
+          playsOnMount={playsOnMount}
         />
       ) : (
         !isShort && (
