@@ -1,4 +1,4 @@
-import { fonts } from '.';
+import { fonts } from './fonts';
 
 export const typography = {
   score: { fontSize: 48, lineHeight: 52, letterSpacing: -1.5, fontFamily: fonts.extraBold },
@@ -12,6 +12,9 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+/** Headers and footers do not scroll, so at full scale they would leave the content no room. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 
 /** Passages, questions and explanations, which are set in the serif. */
 export const contentTypography = {
