@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import glyphPaths from '../../../content/dist/glyphs.json';
 import { contentTypography, useColors, type ColorName } from '../../theme';
@@ -8,6 +8,7 @@ import { decodeFormulaLayout, measureFormula } from '../../utils/formulaLayout';
 
 interface FormulaViewProps {
   formula: Formula;
+  /** It already includes the system's font scale. */
   fontSize: number;
   color: ColorName;
   isStruck: boolean;
@@ -20,17 +21,16 @@ const STRIKE_LINE = { y: -290, height: 80 };
 /** Draws a formula, padded so that centering it in a row puts it on the text's baseline. */
 export const FormulaView = memo(({ formula, fontSize, color, isStruck }: FormulaViewProps) => {
   const colors = useColors();
-  const scaledFontSize = fontSize * useWindowDimensions().fontScale;
   const box = {
     ...formula,
     width: formula.width + 2 * OVERHANG,
     ascent: formula.ascent + OVERHANG,
     descent: formula.descent + OVERHANG,
   };
-  const { width, ascent, descent } = measureFormula(box, scaledFontSize);
+  const { width, ascent, descent } = measureFormula(box, fontSize);
   const { glyphs, rules } = decodeFormulaLayout(formula);
 
-  const excessAscent = ascent - descent - 2 * contentTypography.baselineOffsetEm * scaledFontSize;
+  const excessAscent = ascent - descent - 2 * contentTypography.baselineOffsetEm * fontSize;
   const margins = {
     marginTop: Math.max(0, -excessAscent) + 2,
     marginBottom: Math.max(0, excessAscent) + 2,
@@ -38,7 +38,7 @@ export const FormulaView = memo(({ formula, fontSize, color, isStruck }: Formula
   const isTall = formula.descent > 400;
 
   return (
-    <View style={[styles.formula, { width, height: ascent + descent }, margins]}>
+    <View testID="formula" style={[styles.formula, { width, height: ascent + descent }, margins]}>
       <Svg
         width="100%"
         height="100%"

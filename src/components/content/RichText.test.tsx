@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import { RichText } from './RichText';
 
 const FORMULA = {
@@ -30,11 +30,12 @@ it('gives a paragraph with a formula one spoken label', () => {
   expect(screen.getByLabelText('Solve x squared now.')).toBeOnTheScreen();
 });
 
-it('doubles the text at a font scale of 2', () => {
+it('doubles text and formulas alike at a font scale of 2', () => {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 2 } });
   render(<RichText markdown="Solve `0`" assets={ASSETS} />);
 
   expect(screen.getByText('Solve')).toHaveStyle({ fontSize: 34 });
+  expect(StyleSheet.flatten(screen.getByTestId('formula').props.style).width).toBeCloseTo(21.3);
 });
 
 it('speaks the row and column headers of a table cell', () => {
