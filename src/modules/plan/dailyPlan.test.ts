@@ -129,6 +129,16 @@ it('keeps the first three tasks in the order exam, mistakes, drill, cards', () =
   ]);
 });
 
+it('leaves 5 cards for the next round after 45 of the day’s 50', () => {
+  const tasks = buildPlan({
+    exams: [buildExam('2027-01-19')],
+    dueCardCount: 120,
+    today: { reviewedDueCardCount: 45 },
+  });
+
+  expect(tasks.at(-1)).toMatchObject({ kind: 'cards', remainingCardCount: 5 });
+});
+
 it('completes tasks from the work done today', () => {
   const today = { responses: [buildResponse({ questionId: 'question' })], reviewedDueCardCount: 5 };
   const tasks = buildPlan({

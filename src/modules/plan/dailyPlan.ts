@@ -84,6 +84,7 @@ function planCards({ beforeToday, today }: PlanInput): PlanTask | null {
   return {
     kind: 'cards',
     cardCount,
+    remainingCardCount: Math.max(0, cardCount - today.reviewedDueCardCount),
     dueCount: beforeToday.dueCardCount,
     estimatedMin: Math.ceil(cardCount / CARDS_PER_MINUTE),
     isComplete: today.reviewedDueCardCount >= cardCount,

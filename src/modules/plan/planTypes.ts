@@ -33,5 +33,11 @@ export type PlanTask = { isComplete: boolean } & (
       pointsBelowTarget: number | null;
       estimatedMin: number;
     }
-  | { kind: 'cards'; cardCount: number; dueCount: number; estimatedMin: number }
+  | {
+      kind: 'cards';
+      cardCount: number;
+      remainingCardCount: number;
+      dueCount: number;
+      estimatedMin: number;
+    }
 );
