@@ -68,6 +68,15 @@ export class TestClient {
     return { database: this.runtime.database, userId: this.user.id, isGuest: this.user.isGuest };
   }
 
+  /** Fails the second write of the user directory, which makes the account current. */
+  async failSignInAfterMerge() {
+    jest
+      .spyOn(this.device.services.keyValueStore, 'setItem')
+      .mockResolvedValueOnce()
+      .mockRejectedValueOnce(new Error('write failed'));
+    await expect(this.signIn()).rejects.toThrow('write failed');
+  }
+
   async signIn(email = STUDENT_EMAIL, readCode = async () => VALID_CODE) {
     await requestSignInCode(this.runtime, email);
     await completeSignIn(

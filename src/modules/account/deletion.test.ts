@@ -32,15 +32,6 @@ async function restoreOnSecondDevice() {
   return secondClient;
 }
 
-/** Fails the second write of the user directory, which makes the account current. */
-async function failSignInAfterMerge(guestClient: TestClient) {
-  jest
-    .spyOn(guestClient.device.services.keyValueStore, 'setItem')
-    .mockResolvedValueOnce()
-    .mockRejectedValueOnce(new Error('write failed'));
-  await expect(guestClient.signIn()).rejects.toThrow('write failed');
-}
-
 it('leaves no row, file or address on the device', async () => {
   await client.reviewCard('chemistry-001');
   await client.submitSections([1]);
@@ -80,7 +71,7 @@ it('removes a card draft that was stored before the guest signed in', async () =
 it('leaves no row or file of a guest whose sign-in failed after the merge', async () => {
   const guestClient = await TestClient.createGuest(api);
   await guestClient.addCard(await guestClient.createDeck('Acids'), { frontImageUri: 'photo.jpg' });
-  await failSignInAfterMerge(guestClient);
+  await guestClient.failSignInAfterMerge();
 
   await deleteUserData(guestClient.runtime, guestClient.user);
 
@@ -93,7 +84,7 @@ it('leaves no row or file of a guest whose sign-in failed after the merge', asyn
 it('keeps the rows of a signed-out account that the guest failed to sign in to', async () => {
   await signOut(client.runtime);
   await continueAsGuest(client.runtime);
-  await failSignInAfterMerge(client);
+  await client.failSignInAfterMerge();
   await deleteUserData(client.runtime, client.user);
   await client.signIn();
 

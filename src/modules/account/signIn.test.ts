@@ -134,11 +134,7 @@ it.each([
 it('keeps the guest’s records when a sign-in fails after the merge and is retried', async () => {
   const guestClient = await TestClient.createGuest(api);
   await createDecks(guestClient, 'a');
-  jest
-    .spyOn(guestClient.device.services.keyValueStore, 'setItem')
-    .mockResolvedValueOnce()
-    .mockRejectedValueOnce(new Error('write failed'));
-  await expect(guestClient.signIn()).rejects.toThrow('write failed');
+  await guestClient.failSignInAfterMerge();
 
   await guestClient.signIn();
 
