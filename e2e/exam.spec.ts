@@ -92,6 +92,29 @@ test('rotating on question 17 keeps the question, choice, flag and deadline', as
   await expect(app.getButton(/^Timer/)).toHaveText(timerText);
 });
 
+test('a double tap on a grid cell leaves its question blank', async ({ app, page }) => {
+  await app.startAsGuest();
+  await app.startSubjectTest('English');
+  await app.pressButton(/^Question grid/);
+
+  await app.getButton('Question 39, blank').dblclick({ delay: 30 });
+
+  await expect(app.getButton('Question grid, 39 of 75')).toBeVisible();
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+});
+
+test('the grid reopens at the current question after it was scrolled', async ({ app }) => {
+  await app.startAsGuest();
+  await app.startSubjectTest('English');
+  await app.pressButton(/^Question grid/);
+  await app.getButton('Question 75, blank').hover();
+  await app.pressDialogButton('Close');
+
+  await app.pressButton(/^Question grid/);
+
+  await expect(app.getButton('Question 1, blank')).toBeInViewport();
+});
+
 test('the passage scrolls to each underlined portion', async ({ app, page }) => {
   await app.startAsGuest();
   await app.startSubjectTest('English');

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import type { HostInstance } from 'react-native';
 import type { ApiClient } from './api/types';
 import type { DatabaseConnection } from './database/types';
 
@@ -104,7 +104,7 @@ export interface Services {
   /** Sets the color scheme of native UI, such as pickers, the keyboard and the navigation bar. */
   setNativeAppearance(appearance: AppearanceName): void;
   /** Moves the screen reader's focus to `view`. */
-  moveAccessibilityFocus(view: View): void;
+  moveAccessibilityFocus(view: HostInstance): void;
   appVersion: string;
   keyValueStore: KeyValueStore;
   /** Encrypted storage. */

@@ -65,7 +65,7 @@ export class FakeDevice {
       openDatabaseConnection: () => this.openConnection(),
       hideBootSplash: () => {},
       moveAccessibilityFocus: view => {
-        this.focusedLabel = view.props['aria-label'];
+        this.focusedLabel = view.props['aria-label'] ?? view.props.children;
       },
       setNativeAppearance: appearance => {
         this.nativeAppearance = appearance;

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, type Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   createStylesHook,
@@ -12,6 +12,7 @@ import { mapValues } from '../../utils/collections';
 import { FixedFontScaleContext } from './FontScaleLimit';
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorName;
   font?: FontName;

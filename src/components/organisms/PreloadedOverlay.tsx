@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { useTransitionProgress } from '../../hooks/useTransitionProgress';
 import { createStylesHook, durationsMs } from '../../theme';
@@ -7,17 +7,35 @@ import { Deferred } from '../atoms/Deferred';
 import { InertView, UNFOCUSABLE_PROPS } from '../atoms/InertView';
 import { SCRIM_OPACITY, type OverlayControl } from './Overlay';
 
+interface PreloadedOverlayProps extends OverlayControl {
+  /** `isOnScreen` changes in a background pass, and stays true while the overlay slides out. */
+  children: (isOnScreen: boolean) => ReactNode;
+}
+
+/** Returns true from the start of the opening animation to the end of the closing one. */
+function useIsOnScreen(isOpen: boolean): boolean {
+  const [wasOpen, setWasOpen] = useState(false);
+  if (isOpen && !wasOpen) {
+    setWasOpen(true);
+  }
+  useEffect(() => {
+    if (wasOpen && !isOpen) {
+      const timeout = setTimeout(() => setWasOpen(false), durationsMs.sheet);
+      return () => clearTimeout(timeout);
+    }
+  }, [isOpen, wasOpen]);
+  return wasOpen;
+}
+
 /**
  * Slides a `SheetPanel` over its parent. Unlike `Overlay`, it mounts its content in the background
  * while it is closed, so it suits a large sheet that is opened often.
  */
-export function PreloadedOverlay({
-  isOpen,
-  onClose,
-  children,
-}: OverlayControl & { children: ReactNode }) {
+export function PreloadedOverlay({ isOpen, onClose, children }: PreloadedOverlayProps) {
   const styles = useStyles();
   const reducesMotion = useReducedMotion();
+  const isOnScreen = useIsOnScreen(isOpen);
+  const content = children(useDeferredValue(isOnScreen));
   const progress = useTransitionProgress(isOpen, durationsMs.sheet);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() * SCRIM_OPACITY }));
   const panelStyle = useAnimatedStyle(() => ({
@@ -30,20 +48,22 @@ export function PreloadedOverlay({
       isInert={!isOpen}
       role="dialog"
       onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, styles.overlay, !isOpen && styles.closed]}
+      style={[StyleSheet.absoluteFill, styles.overlay, !isOnScreen && styles.offScreen]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
       <Animated.View style={[styles.panelArea, panelStyle]}>
         <Pressable {...UNFOCUSABLE_PROPS} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Deferred>{children}</Deferred>
+        <Deferred>{content}</Deferred>
       </Animated.View>
+      {/* Absorbs the second tap of a double tap, which would land on a moving control. */}
+      {isOnScreen && !isOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </InertView>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
   overlay: { overflow: 'hidden' },
-  closed: { pointerEvents: 'none' },
+  offScreen: { pointerEvents: 'none' },
   scrim: { backgroundColor: colors.scrim },
   panelArea: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
 }));

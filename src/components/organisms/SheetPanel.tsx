@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { View, type Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
@@ -9,6 +9,7 @@ import { IconButton } from '../atoms/IconButton';
 
 export interface SheetPanelProps {
   title: string;
+  titleRef?: Ref<Text>;
   titleAccessory?: ReactNode;
   subtitle?: ReactNode;
   /** For content that scrolls by itself. The sheet is never taller than most of the screen. */
@@ -20,6 +21,7 @@ export interface SheetPanelProps {
 /** The surface, handle and title of a bottom sheet. */
 export function SheetPanel({
   title,
+  titleRef,
   titleAccessory,
   subtitle,
   height,
@@ -35,7 +37,7 @@ export function SheetPanel({
         <Column grows>
           <Row wraps>
             <FontScaleLimit>
-              <AppText variant="title2" role="heading">
+              <AppText ref={titleRef} variant="title2" role="heading">
                 {title}
               </AppText>
             </FontScaleLimit>

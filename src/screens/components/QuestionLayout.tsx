@@ -1,8 +1,10 @@
-import { createRef, useDeferredValue, useEffect, useState, type ReactNode, type Ref } from 'react';
+import { createRef, useContext, useDeferredValue, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
+import { InertContext } from '../../components/atoms/InertView';
 import { Pager } from '../../components/organisms/Pager';
 import { PassagePane } from '../../components/question/PassagePane';
 import { SplitPane } from '../../components/question/SplitPane';
+import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
 import { useStore } from '../../hooks/useStore';
 import { useRuntime } from '../../modules/runtime/RuntimeContext';
 import type { QuestionItem } from '../../types/content';
@@ -47,17 +49,13 @@ export function QuestionLayout({
   currentIndex,
   renderQuestion,
 }: QuestionLayoutProps) {
-  const { services, settingsStore } = useRuntime();
+  const { settingsStore } = useRuntime();
   const fontScale = useStore(settingsStore, settings => settings.passageFontScale);
   const mountedIndexes = useMountedIndexes(currentIndex, items.length);
 
   const [numberRefs] = useState(() => items.map(() => createRef<View>()));
-  useEffect(() => {
-    const numberView = numberRefs[currentIndex].current;
-    if (numberView) {
-      services.moveAccessibilityFocus(numberView);
-    }
-  }, [currentIndex, numberRefs, services]);
+  const isCovered = useContext(InertContext);
+  useAccessibilityFocus(numberRefs[currentIndex], !isCovered);
 
   const indexesByPassageId = groupBy(mountedIndexes, index => items[index].question.passageId);
   const passagePages = [...indexesByPassageId.values()].flatMap(indexes => {

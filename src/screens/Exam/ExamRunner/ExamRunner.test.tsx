@@ -1,4 +1,11 @@
-import { isHiddenFromAccessibility, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { setClock, shiftClock } from '../../../../test/clock';
 import { FakeDevice } from '../../../../test/fakes/FakeDevice';
@@ -86,7 +93,17 @@ describe('the next question', () => {
     const device = await openRunner();
     await pressButton('Next');
 
-    expect(device.focusedLabel).toBe('Question 2');
+    await waitFor(() => expect(device.focusedLabel).toBe('Question 2'));
+  });
+
+  it('stays blank when a press on the previous question ends after Next', async () => {
+    await openRunner();
+    const previousChoice = screen.getByRole('radio', { name: /^B\./ });
+    await pressButton('Next');
+
+    await act(async () => fireEvent.press(previousChoice));
+
+    expect(screen.queryByRole('radio', { checked: true })).not.toBeOnTheScreen();
   });
 });
 
@@ -126,6 +143,13 @@ it('hides the question from screen readers while the grid is open', async () => 
   await pressButton(/Question grid/);
 
   expect(screen.queryByLabelText('Choices')).not.toBeOnTheScreen();
+});
+
+it('moves the screen reader’s focus to the grid’s title', async () => {
+  const device = await openRunner();
+  await pressButton(/Question grid/);
+
+  await waitFor(() => expect(device.focusedLabel).toBe('English'));
 });
 
 it('closes the grid on the Android back button', async () => {

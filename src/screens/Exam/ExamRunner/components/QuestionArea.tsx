@@ -1,9 +1,10 @@
-import { memo, useCallback, useMemo, type Ref } from 'react';
+import { memo, useMemo, type Ref } from 'react';
 import { View } from 'react-native';
 import { ChoiceList } from '../../../../components/question/ChoiceList';
 import { QuestionPane } from '../../../../components/question/QuestionPane';
 import { QuestionPrompt } from '../../../../components/question/QuestionPrompt';
 import { useServices } from '../../../../context/ServicesContext';
+import { useStableCallback } from '../../../../hooks/useStableCallback';
 import { useStore } from '../../../../hooks/useStore';
 import { SectionSession } from '../../../../modules/exam/SectionSession';
 import { QuestionLayout } from '../../../components/QuestionLayout';
@@ -19,17 +20,19 @@ function DraftChoices({ session, questionIndex }: QuestionProps) {
   const { haptics } = useServices();
   const draft = useStore(session, state => state.drafts[questionIndex]);
 
-  const selectChoice = useCallback(
-    (choiceIndex: number) => {
+  // A press that ends after another finger has pressed Next must not change the new question.
+  const isCurrent = () => session.getState().questionIndex === questionIndex;
+  const selectChoice = useStableCallback((choiceIndex: number) => {
+    if (isCurrent()) {
       haptics.triggerHaptic('selection');
       session.selectChoice(choiceIndex);
-    },
-    [haptics, session],
-  );
-  const toggleElimination = useCallback(
-    (choiceIndex: number) => session.toggleElimination(choiceIndex),
-    [session],
-  );
+    }
+  });
+  const toggleElimination = useStableCallback((choiceIndex: number) => {
+    if (isCurrent()) {
+      session.toggleElimination(choiceIndex);
+    }
+  });
 
   return (
     <ChoiceList

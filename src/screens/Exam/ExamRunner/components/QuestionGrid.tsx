@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { Row } from '../../../../components/atoms/Flex';
 import { useStore } from '../../../../hooks/useStore';
@@ -11,6 +11,7 @@ import { GridCell } from './GridCell';
 interface QuestionGridProps {
   session: SectionSession;
   columnCount: number;
+  isOnScreen: boolean;
   onSelect: (questionIndex: number) => void;
 }
 
@@ -21,12 +22,13 @@ const GridRows = memo(
   ({
     session,
     columnCount,
+    isOnScreen,
     topRowIndex,
     onSelect,
   }: QuestionGridProps & { topRowIndex: number }) => {
     const styles = useStyles();
     const list = useRef<FlashListRef<number[]>>(null);
-    const [isLoaded, setIsLoaded] = useState(false);
+    const isLoaded = useRef(false);
     const questionCount = session.exam.items.length;
 
     const rows = useMemo(() => {
@@ -49,21 +51,30 @@ const GridRows = memo(
       [onSelect, questionCount, session, styles],
     );
 
+    const scrollToTopRow = useCallback(() => {
+      list.current?.scrollToIndex({ index: topRowIndex, animated: false });
+    }, [topRowIndex]);
+
     useEffect(() => {
-      if (isLoaded) {
-        list.current?.scrollToIndex({ index: topRowIndex, animated: false });
+      if (isLoaded.current && !isOnScreen) {
+        scrollToTopRow();
       }
-    }, [isLoaded, topRowIndex]);
+    }, [isOnScreen, scrollToTopRow]);
+
+    function handleLoad() {
+      isLoaded.current = true;
+      scrollToTopRow();
+    }
 
     return (
       <View style={styles.grid}>
-        <FlashList ref={list} data={rows} renderItem={renderRow} onLoad={() => setIsLoaded(true)} />
+        <FlashList ref={list} data={rows} renderItem={renderRow} onLoad={handleLoad} />
       </View>
     );
   },
 );
 
-/** A cell for each question, scrolled to keep the current one in view. */
+/** A cell for each question. While it is off screen, it scrolls to the current one. */
 export function QuestionGrid(props: QuestionGridProps) {
   const topRowIndex = useStore(props.session, state =>
     Math.max(0, Math.floor(state.questionIndex / props.columnCount) - CONTEXT_ROW_COUNT),

@@ -1,5 +1,5 @@
-import { memo, useDeferredValue } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { memo, useCallback, useDeferredValue, useRef } from 'react';
+import { useWindowDimensions, View, type Text } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Badge } from '../../../../components/atoms/Badge';
 import { Button } from '../../../../components/atoms/Button';
@@ -8,17 +8,19 @@ import { FontScaleLimit } from '../../../../components/atoms/FontScaleLimit';
 import { Icon } from '../../../../components/atoms/Icon';
 import { SheetPanel } from '../../../../components/organisms/SheetPanel';
 import { SUBJECT_NAMES } from '../../../../config/subjects';
+import { useAccessibilityFocus } from '../../../../hooks/useAccessibilityFocus';
 import { useStore } from '../../../../hooks/useStore';
-import { LOW_TIME_SEC } from '../../../../modules/exam/sectionClock';
 import { SectionSession } from '../../../../modules/exam/SectionSession';
 import { countDrafts, type DraftResponse } from '../../../../modules/exam/submission';
 import { sizes, spacing, useBreakpoint } from '../../../../theme';
 import { formatClock } from '../../../../utils/format';
+import { useIsTimeLow } from '../hooks/useIsTimeLow';
 import { useStyles } from '../styles';
 import { QuestionGrid } from './QuestionGrid';
 
 interface QuestionGridPanelProps {
   session: SectionSession;
+  isOnScreen: boolean;
   onClose: () => void;
   onSubmit: () => void;
 }
@@ -29,11 +31,12 @@ const CONTROLS_HEIGHT = 220;
 
 function ClockBadge({ session }: { session: SectionSession }) {
   const clockSec = useDeferredValue(useStore(session, state => state.clockSec));
+  const isTimeLow = useIsTimeLow(session);
   return (
     <Badge
       label={`${formatClock(clockSec)} left`}
       icon="timer"
-      tone={clockSec <= LOW_TIME_SEC ? 'warning' : 'neutral'}
+      tone={isTimeLow ? 'warning' : 'neutral'}
     />
   );
 }
@@ -80,15 +83,22 @@ function useColumnCount(): number {
   return isNarrow ? 5 : 6;
 }
 
-export const QuestionGridPanel = memo(({ session, onClose, onSubmit }: QuestionGridPanelProps) => {
+export const QuestionGridPanel = memo((props: QuestionGridPanelProps) => {
+  const { session, isOnScreen, onClose, onSubmit } = props;
   const columnCount = useColumnCount();
   const { fontScale } = useWindowDimensions();
   const rowCount = Math.ceil(session.exam.items.length / columnCount);
 
-  function openQuestion(questionIndex: number) {
-    session.openQuestion(questionIndex);
-    onClose();
-  }
+  const titleRef = useRef<Text>(null);
+  useAccessibilityFocus(titleRef, isOnScreen);
+
+  const openQuestion = useCallback(
+    (questionIndex: number) => {
+      session.openQuestion(questionIndex);
+      onClose();
+    },
+    [onClose, session],
+  );
 
   function requestSubmission() {
     onClose();
@@ -99,13 +109,19 @@ export const QuestionGridPanel = memo(({ session, onClose, onSubmit }: QuestionG
     <FontScaleLimit>
       <SheetPanel
         title={SUBJECT_NAMES[session.section.subject]}
+        titleRef={titleRef}
         titleAccessory={session.exam.attempt.timed && <ClockBadge session={session} />}
         subtitle={<GridSubtitle session={session} />}
         height={rowCount * ROW_HEIGHT + CONTROLS_HEIGHT * fontScale}
         onClose={onClose}
       >
         <GridLegend />
-        <QuestionGrid session={session} columnCount={columnCount} onSelect={openQuestion} />
+        <QuestionGrid
+          session={session}
+          columnCount={columnCount}
+          isOnScreen={isOnScreen}
+          onSelect={openQuestion}
+        />
         <Button label="Submit section" onPress={requestSubmission} />
       </SheetPanel>
     </FontScaleLimit>

@@ -48,11 +48,14 @@ export function SectionRunner({ exam, followsAutoSubmit, onSubmitted }: SectionR
       {isRunning && (
         <>
           <PreloadedOverlay {...grid}>
-            <QuestionGridPanel
-              session={session}
-              onClose={grid.onClose}
-              onSubmit={submitDialog.onOpen}
-            />
+            {isOnScreen => (
+              <QuestionGridPanel
+                session={session}
+                isOnScreen={isOnScreen}
+                onClose={grid.onClose}
+                onSubmit={submitDialog.onOpen}
+              />
+            )}
           </PreloadedOverlay>
           <SubmitDialog {...submitDialog} session={session} />
         </>
