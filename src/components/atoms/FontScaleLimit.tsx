@@ -1,5 +1,6 @@
 import { createContext, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../../theme';
 
 /** The scale that replaces the system's font scale, or null where the system's applies. */
 export const FixedFontScaleContext = createContext<number | null>(null);
@@ -9,7 +10,7 @@ export const FixedFontScaleContext = createContext<number | null>(null);
  * `maxFontSizeMultiplier` is no substitute, because Android does not apply it to the line height.
  */
 export function FontScaleLimit({
-  maxScale = 1.4,
+  maxScale = MAX_BAR_FONT_SCALE,
   children,
 }: {
   maxScale?: number;

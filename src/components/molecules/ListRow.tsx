@@ -15,6 +15,7 @@ export interface ListRowProps extends Partial<TouchableProps> {
   leading?: ReactNode;
   /** Secondary text at the end of the row. */
   value?: string;
+  badge?: ReactNode;
   accessory?: ReactNode;
   /** Shown when the row can be pressed. Null hides it. */
   trailingIcon?: IconName | null;
@@ -27,13 +28,15 @@ export function ListRow({
   maxLineCount,
   leading,
   value,
+  badge,
   accessory,
   trailingIcon = 'chevronRight',
   onPress,
   ...touchableProps
 }: ListRowProps) {
-  // On a narrow screen the value moves below the title, which would otherwise break mid-word.
-  const { isNarrow } = useBreakpoint();
+  // On a narrow screen, parts move above and below the title, which would otherwise break mid-word.
+  const { isNarrow, isVeryNarrow } = useBreakpoint();
+  const lineCount = maxLineCount && isVeryNarrow ? 2 * maxLineCount : maxLineCount;
   const valueText = value !== undefined && (
     <AppText variant="label" color="textSecondary">
       {value}
@@ -41,20 +44,23 @@ export function ListRow({
   );
   const content = (
     <Row gap="md" accessible={!onPress} style={styles.row}>
-      {leading}
+      {!isVeryNarrow && leading}
       <Column grows>
-        <AppText font="semiBold" color={titleColor} numberOfLines={maxLineCount}>
+        {isVeryNarrow && <Row>{leading}</Row>}
+        <AppText font="semiBold" color={titleColor} numberOfLines={lineCount}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="label" color="textSecondary" numberOfLines={maxLineCount}>
+          <AppText variant="label" color="textSecondary" numberOfLines={lineCount}>
             {subtitle}
           </AppText>
         ) : null}
         {isNarrow && valueText}
+        {isVeryNarrow && <Row>{badge}</Row>}
       </Column>
       <Row style={styles.trailing}>
         {!isNarrow && valueText}
+        {!isVeryNarrow && badge}
         {accessory}
         {onPress && trailingIcon && <Icon name={trailingIcon} size={18} color="textSecondary" />}
       </Row>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing, type ColorName } from '../../theme';
+import { spacing, useBreakpoint, type ColorName } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Column, Row } from '../atoms/Flex';
 import { Icon } from '../atoms/Icon';
@@ -31,6 +31,11 @@ export function MeterRow({
   onPress,
   leading,
 }: MeterRowProps) {
+  // Large text moves the percentage below the title, which would otherwise break mid-word.
+  const { isVeryNarrow } = useBreakpoint();
+  const percentText = percent !== null && (
+    <AppText font="bold" style={styles.percent}>{`${percent}%`}</AppText>
+  );
   return (
     <Row gap="md">
       {leading}
@@ -46,15 +51,14 @@ export function MeterRow({
                   </AppText>
                 )}
                 {badge}
+                {isVeryNarrow && percentText}
               </Row>
             </Column>
-            {percent !== null && (
-              <AppText font="bold" style={styles.percent}>{`${percent}%`}</AppText>
-            )}
+            {!isVeryNarrow && percentText}
           </Row>
           {percent !== null && <ProgressBar fraction={percent / 100} color={color} height={7} />}
         </Column>
-        <Icon name="chevronRight" size={18} color="textSecondary" />
+        {!isVeryNarrow && <Icon name="chevronRight" size={18} color="textSecondary" />}
       </Touchable>
     </Row>
   );

@@ -19,11 +19,10 @@ export function Notice({ message, tone = 'warning', icon = 'alert', action }: No
   const { fill, content } = TONES[tone];
   useAnnouncement(tone === 'neutral' ? undefined : message);
   return (
-    <Row style={[styles.notice, { backgroundColor: colors[fill] }]}>
+    <Row wraps style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} size={18} color={content} />
       <AppText
         role="alert"
-
         variant="label"
         font="semiBold"
         color={content}
@@ -43,5 +42,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.input,
   },
-  message: { paddingVertical: spacing.md },
+  message: { minWidth: '50%', paddingVertical: spacing.md },
 });

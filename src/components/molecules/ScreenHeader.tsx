@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
+import { MAX_BAR_FONT_SCALE, spacing, useBreakpoint } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Column, Row } from '../atoms/Flex';
 import { FontScaleLimit } from '../atoms/FontScaleLimit';
@@ -28,8 +28,9 @@ export function ScreenHeader({
   actions,
   isOnBrand,
 }: ScreenHeaderProps) {
+  const { maxRowFontScale } = useBreakpoint();
   return (
-    <FontScaleLimit>
+    <FontScaleLimit maxScale={actions ? maxRowFontScale : MAX_BAR_FONT_SCALE}>
       <Row gap="md" style={styles.header}>
         {onBack && (
           <IconButton

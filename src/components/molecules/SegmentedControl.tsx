@@ -1,4 +1,4 @@
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, radii, spacing, useBreakpoint } from '../../theme';
 import type { SelectionProps } from '../../types/options';
 import { AppText } from '../atoms/AppText';
 import { Row } from '../atoms/Flex';
@@ -11,8 +11,9 @@ export function SegmentedControl<Value>({
   onChange,
 }: SelectionProps<Value>) {
   const styles = useStyles();
+  const { isVeryNarrow } = useBreakpoint();
   return (
-    <Row gap="xs" align="stretch" role="radiogroup" aria-label={label} style={styles.track}>
+    <Row gap="xs" wraps align="stretch" role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -20,7 +21,7 @@ export function SegmentedControl<Value>({
             key={option.label}
             isChecked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !isVeryNarrow && styles.equalWidth]}
           >
             <AppText font="semiBold" color={isSelected ? 'onSelected' : 'textSecondary'} isCentered>
               {option.label}
@@ -34,5 +35,6 @@ export function SegmentedControl<Value>({
 
 const useStyles = createStylesHook(colors => ({
   track: { padding: 3, borderRadius: radii.card, backgroundColor: colors.surfaceMuted },
-  segment: { flex: 1, padding: spacing.xs, borderRadius: radii.input + 1 },
+  segment: { flexGrow: 1, padding: spacing.xs, borderRadius: radii.input + 1 },
+  equalWidth: { flexBasis: 0 },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
-import { useColors } from '../../theme';
+import { useBreakpoint, useColors } from '../../theme';
 import { createRange } from '../../utils/collections';
 import { buildArcPath } from '../../utils/svgPaths';
 import { AppText } from '../atoms/AppText';
@@ -58,8 +59,15 @@ function TallyRing({ correctCount, totalCount }: { correctCount: number; totalCo
 }
 
 function TallyCount({ label, count, isCorrect }: Tally & { isCorrect: boolean }) {
+  const { isVeryNarrow } = useBreakpoint();
   return (
-    <Row gap="md" grows accessible aria-label={`${label}: ${count}`}>
+    <Row
+      gap="md"
+      grows
+      accessible
+      aria-label={`${label}: ${count}`}
+      style={isVeryNarrow && styles.fullWidth}
+    >
       <IconTile icon={isCorrect ? 'check' : 'retry'} tone={isCorrect ? 'success' : 'warning'} />
       <Column grows>
         <AppText variant="title2">{count}</AppText>
@@ -102,7 +110,7 @@ export function RoundSummary({
       footer={footer}
     >
       <SurfaceCard>
-        <Row>
+        <Row wraps>
           <TallyCount {...correct} isCorrect />
           <TallyCount {...missed} isCorrect={false} />
         </Row>
@@ -111,3 +119,5 @@ export function RoundSummary({
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { minWidth: '100%' } });

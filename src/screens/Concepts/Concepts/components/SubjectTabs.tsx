@@ -1,9 +1,10 @@
 import { AppText } from '../../../../components/atoms/AppText';
 import { Row } from '../../../../components/atoms/Flex';
+import { FontScaleLimit } from '../../../../components/atoms/FontScaleLimit';
 import { Icon } from '../../../../components/atoms/Icon';
 import { RadioOption } from '../../../../components/atoms/RadioOption';
 import { SUBJECT_OPTIONS } from '../../../../config/subjects';
-import { createStylesHook, radii, spacing } from '../../../../theme';
+import { createStylesHook, radii, spacing, useBreakpoint } from '../../../../theme';
 import type { Subject } from '../../../../types/content';
 
 export function SubjectTabs({
@@ -14,31 +15,28 @@ export function SubjectTabs({
   onChange: (subject: Subject) => void;
 }) {
   const styles = useStyles();
+  const { maxRowFontScale } = useBreakpoint();
   return (
-    <Row align="stretch" role="radiogroup" aria-label="Subject">
-      {SUBJECT_OPTIONS.map(({ value, label }) => {
-        const isSelected = value === subject;
-        return (
-          <RadioOption
-            key={value}
-            isChecked={isSelected}
-            onPress={() => onChange(value)}
-            style={styles.tab}
-          >
-            <Icon name={value} size={24} color={isSelected ? 'onSelected' : value} />
-            <AppText
-              variant="label"
-              font="bold"
-              color={isSelected ? 'onSelected' : 'text'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
+    <FontScaleLimit maxScale={maxRowFontScale}>
+      <Row align="stretch" role="radiogroup" aria-label="Subject">
+        {SUBJECT_OPTIONS.map(({ value, label }) => {
+          const isSelected = value === subject;
+          return (
+            <RadioOption
+              key={value}
+              isChecked={isSelected}
+              onPress={() => onChange(value)}
+              style={styles.tab}
             >
-              {label}
-            </AppText>
-          </RadioOption>
-        );
-      })}
-    </Row>
+              <Icon name={value} size={24} color={isSelected ? 'onSelected' : value} />
+              <AppText variant="label" font="bold" color={isSelected ? 'onSelected' : 'text'}>
+                {label}
+              </AppText>
+            </RadioOption>
+          );
+        })}
+      </Row>
+    </FontScaleLimit>
   );
 }
 

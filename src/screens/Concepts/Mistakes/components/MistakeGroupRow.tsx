@@ -33,7 +33,7 @@ export function MistakeGroupRow({ group }: { group: MistakeGroup }) {
           formatCount(mistakes.length, 'question'),
           correctOnceCount > 0 && `${correctOnceCount}\u00A0right\u00A0once`,
         )}
-        accessory={
+        badge={
           dueCount > 0 ? (
             <Badge label={`${dueCount} due`} tone="accentLight" />
           ) : (

@@ -14,6 +14,7 @@ import {
   getHeadlineScore,
   getNationalRank,
 } from '../../../../modules/exam/resultSummary';
+import { useBreakpoint } from '../../../../theme';
 import { sumBy } from '../../../../utils/collections';
 import { formatMinutes, formatOrdinal } from '../../../../utils/format';
 
@@ -48,11 +49,13 @@ export function ScoreSummary({
   const { compositeScore } = report.attempt;
   const previousResult = findComparableResult(report);
   const previousScore = previousResult && getHeadlineScore(previousResult);
+  const { isVeryNarrow } = useBreakpoint();
+  const Container = isVeryNarrow ? Column : Row;
   return (
-    <Row gap="lg">
+    <Container gap="lg">
       <ScoreRing score={score} targetScore={targetScore} isAnimated={isAnimated} />
       {score !== null && (
-        <Column gap="sm" align="flex-start" grows>
+        <Column gap="sm" align="flex-start" grows={!isVeryNarrow}>
           <Column>
             <AppText
               variant="title2"
@@ -81,6 +84,6 @@ export function ScoreSummary({
           </Column>
         </Column>
       )}
-    </Row>
+    </Container>
   );
 }

@@ -72,7 +72,7 @@ export function CardForm({ header, initialDraft, onAddAnother }: CardFormProps) 
 
   const saveProps = { grows: true, disabled: isAddingPhoto, isLoading: cardSave.isSaving };
   const footer = (
-    <Row align="stretch">
+    <Row align="stretch" wraps>
       {!baseCard && (
         <Button
           {...saveProps}

@@ -47,11 +47,13 @@ export function RecordingMeter({
   const { positionMs, levels } = useStore(recording, state => state);
   return (
     <Column gap="sm" style={[styles.meter, isShort && styles.stopButtonFirst]}>
-      <Row>
-        <View style={styles.indicator} />
-        <AppText font="semiBold" color="danger" grows>
-          Recording
-        </AppText>
+      <Row justify="space-between" wraps>
+        <Row>
+          <View style={styles.indicator} />
+          <AppText font="semiBold" color="danger">
+            Recording
+          </AppText>
+        </Row>
         <AppText font="bold" isTabular>
           {formatClock(Math.floor(positionMs / 1000))}
           <AppText color="textSecondary">{` / ${formatClock(MAX_AUDIO_DURATION_SEC)}`}</AppText>

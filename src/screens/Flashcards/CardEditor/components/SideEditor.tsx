@@ -14,6 +14,7 @@ import { useServices } from '../../../../context/ServicesContext';
 import { useOverlay } from '../../../../hooks/useOverlay';
 import type { CardSideName } from '../../../../modules/decks/cardContent';
 import type { PermissionName } from '../../../../services/types';
+import { useBreakpoint } from '../../../../theme';
 import { AudioClip } from '../../components/AudioClip';
 import { CardPhoto } from '../../components/CardPhoto';
 import type { CardFormApi } from '../hooks/useCardForm';
@@ -47,6 +48,8 @@ function SettingsButton({ icon }: { icon: PermissionName }) {
 
 export function SideEditor({ sideName, form, photos, recorder }: SideEditorProps) {
   const photoSheet = useOverlay();
+  const { isVeryNarrow } = useBreakpoint();
+  const PhotoContainer = isVeryNarrow ? Column : Row;
   const { text, imageUri, audioUri, audioSec } = form.values[sideName];
   const label = SIDE_LABELS[sideName];
   const recording =
@@ -80,11 +83,11 @@ export function SideEditor({ sideName, form, photos, recorder }: SideEditorProps
       />
 
       {imageUri !== null && (
-        <Row gap="md">
-          <Column grows>
+        <PhotoContainer gap="md">
+          <Column grows={!isVeryNarrow}>
             <CardPhoto fileName={imageUri} aspectRatio={4 / 3} />
           </Column>
-          <Column gap="sm" grows>
+          <Column gap="sm" grows={!isVeryNarrow}>
             <Button
               {...photoButtonProps}
               label="Replace"
@@ -99,7 +102,7 @@ export function SideEditor({ sideName, form, photos, recorder }: SideEditorProps
               onPress={() => form.updateSide(sideName, { imageUri: null })}
             />
           </Column>
-        </Row>
+        </PhotoContainer>
       )}
       {recording && <RecordingMeter recording={recording} onStop={recorder.stopRecording} />}
       {audioUri !== null && (

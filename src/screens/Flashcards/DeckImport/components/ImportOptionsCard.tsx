@@ -50,7 +50,7 @@ export function ImportOptionsCard({
   return (
     <SurfaceCard gap="xs">
       <FormTextField control={control} name="name" label="Deck name" />
-      <Row justify="space-between" style={styles.separatorRow}>
+      <Row justify="space-between" wraps style={styles.separatorRow}>
         <AppText font="semiBold">Separator</AppText>
         <Select
           label="Separator"

@@ -36,7 +36,7 @@ function DeckRow({ deck }: { deck: DeckSummary }) {
       title={deck.name}
       subtitle={joinDetails(formatCount(deck.cardCount, 'card'), !deck.readOnly && deck.subject)}
       maxLineCount={2}
-      accessory={
+      badge={
         deck.dueCount > 0 && (
           <Badge label={`${formatNumber(deck.dueCount)} due`} tone="accentLight" />
         )

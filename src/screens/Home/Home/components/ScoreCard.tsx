@@ -94,13 +94,14 @@ function TestDateRow() {
 export function ScoreCard({ lastExam }: { lastExam: Attempt | null }) {
   const colors = useColors();
   const { targetScore } = useCurrentUser();
-  const { isNarrow } = useBreakpoint();
+  const { isNarrow, isVeryNarrow } = useBreakpoint();
+  const Container = isVeryNarrow ? Column : Row;
   const score = lastExam?.compositeScore ?? null;
   return (
     <View style={[styles.card, { backgroundColor: colors.brand }]}>
-      <Row gap={isNarrow ? 'sm' : 'lg'} style={styles.row}>
+      <Container gap={isNarrow ? 'sm' : 'lg'} style={styles.row}>
         <ScoreRing score={score} targetScore={targetScore} />
-        <Column gap="md" grows>
+        <Column gap="md" grows={!isVeryNarrow}>
           <Column>
             <AppText variant="label" color="onBrandSecondary">
               {lastExam
@@ -115,7 +116,7 @@ export function ScoreCard({ lastExam }: { lastExam: Attempt | null }) {
             <TargetStepper />
           </FontScaleLimit>
         </Column>
-      </Row>
+      </Container>
       <Separator color="brandMuted" />
       <TestDateRow />
     </View>
