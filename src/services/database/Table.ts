@@ -19,12 +19,18 @@ function toColumnName(fieldName: string): string {
 /** Maps records with camelCase fields to a table with snake_case columns and a `user_id`. */
 export class Table<Entity extends object> {
   private readonly fieldNames: (keyof Entity & string)[];
+  private readonly selectList: string;
+  private readonly insertColumns: string[];
 
   constructor(
     readonly name: string,
     private readonly columnTypes: Record<keyof Entity, ColumnType>,
   ) {
     this.fieldNames = Object.keys(columnTypes) as (keyof Entity & string)[];
+    this.selectList = this.fieldNames
+      .map(fieldName => `${toColumnName(fieldName)} AS "${fieldName}"`)
+      .join(', ');
+    this.insertColumns = ['user_id', ...this.fieldNames.map(toColumnName)];
   }
 
   /** Returns the user's records that match `clause`: a condition, then any ORDER BY or LIMIT. */
@@ -33,11 +39,8 @@ export class Table<Entity extends object> {
     clause = '1',
     parameters: SqlValue[] = [],
   ): Promise<Entity[]> {
-    const columns = this.fieldNames.map(
-      fieldName => `${toColumnName(fieldName)} AS "${fieldName}"`,
-    );
     const rows = await scope.database.query(
-      `SELECT ${columns.join(', ')} FROM ${this.name} WHERE user_id = ? AND ${clause}`,
+      `SELECT ${this.selectList} FROM ${this.name} WHERE user_id = ? AND ${clause}`,
       [scope.userId, ...parameters],
     );
     return rows.map(row => this.decodeRow(row));
@@ -71,7 +74,7 @@ export class Table<Entity extends object> {
     records: Entity[],
     onConflict: 'ABORT' | 'IGNORE' | 'REPLACE' = 'ABORT',
   ): SqlStatement[] {
-    const columns = ['user_id', ...this.fieldNames.map(toColumnName)];
+    const columns = this.insertColumns;
     const rowPlaceholders = formatPlaceholders(columns);
     const rowsPerStatement = Math.floor(MAX_LIST_PARAMETER_COUNT / columns.length);
     return splitIntoChunks(records, rowsPerStatement).map(chunk => ({
