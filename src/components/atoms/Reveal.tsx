@@ -3,10 +3,16 @@ import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reani
 import { useTransitionProgress } from '../../hooks/useTransitionProgress';
 import { durationsMs, spacing } from '../../theme';
 
-/** Fades and slides its children in when it mounts. With reduced motion it only fades. */
-export function Reveal({ children }: { children: ReactNode }) {
+interface RevealProps {
+  /** By default the children are revealed when they mount. */
+  isRevealed?: boolean;
+  children: ReactNode;
+}
+
+/** Fades and slides its children in. With reduced motion it only fades. */
+export function Reveal({ isRevealed = true, children }: RevealProps) {
   const distance = useReducedMotion() ? 0 : spacing.md;
-  const progress = useTransitionProgress(true, durationsMs.sheet);
+  const progress = useTransitionProgress(isRevealed, durationsMs.sheet);
   const style = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * distance }],

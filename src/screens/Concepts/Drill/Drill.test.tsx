@@ -20,6 +20,12 @@ async function checkChoice(choiceIndex: number) {
   await pressButton('Check answer');
 }
 
+it('hides the explanation until the answer is checked', async () => {
+  await selectOption(/^A\./);
+
+  expect(screen.queryByText('How to solve it')).not.toBeOnTheScreen();
+});
+
 it('confirms a correct answer', async () => {
   await checkChoice(firstQuestion.correctIndex);
 
