@@ -5,53 +5,85 @@ import { Pager } from '../../../../components/organisms/Pager';
 import { ChoiceList } from '../../../../components/question/ChoiceList';
 import { QuestionPane } from '../../../../components/question/QuestionPane';
 import { QuestionPrompt } from '../../../../components/question/QuestionPrompt';
+import { useServices } from '../../../../context/ServicesContext';
+import { useStableCallback } from '../../../../hooks/useStableCallback';
+import { useStore } from '../../../../hooks/useStore';
 import type { Question } from '../../../../types/content';
 import type { Response } from '../../../../types/records';
-import type { ChoiceSelection } from '../../../../utils/choiceSelection';
+import { SelectionStore } from '../SelectionStore';
 import { DrillFeedback } from './DrillFeedback';
 
-interface DrillQuestionProps {
+interface QuestionProps {
   question: Question;
-  questionNumber: number;
-  numberRef: Ref<View>;
-  selection: ChoiceSelection;
-  /** The checked answer. Its feedback replaces the choices. */
-  response: Response | undefined;
-  onSelect: (choiceIndex: number) => void;
-  onToggleElimination: (choiceIndex: number) => void;
+  questionIndex: number;
+  selectionStore: SelectionStore;
 }
 
-export const DrillQuestion = memo((props: DrillQuestionProps) => {
-  const { question, questionNumber, numberRef, selection, response, ...handlers } = props;
-  // The feedback for a selected choice is laid out off screen before the answer is checked.
-  const deferredChosenIndex = useDeferredValue(selection.chosenIndex);
-  const chosenIndex = response?.chosenIndex ?? deferredChosenIndex;
+interface FeedbackProps extends QuestionProps {
+  /** The checked answer. Its feedback replaces the choices. */
+  response: Response | undefined;
+}
 
-  const choices = (
-    <QuestionPane>
-      <QuestionPrompt question={question} questionNumber={questionNumber} numberRef={numberRef} />
-      <ChoiceList
-        {...selection}
-        {...handlers}
-        question={question}
-        questionNumber={questionNumber}
-      />
-    </QuestionPane>
+function DrillChoices({ question, questionIndex, selectionStore }: QuestionProps) {
+  const { haptics } = useServices();
+  const selection = useStore(selectionStore, state => state.selections[questionIndex]);
+
+  const selectChoice = useStableCallback((choiceIndex: number) => {
+    haptics.triggerHaptic('selection');
+    selectionStore.selectChoice(questionIndex, choiceIndex);
+  });
+  const toggleElimination = useStableCallback((choiceIndex: number) =>
+    selectionStore.toggleElimination(questionIndex, choiceIndex),
   );
-  const feedback = chosenIndex !== null && (
-    <QuestionPane>
-      <Reveal isRevealed={response !== undefined}>
-        <DrillFeedback
-          question={question}
-          questionNumber={questionNumber}
-          chosenIndex={chosenIndex}
+
+  return (
+    <ChoiceList
+      {...selection}
+      question={question}
+      questionNumber={questionIndex + 1}
+      onSelect={selectChoice}
+      onToggleElimination={toggleElimination}
+    />
+  );
+}
+
+/** Lays out the feedback for a selected choice in the background, before the answer is checked. */
+function PreloadedFeedback({ question, questionIndex, selectionStore, response }: FeedbackProps) {
+  const selectedIndex = useDeferredValue(
+    useStore(selectionStore, state => state.selections[questionIndex].chosenIndex),
+  );
+  const chosenIndex = response?.chosenIndex ?? selectedIndex;
+  return (
+    chosenIndex !== null && (
+      <QuestionPane>
+        <Reveal isRevealed={response !== undefined}>
+          <DrillFeedback
+            question={question}
+            questionNumber={questionIndex + 1}
+            chosenIndex={chosenIndex}
+          />
+        </Reveal>
+      </QuestionPane>
+    )
+  );
+}
+
+export const DrillQuestion = memo(
+  ({ numberRef, response, ...props }: FeedbackProps & { numberRef: Ref<View> }) => {
+    const choices = (
+      <QuestionPane>
+        <QuestionPrompt
+          question={props.question}
+          questionNumber={props.questionIndex + 1}
+          numberRef={numberRef}
         />
-      </Reveal>
-    </QuestionPane>
-  );
-  const pages = [
-    { key: 'choices', content: choices },
-    { key: 'feedback', content: feedback },
-  ];
-  return <Pager pages={pages} currentKey={response ? 'feedback' : 'choices'} />;
-});
+        <DrillChoices {...props} />
+      </QuestionPane>
+    );
+    const pages = [
+      { key: 'choices', content: choices },
+      { key: 'feedback', content: <PreloadedFeedback {...props} response={response} /> },
+    ];
+    return <Pager pages={pages} currentKey={response ? 'feedback' : 'choices'} />;
+  },
+);

@@ -1,19 +1,19 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Button } from '../../../../components/atoms/Button';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { Sheet } from '../../../../components/organisms/Sheet';
 import { ScreenFrame } from '../../../../components/templates/ScreenFrame';
-import { useServices } from '../../../../context/ServicesContext';
 import { useOverlay } from '../../../../hooks/useOverlay';
 import { getConceptName } from '../../../../modules/content/contentPack';
 import { useBreakpoint } from '../../../../theme';
 import type { QuestionItem } from '../../../../types/content';
-import { applyChoice, applyElimination, NO_SELECTION } from '../../../../utils/choiceSelection';
 import { joinDetails } from '../../../../utils/format';
 import { QuestionLayout, type PassageContext } from '../../../components/QuestionLayout';
 import { LessonBody } from '../../components/LessonBody';
 import { useDrillRound } from '../hooks/useDrillRound';
+import { SelectionStore } from '../SelectionStore';
+import { CheckButton } from './CheckButton';
 import { DrillQuestion } from './DrillQuestion';
 import { DrillSummary } from './DrillSummary';
 import { NextButton } from './NextButton';
@@ -31,11 +31,10 @@ function getPassageContext({ question }: QuestionItem, questionIndex: number): P
 
 export function DrillRound({ title, conceptId, items, onRestart }: DrillRoundProps) {
   const navigation = useNavigation();
-  const { haptics } = useServices();
   const { isNarrow } = useBreakpoint();
   const lessonSheet = useOverlay();
   const drill = useDrillRound(conceptId, items);
-  const [selection, setSelection] = useState(NO_SELECTION);
+  const [selectionStore] = useState(() => new SelectionStore(items.length));
 
   const item = items[drill.questionIndex];
   const { question } = item;
@@ -43,19 +42,6 @@ export function DrillRound({ title, conceptId, items, onRestart }: DrillRoundPro
   const response = drill.responses.at(drill.questionIndex);
   const correctCount = drill.responses.filter(({ isCorrect }) => isCorrect).length;
   const passageContexts = useMemo(() => items.map(getPassageContext), [items]);
-
-  const selectChoice = useCallback(
-    (choiceIndex: number) => {
-      haptics.triggerHaptic('selection');
-      setSelection(currentSelection => applyChoice(currentSelection, choiceIndex));
-    },
-    [haptics],
-  );
-  const toggleElimination = useCallback(
-    (choiceIndex: number) =>
-      setSelection(currentSelection => applyElimination(currentSelection, choiceIndex)),
-    [],
-  );
 
   // Going back from a drill with answers ends it, and shows the summary first.
   usePreventRemove(drill.responses.length > 0 && !drill.isEnded, drill.endDrill);
@@ -69,11 +55,6 @@ export function DrillRound({ title, conceptId, items, onRestart }: DrillRoundPro
         onRestart={onRestart}
       />
     );
-  }
-
-  function handleNext() {
-    setSelection(NO_SELECTION);
-    drill.advanceDrill();
   }
 
   const header = {
@@ -92,15 +73,13 @@ export function DrillRound({ title, conceptId, items, onRestart }: DrillRoundPro
       <Button label="Lesson" tone="surface" isCompact onPress={lessonSheet.onOpen} />
     ),
   };
-  const { chosenIndex } = selection;
   const footer = response ? (
-    <NextButton onPress={handleNext} />
+    <NextButton onPress={drill.advanceDrill} />
   ) : (
-    <Button
-      label="Check answer"
-      disabled={chosenIndex === null}
-      isLoading={drill.isSaving}
-      onPress={() => chosenIndex !== null && drill.checkAnswer(chosenIndex)}
+    <CheckButton
+      selectionStore={selectionStore}
+      questionIndex={drill.questionIndex}
+      onCheck={drill.checkAnswer}
     />
   );
 
@@ -113,12 +92,10 @@ export function DrillRound({ title, conceptId, items, onRestart }: DrillRoundPro
         renderQuestion={(questionIndex, numberRef) => (
           <DrillQuestion
             question={items[questionIndex].question}
-            questionNumber={questionIndex + 1}
+            questionIndex={questionIndex}
+            selectionStore={selectionStore}
             numberRef={numberRef}
-            selection={questionIndex === drill.questionIndex ? selection : NO_SELECTION}
             response={drill.responses.at(questionIndex)}
-            onSelect={selectChoice}
-            onToggleElimination={toggleElimination}
           />
         )}
       />

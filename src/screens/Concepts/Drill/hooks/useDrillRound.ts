@@ -22,7 +22,7 @@ export function useDrillRound(conceptId: string | null, items: QuestionItem[]) {
   const [isEnded, setIsEnded] = useState(false);
   const { questionIndex } = position;
 
-  const { saveChanges, isSaving } = useSaveMutation(
+  const { saveChanges } = useSaveMutation(
     (answer: DrillAnswer) => saveDrillAnswer(scope, session, answer),
     {
       onSuccess: response => {
@@ -58,5 +58,5 @@ export function useDrillRound(conceptId: string | null, items: QuestionItem[]) {
     }
   }
 
-  return { questionIndex, responses, isEnded, isSaving, checkAnswer, advanceDrill, endDrill };
+  return { questionIndex, responses, isEnded, checkAnswer, advanceDrill, endDrill };
 }
