@@ -24,17 +24,20 @@ const WORKLET_PACKAGE_PATTERN =
 const workletsPlugin: Plugin = {
   name: 'worklets',
   async transform(code, id) {
+    // The dev server appends a version query to a package's files.
+    const [filename] = id.split('?');
     const isCandidate =
-      /\.[jt]sx?$/.test(id) && (!id.includes('node_modules') || WORKLET_PACKAGE_PATTERN.test(id));
+      /\.[jt]sx?$/.test(filename) &&
+      (!filename.includes('node_modules') || WORKLET_PACKAGE_PATTERN.test(filename));
     if (!isCandidate || !/worklet|reanimated/i.test(code)) {
       return null;
     }
     const result = await transformAsync(code, {
-      filename: id,
+      filename,
       configFile: false,
       babelrc: false,
       sourceMaps: true,
-      parserOpts: { plugins: id.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
+      parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
       plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
     });
     return { code: result?.code ?? code, map: result?.map };
