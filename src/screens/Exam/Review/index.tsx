@@ -14,6 +14,7 @@ import {
   type ReviewEntry,
 } from '../../../modules/exam/examQueries';
 import type { ScreenProps } from '../../../navigation/types';
+import { useBreakpoint } from '../../../theme';
 import type { Subject } from '../../../types/content';
 import { removeDuplicates, toggleItem } from '../../../utils/collections';
 import { joinDetails } from '../../../utils/format';
@@ -35,6 +36,7 @@ function ReviewList({
   initialQuestionId?: string;
 }) {
   const navigation = useNavigation();
+  const { isNarrow } = useBreakpoint();
   const [filterName, setFilterName] = useState<FilterName>('All');
   const [subject, setSubject] = useState<Subject | null>(null);
   const [expandedIds, setExpandedIds] = useState(initialQuestionId ? [initialQuestionId] : []);
@@ -82,7 +84,7 @@ function ReviewList({
         title: 'Review',
         subtitle: joinDetails(
           `${correctCount} of ${subjectEntries.length} correct`,
-          unscoredCount > 0 && `${unscoredCount}\u00A0unscored`,
+          unscoredCount > 0 && !isNarrow && `${unscoredCount}\u00A0unscored`,
         ),
         onBack: navigation.goBack,
         actions: subjects.length > 1 && (

@@ -57,6 +57,7 @@ function GridSubtitle({ session }: { session: SectionSession }) {
 
 function GridLegend() {
   const styles = useStyles();
+  const { isNarrow } = useBreakpoint();
   const entries = {
     Answered: <View style={[styles.swatch, styles.answered]} />,
     Flagged: <Icon name="flag" size={16} color="warning" fill="warningFill" />,
@@ -68,7 +69,7 @@ function GridLegend() {
       {Object.entries(entries).map(([label, swatch]) => (
         <Row key={label} gap="xs">
           {swatch}
-          <AppText variant="label">{label}</AppText>
+          <AppText variant={isNarrow ? 'caption' : 'label'}>{label}</AppText>
         </Row>
       ))}
     </Row>
