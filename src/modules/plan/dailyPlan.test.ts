@@ -136,7 +136,7 @@ it('leaves 5 cards for the next round after 45 of the day’s 50', () => {
     today: { reviewedDueCardCount: 45 },
   });
 
-  expect(tasks.at(-1)).toMatchObject({ kind: 'cards', remainingCardCount: 5 });
+  expect(tasks.at(-1)).toMatchObject({ kind: 'cards', cardCount: 5 });
 });
 
 it('completes tasks from the work done today', () => {

@@ -77,17 +77,18 @@ function planDrill(input: PlanInput): PlanTask | null {
 }
 
 function planCards({ beforeToday, today }: PlanInput): PlanTask | null {
-  const cardCount = Math.min(beforeToday.dueCardCount, MAX_DAILY_CARD_COUNT);
-  if (cardCount === 0) {
+  const plannedCount = Math.min(beforeToday.dueCardCount, MAX_DAILY_CARD_COUNT);
+  if (plannedCount === 0) {
     return null;
   }
+  const isComplete = today.reviewedDueCardCount >= plannedCount;
+  const cardCount = isComplete ? plannedCount : plannedCount - today.reviewedDueCardCount;
   return {
     kind: 'cards',
     cardCount,
-    remainingCardCount: Math.max(0, cardCount - today.reviewedDueCardCount),
     dueCount: beforeToday.dueCardCount,
     estimatedMin: Math.ceil(cardCount / CARDS_PER_MINUTE),
-    isComplete: today.reviewedDueCardCount >= cardCount,
+    isComplete,
   };
 }
 

@@ -36,7 +36,6 @@ export type PlanTask = { isComplete: boolean } & (
   | {
       kind: 'cards';
       cardCount: number;
-      remainingCardCount: number;
       dueCount: number;
       estimatedMin: number;
     }

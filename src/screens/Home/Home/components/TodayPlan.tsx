@@ -77,7 +77,7 @@ export function TodayPlan({ planInput, streakDayCount, activeAttempt }: TodayPla
         return navigation.navigate('Study', {
           title: 'Due cards',
           isDueOnly: true,
-          plannedCardCount: task.remainingCardCount,
+          plannedCardCount: task.cardCount,
         });
     }
   }
