@@ -10,3 +10,6 @@ export const MAX_AUDIO_DURATION_SEC = 60;
 
 export const MAX_IMPORT_SIZE_MB = 5;
 export const MAX_IMPORT_ROW_COUNT = 20_000;
+
+/** Two taps within this time are a double tap. */
+export const DOUBLE_TAP_TIMEOUT_MS = 400;

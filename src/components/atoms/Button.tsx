@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ButtonProps extends TouchableProps {
+interface ButtonProps extends TouchableProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

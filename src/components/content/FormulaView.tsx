@@ -8,7 +8,7 @@ import { decodeFormulaLayout, measureFormula } from '../../utils/formulaLayout';
 
 interface FormulaViewProps {
   formula: Formula;
-  /** It already includes the system's font scale. */
+  /** `fontSize` already includes the system's font scale. */
   fontSize: number;
   color: ColorName;
   isStruck: boolean;

@@ -5,7 +5,7 @@ import {
   type ASTNode,
 } from 'react-native-markdown-display';
 
-export interface SpanStyle {
+interface SpanStyle {
   emphasis: 'none' | 'italic' | 'bold';
   /** Null outside a link, and empty for an underline without a question. */
   anchorId: string | null;

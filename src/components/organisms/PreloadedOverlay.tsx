@@ -1,6 +1,7 @@
 import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../config/limits';
 import { useTransitionProgress } from '../../hooks/useTransitionProgress';
 import { createStylesHook, durationsMs } from '../../theme';
 import { Deferred } from '../atoms/Deferred';
@@ -12,7 +13,7 @@ interface PreloadedOverlayProps extends OverlayControl {
   children: (isOnScreen: boolean) => ReactNode;
 }
 
-/** Returns true from the start of the opening animation to the end of the closing one. */
+/** Returns true while `isOpen`, and then for a timeout that outlasts the closing animation. */
 function useIsOnScreen(isOpen: boolean): boolean {
   const [wasOpen, setWasOpen] = useState(false);
   if (isOpen && !wasOpen) {
@@ -20,7 +21,7 @@ function useIsOnScreen(isOpen: boolean): boolean {
   }
   useEffect(() => {
     if (wasOpen && !isOpen) {
-      const timeout = setTimeout(() => setWasOpen(false), durationsMs.sheet);
+      const timeout = setTimeout(() => setWasOpen(false), DOUBLE_TAP_TIMEOUT_MS);
       return () => clearTimeout(timeout);
     }
   }, [isOpen, wasOpen]);
@@ -55,7 +56,7 @@ export function PreloadedOverlay({ isOpen, onClose, children }: PreloadedOverlay
         <Pressable {...UNFOCUSABLE_PROPS} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Deferred>{content}</Deferred>
       </Animated.View>
-      {/* Absorbs the second tap of a double tap, which would land on a moving control. */}
+      {/* Intercepts the second tap of a double tap, which would hit a control behind the panel. */}
       {isOnScreen && !isOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </InertView>
   );

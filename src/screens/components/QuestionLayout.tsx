@@ -54,8 +54,8 @@ export function QuestionLayout({
   const mountedIndexes = useMountedIndexes(currentIndex, items.length);
 
   const [numberRefs] = useState(() => items.map(() => createRef<View>()));
-  const isCovered = useContext(InertContext);
-  useAccessibilityFocus(numberRefs[currentIndex], !isCovered);
+  const isInert = useContext(InertContext);
+  useAccessibilityFocus(numberRefs[currentIndex], !isInert);
 
   const indexesByPassageId = groupBy(mountedIndexes, index => items[index].question.passageId);
   const passagePages = [...indexesByPassageId.values()].flatMap(indexes => {

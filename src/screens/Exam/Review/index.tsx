@@ -84,7 +84,9 @@ function ReviewList({
         title: 'Review',
         subtitle: joinDetails(
           `${correctCount} of ${subjectEntries.length} correct`,
-          unscoredCount > 0 && !isNarrow && `${unscoredCount}\u00A0unscored`,
+          unscoredCount > 0 &&
+            !(isNarrow && subjects.length > 1) &&
+            `${unscoredCount}\u00A0unscored`,
         ),
         onBack: navigation.goBack,
         actions: subjects.length > 1 && (

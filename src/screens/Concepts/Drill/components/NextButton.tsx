@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Button } from '../../../../components/atoms/Button';
-
-const DOUBLE_TAP_TIMEOUT_MS = 400;
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../../config/limits';
 
 /** Appears where "Check answer" was, so it waits out a double tap that would skip the explanation. */
 export function NextButton({ onPress }: { onPress: () => void }) {

@@ -20,7 +20,7 @@ function DraftChoices({ session, questionIndex }: QuestionProps) {
   const { haptics } = useServices();
   const draft = useStore(session, state => state.drafts[questionIndex]);
 
-  // A press that ends after another finger has pressed Next must not change the new question.
+  // A press that ends after a second touch has pressed Next must not change the new question.
   const isCurrent = () => session.getState().questionIndex === questionIndex;
   const selectChoice = useStableCallback((choiceIndex: number) => {
     if (isCurrent()) {

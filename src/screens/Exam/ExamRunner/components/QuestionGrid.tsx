@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Row } from '../../../../components/atoms/Flex';
 import { useStore } from '../../../../hooks/useStore';
 import { SectionSession } from '../../../../modules/exam/SectionSession';
+import { useBreakpoint } from '../../../../theme';
 import { createRange, splitIntoChunks } from '../../../../utils/collections';
 import { useStyles } from '../styles';
 import { GridCell } from './GridCell';
@@ -14,9 +15,6 @@ interface QuestionGridProps {
   isOnScreen: boolean;
   onSelect: (questionIndex: number) => void;
 }
-
-/** The rows above the current question that are in view when the grid opens. */
-const CONTEXT_ROW_COUNT = 3;
 
 const GridRows = memo(
   ({
@@ -76,8 +74,10 @@ const GridRows = memo(
 
 /** A cell for each question. While it is off screen, it scrolls to the current one. */
 export function QuestionGrid(props: QuestionGridProps) {
+  // The rows above the current question that are in view when the grid opens.
+  const contextRowCount = useBreakpoint().isShort ? 1 : 3;
   const topRowIndex = useStore(props.session, state =>
-    Math.max(0, Math.floor(state.questionIndex / props.columnCount) - CONTEXT_ROW_COUNT),
+    Math.max(0, Math.floor(state.questionIndex / props.columnCount) - contextRowCount),
   );
   return <GridRows {...props} topRowIndex={useDeferredValue(topRowIndex)} />;
 }

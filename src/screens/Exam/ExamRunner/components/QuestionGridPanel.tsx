@@ -118,6 +118,7 @@ export const QuestionGridPanel = memo((props: QuestionGridPanelProps) => {
       >
         <GridLegend />
         <QuestionGrid
+          key={columnCount}
           session={session}
           columnCount={columnCount}
           isOnScreen={isOnScreen}

@@ -25,6 +25,7 @@ export function SectionRunner({ exam, followsAutoSubmit, onSubmitted }: SectionR
   const grid = useOverlay();
   const submitDialog = useOverlay();
   const showsGrid = isRunning && grid.isOpen;
+  const showsSubmitDialog = isRunning && submitDialog.isOpen;
   const guard = useLeaveGuard(outcome === null, showsGrid ? grid.onClose : undefined);
 
   const handleOutcome = useEffectEvent(onSubmitted);
@@ -36,7 +37,7 @@ export function SectionRunner({ exam, followsAutoSubmit, onSubmitted }: SectionR
 
   return (
     <>
-      <InertView isInert={showsGrid} style={StyleSheet.absoluteFill}>
+      <InertView isInert={showsGrid || showsSubmitDialog} style={StyleSheet.absoluteFill}>
         <SectionScreen
           session={session}
           followsAutoSubmit={followsAutoSubmit}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../../../components/atoms/Button';
 import { Row } from '../../../../components/atoms/Flex';
+import { FontScaleLimit } from '../../../../components/atoms/FontScaleLimit';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import type { ScreenHeaderProps } from '../../../../components/molecules/ScreenHeader';
 import { Dialog } from '../../../../components/organisms/Dialog';
@@ -19,6 +20,7 @@ import {
 import type { CardDraft } from '../../../../modules/decks/cardDraft';
 import { CardEditSession } from '../../../../modules/decks/CardEditSession';
 import { useSaveMutation } from '../../../../modules/runtime/useSaveMutation';
+import { useBreakpoint } from '../../../../theme';
 import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { useCardForm } from '../hooks/useCardForm';
 import { useCardPhotos } from '../hooks/useCardPhotos';
@@ -36,6 +38,7 @@ export function CardForm({ header, initialDraft, onAddAnother }: CardFormProps) 
   const scope = useUserScope();
   const showToast = useShowToast();
   const deleteDialog = useOverlay();
+  const { maxRowFontScale } = useBreakpoint();
   const [session] = useState(() => new CardEditSession(services, scope, initialDraft));
   const form = useCardForm(session, initialDraft.values);
   const photos = useCardPhotos(session, form);
@@ -72,17 +75,19 @@ export function CardForm({ header, initialDraft, onAddAnother }: CardFormProps) 
 
   const saveProps = { grows: true, disabled: isAddingPhoto, isLoading: cardSave.isSaving };
   const footer = (
-    <Row align="stretch" wraps>
-      {!baseCard && (
-        <Button
-          {...saveProps}
-          label="Save and add another"
-          tone="neutral"
-          onPress={() => submitCard(startNextCard)}
-        />
-      )}
-      <Button {...saveProps} label="Save" onPress={() => submitCard(guard.leaveScreen)} />
-    </Row>
+    <FontScaleLimit maxScale={maxRowFontScale}>
+      <Row align="stretch">
+        {!baseCard && (
+          <Button
+            {...saveProps}
+            label="Save and add another"
+            tone="neutral"
+            onPress={() => submitCard(startNextCard)}
+          />
+        )}
+        <Button {...saveProps} label="Save" onPress={() => submitCard(guard.leaveScreen)} />
+      </Row>
+    </FontScaleLimit>
   );
   const actions = baseCard && (
     <IconButton icon="trash" label="Delete card" tone="danger" onPress={deleteDialog.onOpen} />
